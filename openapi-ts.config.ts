@@ -1,0 +1,15 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/api/openapi.yaml',
+  output: 'src/services/api/generated',
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/typescript',
+    {
+      name: '@hey-api/sdk',
+      client: false,
+      operations: { strategy: 'single', containerName: 'BatonApi' },
+    },
+  ],
+});
