@@ -1,0 +1,39 @@
+import { find as findLinks } from 'linkifyjs';
+
+import { formatMention, tokenizeBody, type DisplayNameLookup } from './messageBody';
+
+const ALLOWED_URL = /^(?:https?:\/\/|mailto:)/i;
+
+export type BodySegment =
+  | { kind: 'text'; text: string }
+  | { kind: 'mention'; text: string; userId: string }
+  | { kind: 'link'; text: string; url: string };
+
+/**
+ * Splits a message body for display. The segments' `text` concatenates to the body's plain text.
+ * Only http, https and mailto URLs become links.
+ */
+export function parseBodySegments(body: string, getDisplayName: DisplayNameLookup): BodySegment[] {
+  return tokenizeBody(body).flatMap((token): BodySegment[] =>
+    token.kind === 'mention'
+      ? [{ ...token, text: formatMention(token.userId, getDisplayName) }]
+      : splitLinks(token.text),
+  );
+}
+
+function splitLinks(text: string): BodySegment[] {
+  const segments: BodySegment[] = [];
+  let index = 0;
+  for (const { href, start, end } of findLinks(text, { defaultProtocol: 'https' })) {
+    if (!ALLOWED_URL.test(href)) continue;
+    // Android matches an intent's scheme case-sensitively, and keyboards capitalize "Https".
+    const url = href.replace(ALLOWED_URL, (scheme) => scheme.toLowerCase());
+    segments.push(
+      { kind: 'text', text: text.slice(index, start) },
+      { kind: 'link', text: text.slice(start, end), url },
+    );
+    index = end;
+  }
+  segments.push({ kind: 'text', text: text.slice(index) });
+  return segments.filter((segment) => segment.text !== '');
+}

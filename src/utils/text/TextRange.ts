@@ -1,0 +1,5 @@
+/** UTF-16 offsets, as in `String.slice` and a TextInput selection; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
