@@ -20,6 +20,22 @@ export const lightColors = {
   wallpaper: '#F3EEE8',
   wallpaperPattern: '#E6DED4',
   star: '#F59E0B',
+  /** The edge of an empty control, such as a checkbox or a star: 3:1 on `surface`. */
+  outline: '#8491A3',
+  sheetHandle: '#CBD5E1',
+  switchThumb: '#FFFFFF',
+  overlay: '#11182773',
+  shadow: '#111827',
+  inverseSurface: '#1F2937',
+  inverseText: '#F9FAFB',
+  inverseAction: '#FDBA74',
+  pressed: '#1118270F',
+  /** Translucent, so that it works on both bubble colors. */
+  quoteBackground: '#94A3B814',
+  highlight: '#FDE68A',
+  textSelection: '#F9731699',
+  mention: '#6D28D9',
+  mentionBackground: '#EDE9FE',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -47,4 +63,18 @@ export const darkColors: ThemeColors = {
   wallpaper: '#0D131F',
   wallpaperPattern: '#182131',
   star: '#F59E0B',
+  outline: '#748196',
+  sheetHandle: '#4B586C',
+  switchThumb: '#FFFFFF',
+  overlay: '#000000A3',
+  shadow: '#000000',
+  inverseSurface: '#3B485C',
+  inverseText: '#F9FAFB',
+  inverseAction: '#FDBA74',
+  pressed: '#FFFFFF14',
+  quoteBackground: '#00000033',
+  highlight: '#78500F',
+  textSelection: '#FB923C99',
+  mention: '#C4B5FD',
+  mentionBackground: '#372A63',
 };

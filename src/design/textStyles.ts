@@ -8,8 +8,8 @@ export const fontFamilies = {
 export type FontWeight = keyof typeof fontFamilies;
 
 export const textStyles = {
-  display: { fontSize: 28, lineHeight: 34, fontFamily: fontFamilies.bold },
-  headline: { fontSize: 22, lineHeight: 28, fontFamily: fontFamilies.bold },
+  display: { fontSize: 28, lineHeight: 34, letterSpacing: -0.5, fontFamily: fontFamilies.bold },
+  headline: { fontSize: 22, lineHeight: 28, letterSpacing: -0.3, fontFamily: fontFamilies.bold },
   title: { fontSize: 18, lineHeight: 24, fontFamily: fontFamilies.semibold },
   body: { fontSize: 16, lineHeight: 22, fontFamily: fontFamilies.regular },
   callout: { fontSize: 14, lineHeight: 20, fontFamily: fontFamilies.regular },
@@ -18,3 +18,6 @@ export const textStyles = {
 } as const;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Upper bounds of the system text size. `compact` is for text inside a badge or a tag. */
+export const maxFontScale = { default: 2, compact: 1.4 } as const;

@@ -1,33 +1,50 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/design/palette';
-import { fontFamilies, textStyles, type FontWeight, type TextVariant } from '@/design/textStyles';
+import {
+  fontFamilies,
+  maxFontScale,
+  textStyles,
+  type FontWeight,
+  type TextVariant,
+} from '@/design/textStyles';
 import { useTheme } from '@/design/themes';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
+  align?: 'left' | 'center' | 'right';
 }
 
+export const IsInsideTextContext = createContext(false);
+
+/** Inside another `Text` or a `TextInput`, it inherits every style that its props leave out. */
 export function Text({
-  variant = 'body',
+  variant,
   weight,
-  color = 'text',
+  color,
+  align,
   style,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const isNested = useContext(IsInsideTextContext);
   return (
-    <NativeText
-      style={[
-        textStyles[variant],
-        weight && { fontFamily: fontFamilies[weight] },
-        { color: colors[color] },
-        style,
-      ]}
-      {...textProps}
-    />
+    <IsInsideTextContext value>
+      <NativeText
+        maxFontSizeMultiplier={isNested ? undefined : maxFontScale.default}
+        style={[
+          !isNested && { ...textStyles.body, color: colors.text },
+          variant && textStyles[variant],
+          weight && { fontFamily: fontFamilies[weight] },
+          color && { color: colors[color] },
+          align && { textAlign: align },
+          style,
+        ]}
+        {...textProps}
+      />
+    </IsInsideTextContext>
   );
 }

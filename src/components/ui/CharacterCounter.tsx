@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Text } from './Text';
+
+interface CharacterCounterProps {
+  text: string;
+  /** In Unicode code points. */
+  limit: number;
+}
+
+export function CharacterCounter({ text, limit }: CharacterCounterProps): ReactElement {
+  const count = Array.from(text).length;
+  const isOverLimit = count > limit;
+  return (
+    <Text
+      variant="footnote"
+      weight={isOverLimit ? 'semibold' : 'regular'}
+      color={isOverLimit ? 'danger' : 'textSecondary'}
+      align="right"
+    >
+      {`${count} / ${limit}`}
+    </Text>
+  );
+}

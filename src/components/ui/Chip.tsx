@@ -1,0 +1,100 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { ColorName } from '@/design/palette';
+import { getHitSlop } from '@/design/sizes';
+
+import { chipHeight, useStyles } from './Chip.styles';
+import { formatCount } from './formatCount';
+import { Icon, type IconComponent } from './Icon';
+import { IconButton } from './IconButton';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+const contentColors = {
+  outlined: 'text',
+  tonal: 'primaryText',
+  selected: 'onPrimary',
+} satisfies Record<string, ColorName>;
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  variant?: 'outlined' | 'tonal';
+  /** When set, to either value, the chip has the `radio` role. Otherwise it is a `button`. */
+  isSelected?: boolean;
+  count?: number;
+  icon?: IconComponent;
+  /** An element before the label, such as an avatar. */
+  leading?: ReactNode;
+  /** Adds a second button, which is named by `dismissLabel`. */
+  onDismiss?: () => void;
+  dismissLabel?: string;
+  isDisabled?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  onPress,
+  variant = 'outlined',
+  isSelected,
+  count,
+  icon,
+  leading,
+  onDismiss,
+  dismissLabel = `Remove ${label}`,
+  isDisabled,
+  'aria-label': accessibleName = count === undefined ? label : `${label}, ${count}`,
+  style,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const appearance = isSelected ? 'selected' : variant;
+  const color = contentColors[appearance];
+  return (
+    <View style={[styles.chip, styles[appearance], style]}>
+      <Pressable
+        role={isSelected === undefined ? 'button' : 'radio'}
+        aria-checked={isSelected}
+        aria-label={accessibleName}
+        isDisabled={isDisabled}
+        hitSlop={{ top: getHitSlop(chipHeight), bottom: getHitSlop(chipHeight) }}
+        onPress={() => onPress()}
+        style={[
+          styles.content,
+          Boolean(leading) && styles.withLeading,
+          onDismiss && styles.withDismiss,
+        ]}
+      >
+        {leading}
+        {icon && <Icon icon={icon} size="sm" color={color} />}
+        <Text
+          variant="callout"
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text variant="callout" weight="medium" color={isSelected ? color : 'textSecondary'}>
+            {formatCount(count)}
+          </Text>
+        )}
+      </Pressable>
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          label={dismissLabel}
+          size={chipHeight}
+          iconSize="xs"
+          color={color}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { Tone } from '@/design/tones';
+
+import { useStyles } from './EmptyState.styles';
+import type { IconComponent } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Illustration, type IllustrationName } from './Illustration/Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  title: string;
+  description?: string;
+  illustration?: IllustrationName;
+  /** For denied and error states, in place of `illustration`. */
+  icon?: IconComponent;
+  iconTone?: Tone;
+  /** The action buttons, in a centered column. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  title,
+  description,
+  illustration,
+  icon,
+  iconTone,
+  children,
+}: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {illustration && <Illustration name={illustration} />}
+      {icon && <IconCircle icon={icon} size={104} tone={iconTone} />}
+      <View style={styles.labels}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        {description !== undefined && (
+          <Text color="textSecondary" align="center">
+            {description}
+          </Text>
+        )}
+      </View>
+      {Boolean(children) && <View style={styles.actions}>{children}</View>}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { useStyles } from './HighlightedText.styles';
+import { splitByRanges, type TextRange } from './splitByRanges';
+import { Text, type TextProps } from './Text';
+
+interface HighlightedTextProps extends Omit<TextProps, 'children'> {
+  text: string;
+  ranges: readonly TextRange[];
+}
+
+export function HighlightedText({
+  text,
+  ranges,
+  ...textProps
+}: HighlightedTextProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text {...textProps}>
+      {splitByRanges(text, ranges).map((segment, index) =>
+        segment.isInRange ? (
+          <Text key={index} weight="semibold" color="text" style={styles.match}>
+            {segment.text}
+          </Text>
+        ) : (
+          segment.text
+        ),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from './ListRow.styles';
+import { Pressable } from './Pressable';
+import { SelectionMark } from './SelectionMark';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A non-interactive element at the end of the row, such as a tag or a badge. */
+  trailing?: ReactNode;
+  /** A control at the end of the row, rendered outside the row's own touch target. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** A `checkbox` or `radio` row ends with a mark that shows `isSelected`. */
+  role?: 'button' | 'checkbox' | 'radio';
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  isDisabled,
+  'aria-label': accessibleName = title,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const isSelectable = role !== 'button';
+  const contentStyle = [styles.content, Boolean(action) && styles.withAction];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.labels}>
+        <Text weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {isSelectable && <SelectionMark isSelected={isSelected} />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role={role}
+          aria-label={accessibleName}
+          aria-checked={isSelectable ? isSelected : undefined}
+          accessibilityHint={subtitle}
+          feedback="highlight"
+          isDisabled={isDisabled}
+          onPress={() => onPress()}
+          style={contentStyle}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { buildStyles } from '@/design/buildStyles';
+import { radius } from '@/design/radius';
+import { minTouchTarget } from '@/design/sizes';
+import { spacing } from '@/design/spacing';
+
+export const useStyles = buildStyles(({ colors, elevation }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    marginBottom: spacing.sm,
+  },
+  snackbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radius.control,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: elevation.raised,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  action: {
+    minWidth: minTouchTarget,
+    minHeight: minTouchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+}));

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationsMs } from '@/design/motion';
+
+import { Pressable } from '../Pressable';
+import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
+import { useStyles } from './Snackbar.styles';
+
+const enteringAnimation = FadeInDown.duration(durationsMs.normal);
+
+export interface SnackbarContent {
+  message: string;
+  actions?: readonly { label: string; onPress: () => void }[];
+}
+
+interface SnackbarProps extends SnackbarContent {
+  /** The distance to keep from the keyboard or the bottom inset. */
+  offsetDp: number;
+  onHide: () => void;
+}
+
+export function Snackbar({ message, actions = [], offsetDp, onHide }: SnackbarProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement([message, ...actions.map((action) => action.label)].join('. '));
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + offsetDp }]}
+    >
+      <Animated.View entering={enteringAnimation} style={styles.snackbar}>
+        <Text role="status" variant="callout" color="inverseText" style={styles.message}>
+          {message}
+        </Text>
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Pressable
+              key={label}
+              onPress={() => {
+                onHide();
+                onPress();
+              }}
+              style={styles.action}
+            >
+              <Text variant="callout" weight="semibold" color="inverseAction">
+                {label}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}

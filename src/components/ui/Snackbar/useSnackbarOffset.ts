@@ -1,0 +1,13 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useSnackbar } from './SnackbarProvider';
+
+/**
+ * Keeps snackbars above a bottom bar while the caller's screen is focused.
+ * `heightDp` is the bar's height without the bottom safe-area inset. The largest offset applies.
+ */
+export function useSnackbarOffset(heightDp: number): void {
+  const { addOffset } = useSnackbar();
+  useFocusEffect(useCallback(() => addOffset(heightDp), [addOffset, heightDp]));
+}

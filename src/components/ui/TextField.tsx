@@ -1,0 +1,120 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { CharacterCounter } from './CharacterCounter';
+import { Icon, type IconComponent } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useStyles } from './TextField.styles';
+import { TextInput, type TextInputProps } from './TextInput';
+import { useAnnouncement } from './useAnnouncement';
+
+const passwordInputProps: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
+  /** The accessible name, and the default placeholder unless `isLabelVisible` is set. */
+  label: string;
+  isLabelVisible?: boolean;
+  icon?: IconComponent;
+  error?: string | null;
+  /** Shown under the field while there is no error. */
+  hint?: string;
+  isPassword?: boolean;
+  /** Shows a counter of code points. Longer text is kept, for the form to reject. */
+  characterLimit?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  isLabelVisible = false,
+  icon,
+  error,
+  hint,
+  isPassword = false,
+  characterLimit,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const { multiline, value = '' } = inputProps;
+  return (
+    <View style={[styles.field, style]}>
+      {isLabelVisible && (
+        <Text aria-hidden variant="footnote" weight="semibold" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.frame,
+          multiline && styles.multilineFrame,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
+        <View style={[styles.inputRow, !multiline && styles.singleLineRow]}>
+          {icon && (
+            <View style={styles.icon}>
+              <Icon icon={icon} color="textSecondary" />
+            </View>
+          )}
+          <TextInput
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            placeholder={isLabelVisible ? undefined : label}
+            secureTextEntry={isPassword && !isPasswordVisible}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, multiline && styles.multilineInput]}
+            {...(isPassword && passwordInputProps)}
+            {...inputProps}
+          />
+        </View>
+        {isPassword && (
+          <IconButton
+            icon={isPasswordVisible ? EyeOff : Eye}
+            label={isPasswordVisible ? 'Hide password' : 'Show password'}
+            iconSize="md"
+            color="textSecondary"
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+            style={styles.revealButton}
+          />
+        )}
+        {characterLimit !== undefined && <CharacterCounter text={value} limit={characterLimit} />}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+function FieldMessage({
+  error,
+  hint,
+}: Pick<TextFieldProps, 'error' | 'hint'>): ReactElement | null {
+  useAnnouncement(error);
+  if (error) {
+    return (
+      <Text role="alert" variant="footnote" color="danger">
+        {error}
+      </Text>
+    );
+  }
+  return hint ? (
+    <Text variant="footnote" color="textSecondary">
+      {hint}
+    </Text>
+  ) : null;
+}
