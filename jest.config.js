@@ -1,0 +1,56 @@
+/** Returns the configuration that every project of `platform` shares. */
+function createProject(platform) {
+  return {
+    // Projects with the same id share one transform cache.
+    id: `baton-${platform}`,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/jest/transformer.js', { platform }] },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '<rootDir>/test/support/jest/mockNativeModules.js',
+    ],
+    moduleNameMapper: {
+      // With the React Native build of axios, responses have `data: undefined` under Node.
+      '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+      // This is the build of joi that Metro bundles.
+      '^joi$': '<rootDir>/node_modules/joi/dist/joi-browser.min.js',
+      // These packages resolve to ES modules under the `react-native` export condition.
+      '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^uuid$': require.resolve('uuid'),
+    },
+  };
+}
+
+const serverLifecycle = {
+  globalSetup: '<rootDir>/test/support/jest/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/support/jest/globalTeardown.ts',
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // React Native loads modules on first use, so the first test of a file also transforms them.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...createProject('ios'),
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...createProject('ios'),
+      ...serverLifecycle,
+      displayName: 'ios',
+      testMatch: ['<rootDir>/test/{acceptance,integration}/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...createProject('android'),
+      ...serverLifecycle,
+      displayName: 'android',
+      testMatch: ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}'],
+    },
+  ],
+};

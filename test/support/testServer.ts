@@ -1,0 +1,71 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, openSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
+
+const serverDirectory = path.resolve(__dirname, '../../server');
+const buildDirectory = path.resolve(__dirname, '../../build');
+const executablePath = path.join(buildDirectory, 'baton-dev');
+const startTimeoutMs = 60_000;
+const pollIntervalMs = 50;
+
+interface TestServerOptions {
+  port: number;
+  hasDemoContent: boolean;
+  /** The file in build/ that receives the server's output. */
+  logFileName: string;
+}
+
+export interface TestServer {
+  url: string;
+  /** Resolves after the server has dropped its database and exited. */
+  stop: () => Promise<void>;
+}
+
+export function buildTestServer(): void {
+  execFileSync('go', ['build', '-buildvcs=false', '-o', executablePath, './dev'], {
+    cwd: serverDirectory,
+    stdio: 'inherit',
+  });
+}
+
+function isHealthy(url: string): Promise<boolean> {
+  return fetch(`${url}/health`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+/** Starts the output of `buildTestServer` on a new database and waits until it is healthy. */
+export async function startTestServer(options: TestServerOptions): Promise<TestServer> {
+  const url = `http://127.0.0.1:${options.port}`;
+  if (await isHealthy(url)) {
+    throw new Error(`another server is listening: url=${url}`);
+  }
+
+  const logPath = path.join(buildDirectory, options.logFileName);
+  const logFile = openSync(logPath, 'w');
+  const server = spawn(executablePath, ['-temporary-database', `-demo=${options.hasDemoContent}`], {
+    cwd: serverDirectory,
+    env: { ...process.env, PORT: String(options.port) },
+    stdio: ['ignore', logFile, logFile],
+  });
+  closeSync(logFile);
+  const exitEvent = once(server, 'exit');
+
+  async function stop(): Promise<void> {
+    server.kill('SIGTERM');
+    await exitEvent;
+  }
+
+  const deadline = Date.now() + startTimeoutMs;
+  while (!(await isHealthy(url))) {
+    if (server.exitCode !== null || Date.now() > deadline) {
+      await stop();
+      throw new Error(`the server did not start: url=${url}\n${readFileSync(logPath, 'utf8')}`);
+    }
+    await delay(pollIntervalMs);
+  }
+  return { url, stop };
+}
