@@ -23,6 +23,14 @@ export function applyTextEdit(draft: MentionDraft, text: string): MentionDraft {
       mentions.push(mention);
     } else if (mention.start >= suffixStart && mention.start + offset >= previousEnd) {
       mentions.push(shiftMention(mention, offset));
+    } else if (mention.start >= prefixEnd) {
+      // Dictation and proofreading can change text on both sides of a mention in one edit.
+      const label = draft.text.slice(mention.start, mention.end);
+      const start = text.indexOf(label, Math.max(prefixEnd, previousEnd));
+      const isInEditedRange = start !== -1 && start < suffixStart + offset;
+      if (isInEditedRange && !isWordCharacter(text.charAt(start + label.length))) {
+        mentions.push(shiftMention(mention, start - mention.start));
+      }
     }
   }
   return { text, mentions };

@@ -15,7 +15,7 @@ export function compilePattern(source: string): RegExp {
 export const PREPOSITION = joinAlternatives('(?:due )?(?:by|on|at|before)', 'due:?');
 
 const FULL_WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
-export const SHORT_WEEKDAY = '(?:mon|tues?|wed|thu(?:rs?)?|fri|sat|sun)';
+export const SHORT_WEEKDAY = '(?:mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)';
 export const WEEKDAY = joinAlternatives(FULL_WEEKDAY, `${SHORT_WEEKDAY}\\b\\.?`);
 
 const MONTH = joinAlternatives(
@@ -27,10 +27,8 @@ const MONTH_AND_DAY = joinAlternatives(
   `(?:the )?${DAY_OF_MONTH}(?: of |\\.? ?)${MONTH}`,
   `${MONTH} ?(?:the )?${DAY_OF_MONTH}`,
 );
-export const DATE = joinAlternatives(
-  `${MONTH_AND_DAY}(?:,? (?:19|20)\\d{2})?`,
-  '\\d{4}-\\d{2}-\\d{2}',
-);
+const ISO_DATE = '\\d{4}-(?:0[1-9]|1[0-2])-\\d{2}';
+export const DATE = joinAlternatives(`${MONTH_AND_DAY}(?:,? (?:19|20)\\d{2})?`, ISO_DATE);
 
 const COUNT = joinAlternatives(
   '\\d{1,3} ?',
@@ -43,7 +41,7 @@ const WEEKS = `${COUNT}weeks?`;
 export const TIME_DURATION = `in ${joinAlternatives(`${HOURS}(?: ?(?:and )?${MINUTES})?`, MINUTES)}`;
 const DAY_DURATION = `in ${joinAlternatives(`${WEEKS}(?: (?:and )?${DAYS})?`, DAYS)}`;
 
-const RELATIVE_DAY = joinAlternatives('today|tonight|(?:(?:the )?day after )?tomorrow|tmrw?');
+const RELATIVE_DAY = joinAlternatives('today|tonight|(?:(?:the )?day after )?tomm?orr?ow|tmrw?');
 export const DAY = joinAlternatives(
   `(?:${WEEKDAY},? )?${DATE}`,
   `(?:this|next) week,? (?:on )?${WEEKDAY}`,
@@ -59,11 +57,14 @@ export const TIME = joinAlternatives(
   '\\d{1,2}:\\d{2}',
   '(?:12 )?(?:noon|midday|midnight)',
 );
-const BARE_HOUR = "\\d{1,2}(?: ?o['’]?clock)?";
+const O_CLOCK = "(?: ?o['’]?clock)?";
+const BARE_HOUR = `\\d{1,2}${O_CLOCK}`;
+/** For positions where a larger number is a quantity: "cut the order by 20 tomorrow". */
+const BARE_HOUR_TO_12 = `(?:1[0-2]|[1-9])${O_CLOCK}`;
 const END_OF_DAY = '(?:eod|end of (?:the )?day)';
 
-const TIME_PREPOSITION = ',? (?:(?:at|by|before) |@ ?)';
-const SEPARATOR = joinAlternatives(TIME_PREPOSITION, ', ?', ' [-–—] ', ' ');
+const TIME_PREPOSITION = ',? (?:(?:(?:due )?(?:at|by|before)|due|(?:at )?around) |@ ?)';
+const SEPARATOR = joinAlternatives(TIME_PREPOSITION, ', ?', ': ', ' [-–—] ', ' ');
 const DAY_WITH_PERIOD = joinAlternatives(
   `${DAY}(?: (?:in the |at )?${DAY_PERIOD})?`,
   'this (?:morning|afternoon|evening)',
@@ -72,9 +73,9 @@ const TIME_AFTER_DAY = joinAlternatives(`${SEPARATOR}${TIME}`, `${TIME_PREPOSITI
 
 export const DAY_AND_TIME = joinAlternatives(
   `${DAY_WITH_PERIOD}(?:${TIME_AFTER_DAY}(?: (?:in the|at) ${DAY_PERIOD})?)?`,
-  `${joinAlternatives(RELATIVE_DAY, FULL_WEEKDAY)} (?:1[0-2]|[1-9])`,
+  `${joinAlternatives(RELATIVE_DAY, FULL_WEEKDAY)}(?: ${DAY_PERIOD})? ${BARE_HOUR_TO_12}`,
   `${DAY}${SEPARATOR}${END_OF_DAY}`,
-  `${joinAlternatives(TIME, END_OF_DAY, `(?:at|by|before) ${BARE_HOUR}`)},? (?:on )?${DAY_WITH_PERIOD}`,
-  '\\d{4}-\\d{2}-\\d{2}t\\d{2}:\\d{2}',
+  `${joinAlternatives(TIME, END_OF_DAY, `(?:at|by|before) ${BARE_HOUR_TO_12}`)},? (?:on )?${DAY_WITH_PERIOD}`,
+  `${ISO_DATE}t\\d{2}:\\d{2}`,
   TIME,
 );

@@ -2,6 +2,7 @@ import type { TextRange } from '@/utils/text/TextRange';
 
 import {
   compilePattern,
+  DAY,
   DAY_AND_TIME,
   PREPOSITION,
   SHORT_WEEKDAY,
@@ -23,15 +24,17 @@ const SHORT_WEEKDAY_ONLY = compilePattern(`^${SHORT_WEEKDAY}$`);
 const TIME_ONLY = compilePattern(`^(?:${PREPOSITION} )?${TIME}$`);
 
 /** After these words a date is the task's subject: "notes from Monday", "move it to 3pm". */
-const SUBJECT_PREFIX = compilePattern(
+export const SUBJECT_PREFIX = compilePattern(
   '(?:^|\\s)(?:last|past|previous|every|every other|each|since|from|to|for|of|about|until|till|' +
     'through|after|between|than|and|or|the) $',
 );
 /** A time after these belongs to a day that is past or unsupported: "yesterday 5pm", "3/4 5pm". */
 const UNSUPPORTED_DAY_PREFIX = compilePattern(
   '\\b(?:yesterday|ago|daily|(?:last|next|every|each) (?:day|night|morning|week|weekend|month|year)|' +
-    'in \\w+ (?:months?|years?)|\\d+/\\d+|\\d+[.-]\\d+[.-]\\d{4}|the \\d+(?:st|nd|rd|th)),? $',
+    'in \\w+ (?:months?|years?)|\\d+/\\d+|\\d+[.-]\\d+[.-]\\d{4}|\\d{4}-\\d+-\\d+|' +
+    'the \\d+(?:st|nd|rd|th)),? $',
 );
+const DETACHED_DAY_PREFIX = compilePattern(`\\b${DAY}[\\s.;!?(–—-]+$`);
 const RANGE_PREFIX = compilePattern(`\\b(?:${TIME}|${WEEKDAY}) ?[-–—] ?$`);
 const HOLIDAY = compilePattern('\\b(?:(?:black|good) friday|cyber monday|easter (?:sun|mon)day)$');
 
@@ -52,7 +55,8 @@ export function findDeadlinePhrase(line: string): TextRange | null {
 }
 
 function isFalsePositive(prefix: string, phrase: string): boolean {
-  if (TIME_ONLY.test(phrase) && UNSUPPORTED_DAY_PREFIX.test(prefix)) return true;
+  const followsDay = UNSUPPORTED_DAY_PREFIX.test(prefix) || DETACHED_DAY_PREFIX.test(prefix);
+  if (followsDay && TIME_ONLY.test(phrase)) return true;
   if (LEADING_PREPOSITION.test(phrase)) return false;
   return (
     SHORT_WEEKDAY_ONLY.test(phrase) ||

@@ -1,6 +1,7 @@
 import type { Mention, MentionDraft } from '@/utils/mentions/MentionDraft';
 import type { TextRange } from '@/utils/text/TextRange';
 
+import { SUBJECT_PREFIX } from './findDeadlinePhrase';
 import {
   findTitleLineEnd,
   parseMaskedTaskInput,
@@ -11,6 +12,7 @@ import {
 /** Overwrites mentions, so that a name such as "@Joe Friday" is not read as a deadline. */
 const MENTION_MASK = '\uFFFC';
 const TRAILING_SEPARATOR = /^ *(?:[,;:]+|[–—-](?=\s|$))/;
+const TRAILING_PUNCTUATION = /^ *(?:[,;:!?]+|[.–—-]+(?=\s|$))/;
 const POSSESSIVE = /^['’]s\b/;
 const MENTION_LIST_WORD = /^(?:\(?cc|and)?[\uFFFC.,;:!?&+()]*$/i;
 
@@ -39,8 +41,12 @@ export function parseTaskDraft(draft: MentionDraft, options: TaskDraftOptions): 
   );
 
   const removedRanges = assigneeMention ? getRemovedRanges(text, assigneeMention) : [];
+  // Spaces would turn "for @Lena tomorrow" into "for tomorrow", which is not a deadline.
+  const blankRanges = removedRanges.filter(
+    ({ start }) => !SUBJECT_PREFIX.test(text.slice(0, start)),
+  );
   const maskedText = maskTrailingMentions(
-    maskRanges(maskRanges(text, mentions, MENTION_MASK), removedRanges, ' '),
+    maskRanges(maskRanges(text, mentions, MENTION_MASK), blankRanges, ' '),
   );
   const input = parseMaskedTaskInput({ text, maskedText, removedRanges }, options);
   return { ...input, assigneeId, watcherIds };
@@ -48,9 +54,12 @@ export function parseTaskDraft(draft: MentionDraft, options: TaskDraftOptions): 
 
 /** A possessive ("@Lena's notes") is part of the sentence, so it stays in the title. */
 function getRemovedRanges(text: string, { start, end }: Mention): TextRange[] {
+  const prefix = text.slice(0, start);
   const suffix = text.slice(end);
   if (POSSESSIVE.test(suffix)) return [];
-  return [{ start, end: end + (TRAILING_SEPARATOR.exec(suffix)?.[0].length ?? 0) }];
+  if (prefix.endsWith('(') && suffix.startsWith(')')) return [{ start: start - 1, end: end + 1 }];
+  const separator = prefix.trim() === '' ? TRAILING_PUNCTUATION : TRAILING_SEPARATOR;
+  return [{ start, end: end + (separator.exec(suffix)?.[0].length ?? 0) }];
 }
 
 function maskRanges(text: string, ranges: TextRange[], mask: string): string {

@@ -48,7 +48,8 @@ export function parseMaskedTaskInput(
     : findDeadline(maskedText.slice(0, lineEnd), options);
 
   const phraseRanges = deadline ? [includeFinalPunctuation(line, deadline.range)] : [];
-  const { title, overflow } = splitTitle(removeRanges(line, [...removedRanges, ...phraseRanges]));
+  const lineRanges = [...removedRanges, ...phraseRanges].filter(({ start }) => start < lineEnd);
+  const { title, overflow } = splitTitle(removeRanges(line, lineRanges));
   return {
     title,
     description: (overflow + text.slice(lineEnd)).trim(),

@@ -41,7 +41,12 @@ function resolveDate(dateText: string, today: CalendarDate): CalendarDate | null
   return isValidCalendarDate(date) ? date : null;
 }
 
-/** Removes the articles and periods that chrono-node leaves out of its match. */
+/** Rewrites the articles, periods and spellings that chrono-node does not read. */
 function normalizeDayText(text: string): string {
-  return text.replace(/the /g, '').replace(/\. ?/g, ' ').trim();
+  return text
+    .replace(/the /g, '')
+    .replace(/\. ?/g, ' ')
+    .replace(/tomm?orr?ow/, 'tomorrow')
+    .replace('weds', 'wed')
+    .trim();
 }

@@ -12,7 +12,7 @@ const LAST_NIGHT_HOUR = 5;
 
 const DURATION_PATTERN = compilePattern(`\\b${TIME_DURATION}$`);
 // The boundaries keep "30 jan" from matching in "14:30 jan 22", and "jan 5" in "22 jan 5pm".
-const DAY_PATTERN = compilePattern(`(?:^|\\s)(${DAY})(?=$|[\\s,]|t\\d)`);
+const DAY_PATTERN = compilePattern(`(?:^|\\s)(${DAY})(?=$|[\\s,]|:\\s|t\\d)`);
 const PERIOD_PATTERN = compilePattern(`(?:\\b|to)(${DAY_PERIOD})`);
 const TIME_PATTERN = compilePattern(`(?:\\b|t)(${TIME}|\\d{1,2})`);
 

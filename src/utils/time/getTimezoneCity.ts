@@ -27,10 +27,15 @@ function deriveCity(timezone: string): string {
   if (sign) return `GMT${sign === '+' ? '-' : '+'}${hours}`;
 
   const record = findTimezoneRecord(timezone);
-  const name = record && !timeZonesNames.includes(timezone) ? record.name : timezone;
-  const asciiCity = name.slice(name.lastIndexOf('/') + 1).replace(/_/g, ' ');
+  const location = getLocation(timezone);
+  const isCurrentLocation = timeZonesNames.some((name) => getLocation(name) === location);
+  const asciiCity = record && !isCurrentLocation ? getLocation(record.name) : location;
   const accentedCity = record?.mainCities.find(
     (city) => normalizeSearchText(city) === normalizeSearchText(asciiCity),
   );
   return accentedCity ?? asciiCity;
+}
+
+function getLocation(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replace(/_/g, ' ');
 }

@@ -15,14 +15,15 @@ export interface TimezoneOption {
 interface IndexEntry {
   option: TimezoneOption;
   cityKey: string;
+  descriptionKey: string;
   searchKey: string;
 }
 
 let searchIndex: IndexEntry[] | undefined;
 
 /**
- * Finds timezones by word prefixes of a city, country, zone name or abbreviation. Zones named after
- * a matching city come first; a blank `query` returns every zone, ordered by city.
+ * Finds timezones by word prefixes of a city, country, zone name or abbreviation. Matches of the
+ * city rank first, then of the country; a blank `query` returns every zone, ordered by city.
  */
 export function searchTimezones(query: string): TimezoneOption[] {
   searchIndex ??= buildSearchIndex();
@@ -31,10 +32,13 @@ export function searchTimezones(query: string): TimezoneOption[] {
   const matches = searchIndex.filter(({ searchKey }) =>
     terms.every((term) => searchKey.includes(` ${term}`)),
   );
-  return [
+  const rankedMatches = new Set([
     ...matches.filter(({ cityKey }) => cityKey.startsWith(queryKey)),
-    ...matches.filter(({ cityKey }) => !cityKey.startsWith(queryKey)),
-  ].map(({ option }) => option);
+    ...matches.filter(({ descriptionKey }) => descriptionKey.startsWith(queryKey)),
+    ...matches.filter(({ descriptionKey }) => descriptionKey.includes(` ${queryKey}`)),
+    ...matches,
+  ]);
+  return Array.from(rankedMatches, ({ option }) => option);
 }
 
 /** Reads `rawTimeZones`, because `getTimeZones()` constructs a formatter for each of 300 zones. */
@@ -61,6 +65,7 @@ function buildIndexEntry(option: TimezoneOption, keywords: string[]): IndexEntry
   return {
     option,
     cityKey: buildKey(option.city),
+    descriptionKey: buildKey(option.description),
     searchKey: ` ${buildKey([option.city, option.description, ...keywords].join(' '))}`,
   };
 }
