@@ -26,9 +26,7 @@ export function resolveTypedMentions(
   const nameIndex = buildNameIndex(participants);
   const typedMentions: Mention[] = [];
   for (const start of triggerIndexes) {
-    if (start < (typedMentions.at(-1)?.end ?? 0)) continue;
-    const nextMention = draft.mentions.find((mention) => mention.start > start);
-    const match = matchName(draft.text.slice(start + 1, nextMention?.start), nameIndex);
+    const match = matchName(draft.text.slice(start + 1), nameIndex);
     if (match) typedMentions.push({ userId: match.userId, start, end: start + 1 + match.length });
   }
   const mentions = [...draft.mentions, ...typedMentions];
@@ -49,7 +47,7 @@ function buildNameIndex(participants: readonly MentionCandidate[]): NameIndex {
 
 function matchName(text: string, nameIndex: NameIndex): { userId: string; length: number } | null {
   const [head] = splitAtCodePoint(text, LIMITS.maxDisplayNameLength);
-  const [line = ''] = head.split('\n', 1);
+  const [line = ''] = head.split(/[\n@]/, 1);
   for (let length = line.length; length > 0; length -= 1) {
     if (!isNameBoundary(text, length)) continue;
     const userIds = nameIndex.get(splitSearchTerms(text.slice(0, length)).join(' ')) ?? [];

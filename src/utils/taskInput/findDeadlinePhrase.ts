@@ -21,6 +21,7 @@ const TRAILING_PHRASE = compilePattern(
 );
 const LEADING_PREPOSITION = compilePattern(`^(?:${PREPOSITION}|in) `);
 const SHORT_WEEKDAY_ONLY = compilePattern(`^${SHORT_WEEKDAY}$`);
+const TRAILING_DUE_TIME = compilePattern(` ((?:due (?:by |at )?|by |before )${TIME})$`);
 const TIME_ONLY = compilePattern(`^(?:${PREPOSITION} )?${TIME}$`);
 
 /** After these words a date is the task's subject: "notes from Monday", "move it to 3pm". */
@@ -34,7 +35,8 @@ const UNSUPPORTED_DAY_PREFIX = compilePattern(
     'in \\w+ (?:months?|years?)|\\d+/\\d+|\\d+[.-]\\d+[.-]\\d{4}|\\d{4}-\\d+-\\d+|' +
     'the \\d+(?:st|nd|rd|th)),? $',
 );
-const DETACHED_DAY_PREFIX = compilePattern(`\\b${DAY}[\\s.;!?(–—-]+$`);
+/** In "Friday; 5pm" the time alone would be due today, so it does not count. */
+const DETACHED_DAY_PREFIX = compilePattern(`\\b${DAY} ?[.;!?(–—-]+ ?$`);
 const RANGE_PREFIX = compilePattern(`\\b(?:${TIME}|${WEEKDAY}) ?[-–—] ?$`);
 const HOLIDAY = compilePattern('\\b(?:(?:black|good) friday|cyber monday|easter (?:sun|mon)day)$');
 
@@ -42,7 +44,7 @@ const HOLIDAY = compilePattern('\\b(?:(?:black|good) friday|cyber monday|easter 
 export function findDeadlinePhrase(line: string): TextRange | null {
   const content = trimEndMatching(line, PUNCTUATION);
   const searchWindow = content.slice(-SEARCH_WINDOW_LENGTH);
-  const phrase = TRAILING_PHRASE.exec(searchWindow)?.[1];
+  const phrase = matchTrailingPhrase(searchWindow);
   if (phrase === undefined) return null;
 
   const start = content.length - phrase.length;
@@ -54,14 +56,19 @@ export function findDeadlinePhrase(line: string): TextRange | null {
   return { start, end: content.length };
 }
 
+/** In "notes from Monday by 5pm" the day is the subject, so the phrase is only "by 5pm". */
+function matchTrailingPhrase(text: string): string | undefined {
+  const phrase = TRAILING_PHRASE.exec(text)?.[1];
+  if (phrase === undefined || LEADING_PREPOSITION.test(phrase)) return phrase;
+  const isSubject = SUBJECT_PREFIX.test(text.slice(0, -phrase.length));
+  return isSubject ? TRAILING_DUE_TIME.exec(phrase)?.[1] : phrase;
+}
+
 function isFalsePositive(prefix: string, phrase: string): boolean {
   const followsDay = UNSUPPORTED_DAY_PREFIX.test(prefix) || DETACHED_DAY_PREFIX.test(prefix);
   if (followsDay && TIME_ONLY.test(phrase)) return true;
   if (LEADING_PREPOSITION.test(phrase)) return false;
   return (
-    SHORT_WEEKDAY_ONLY.test(phrase) ||
-    SUBJECT_PREFIX.test(prefix) ||
-    RANGE_PREFIX.test(prefix) ||
-    HOLIDAY.test(prefix + phrase)
+    SHORT_WEEKDAY_ONLY.test(phrase) || RANGE_PREFIX.test(prefix) || HOLIDAY.test(prefix + phrase)
   );
 }

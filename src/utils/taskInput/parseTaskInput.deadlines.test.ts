@@ -17,6 +17,7 @@ describeInDeviceTimezones('parseTaskInput', () => {
     ["Send Monday's notes Friday", "Send Monday's notes", '01-15T18:00'],
     ['Review notes from Monday tomorrow', 'Review notes from Monday', '01-13T18:00'],
     ['Review budget for March by 5pm', 'Review budget for March', '01-12T17:00'],
+    ['Send notes from Monday by 5pm', 'Send notes from Monday', '01-12T17:00'],
     ['Review chapter 3 March 5', 'Review chapter 3', '03-05T18:00'],
     ['Fix bug 12 tomorrow', 'Fix bug 12', '01-13T18:00'],
     ['Check in tomorrow', 'Check in', '01-13T18:00'],
