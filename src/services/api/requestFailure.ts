@@ -1,0 +1,37 @@
+import { AxiosError, isAxiosError } from 'axios';
+
+import type { Error as ErrorBody, ErrorCode } from './generated';
+
+export type FailureCode = ErrorCode | 'network' | 'timeout';
+
+export interface RequestFailure {
+  code: FailureCode;
+  /** Absent if no response arrived. */
+  status?: number;
+  field?: string;
+}
+
+export function getFailure(error: unknown): RequestFailure {
+  if (!isAxiosError<Partial<ErrorBody> | null>(error)) {
+    return { code: 'internal' };
+  }
+  if (!error.response) {
+    return { code: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network' };
+  }
+  // A proxy in front of the server answers with a body of its own, which has no code.
+  const { status, data } = error.response;
+  return { code: data?.code ?? 'internal', status, field: data?.field };
+}
+
+const refusalStatuses = [403, 404, 409, 413, 422];
+
+/** A refusal is the server's final answer: repeating the same request cannot succeed. */
+export function isRefusal(failure: RequestFailure | undefined): boolean {
+  return failure?.code !== 'internal' && refusalStatuses.includes(failure?.status ?? 0);
+}
+
+/** Reports whether the requested resource does not exist or is closed to the user. */
+export function isAccessError(error: unknown): boolean {
+  const failure = getFailure(error);
+  return isRefusal(failure) && (failure.status === 403 || failure.status === 404);
+}

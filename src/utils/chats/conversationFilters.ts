@@ -1,0 +1,30 @@
+import type { ConversationFilter, ConversationSummary } from '@/services/api/generated';
+import { compareStrings } from '@/utils/sorting/compare';
+
+const filterPredicates: Record<ConversationFilter, (summary: ConversationSummary) => boolean> = {
+  all: (summary) => !summary.isArchived,
+  unread: (summary) =>
+    !summary.isArchived &&
+    summary.unreadCount > 0 &&
+    (!summary.isMuted || summary.hasUnreadMention),
+  groups: (summary) => !summary.isArchived && summary.kind === 'group',
+  archived: (summary) => summary.isArchived,
+};
+
+export function matchesConversationFilter(
+  summary: ConversationSummary,
+  filter: ConversationFilter,
+): boolean {
+  const isListed = summary.kind !== 'task' && summary.lastMessageAt !== undefined;
+  return isListed && filterPredicates[filter](summary);
+}
+
+export function compareByLastMessage(
+  first: ConversationSummary,
+  second: ConversationSummary,
+): number {
+  return (
+    compareStrings(second.lastMessageAt ?? '', first.lastMessageAt ?? '') ||
+    compareStrings(second.conversationId, first.conversationId)
+  );
+}
