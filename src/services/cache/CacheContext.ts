@@ -1,0 +1,10 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { BatonApi } from '@/services/api/generated';
+
+/** One signed-in user's cache, with the API that fills it. */
+export interface CacheContext {
+  userId: string;
+  api: BatonApi;
+  queryClient: QueryClient;
+}

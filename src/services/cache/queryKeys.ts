@@ -1,0 +1,32 @@
+import type { ConversationFilter, TaskFilter } from '@/services/api/generated';
+
+/** The first element of a key decides how `cacheSnapshot.ts` persists its data. */
+export const queryKeys = {
+  profile: ['profile'],
+  workspaces: ['workspaces'],
+  members: (workspaceId: string) => ['members', workspaceId],
+  invitations: (workspaceId: string) => ['transient', workspaceId, 'invitations'],
+  counts: (workspaceId: string) => ['counts', workspaceId],
+  ratings: (workspaceId: string) => ['ratings', workspaceId],
+
+  taskList: (workspaceId: string, filter: TaskFilter) => ['list', workspaceId, 'tasks', filter],
+  chatList: (workspaceId: string, filter: ConversationFilter) => [
+    'list',
+    workspaceId,
+    'chats',
+    filter,
+  ],
+  feedList: (workspaceId: string) => ['list', workspaceId, 'feed'],
+
+  history: (conversationId: string) => ['history', conversationId],
+  taskRequest: (taskId: string) => ['transient', taskId, 'task'],
+  conversationRequest: (conversationId: string) => ['transient', conversationId, 'conversation'],
+  rangeRequest: (conversationId: string, anchorId: string) => [
+    'transient',
+    conversationId,
+    'range',
+    anchorId,
+  ],
+  /** The prefix of every query that holds copies of messages: search, saved and shared items. */
+  messageResults: ['transient', 'messageResults'],
+} as const;

@@ -1,0 +1,10 @@
+import { isRefusal } from '@/services/api/requestFailure';
+
+import type { CommandType, OutboxEntry } from '../commands';
+
+const creationTypes: CommandType[] = ['createTask', 'createGroup', 'sendMessage'];
+
+/** A refused change is rolled back. A refused creation stays on screen, marked as not sent. */
+export function isDisplayed(entry: OutboxEntry): boolean {
+  return !isRefusal(entry.failure) || creationTypes.includes(entry.command.type);
+}

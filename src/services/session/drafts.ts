@@ -1,0 +1,11 @@
+/** What the user typed in a conversation and has not sent. */
+export interface ConversationDraft {
+  text: string;
+}
+
+export interface Drafts {
+  /** By conversation id. */
+  conversations: Record<string, ConversationDraft>;
+}
+
+export const emptyDrafts: Drafts = { conversations: {} };

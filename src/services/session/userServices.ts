@@ -1,0 +1,94 @@
+import type { StoreApi } from 'zustand';
+
+import { createApi } from '@/services/api/createApi';
+import type { Profile, Session } from '@/services/api/generated';
+import { applyServerEvent } from '@/services/cache/applyServerEvent';
+import type { CacheContext } from '@/services/cache/CacheContext';
+import { restoreCache, startCachePersistence } from '@/services/cache/cachePersistence';
+import { createQueryClient } from '@/services/cache/createQueryClient';
+import { refreshQueries } from '@/services/cache/refreshQueries';
+import type { DeviceServices, RealtimeSocket } from '@/services/device/DeviceServices';
+import { Outbox } from '@/services/outbox/Outbox';
+import { loadEntries } from '@/services/outbox/outboxStorage';
+import { sendCommand } from '@/services/outbox/sendCommand';
+import {
+  createConnectionStore,
+  startConnection,
+  type ConnectionStore,
+} from '@/services/realtime/connection';
+import { TypingTracker } from '@/services/realtime/TypingTracker';
+
+import { emptyDrafts, type Drafts } from './drafts';
+import { loadPersistedStore } from './loadPersistedStore';
+import { openUserStorage, type UserStorage } from './userStorage';
+
+interface Preferences {
+  /** The workspace that was open last. */
+  workspaceId?: string;
+}
+
+/** Everything that exists once per signed-in user. None of it is shared with the next user. */
+export interface UserServices extends CacheContext {
+  /** The profile at sign-in. `useProfile` returns the current one. */
+  initialProfile: Profile;
+  storage: UserStorage;
+  socket: RealtimeSocket;
+  connection: ConnectionStore;
+  typing: TypingTracker;
+  outbox: Outbox;
+  drafts: StoreApi<Drafts>;
+  preferences: StoreApi<Preferences>;
+  stop: () => void;
+}
+
+export async function startUserServices(
+  device: DeviceServices,
+  { token: sessionToken, profile }: Session,
+  onSessionExpired: () => void,
+): Promise<UserServices> {
+  const storage = openUserStorage(device.storage, profile.id);
+  const api = createApi(device.apiUrl, { sessionToken, onSessionExpired });
+  const queryClient = createQueryClient();
+  const cache: CacheContext = { userId: profile.id, api, queryClient };
+  const [entries, drafts, preferences] = await Promise.all([
+    loadEntries(storage),
+    loadPersistedStore(storage, 'drafts', emptyDrafts),
+    loadPersistedStore<Preferences>(storage, 'preferences', {}),
+    restoreCache(queryClient, storage),
+  ]);
+
+  const socket = device.createSocket(device.apiUrl, sessionToken);
+  const connection = createConnectionStore();
+  const typing = new TypingTracker(socket, device.clock, profile.id);
+  const outbox = new Outbox(entries, {
+    device,
+    storage,
+    connection,
+    sendEntry: async ({ clientId, command }) => {
+      const events = await sendCommand(api, clientId, command);
+      events.forEach((event) => applyServerEvent(cache, event));
+    },
+  });
+
+  const stopFunctions = [
+    // A refusal means that the cache is behind the server.
+    outbox.subscribeToRefusals(() => void refreshQueries(queryClient)),
+    outbox.startSending(),
+    startConnection(connection, socket, cache, device),
+    startCachePersistence(queryClient, storage, device),
+    storage.close,
+    () => queryClient.clear(),
+  ];
+  return {
+    ...cache,
+    initialProfile: profile,
+    storage,
+    socket,
+    connection,
+    typing,
+    outbox,
+    drafts,
+    preferences,
+    stop: () => stopFunctions.forEach((stopFunction) => stopFunction()),
+  };
+}
