@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { getHitSlop } from '@/design/sizes';
+import { useUnsentEntries } from '@/hooks/outbox/useUnsentEntries';
+import { useUserServices } from '@/hooks/session/useUserServices';
+import type { OutboxEntry } from '@/services/outbox/commands';
+import { formatCount } from '@/utils/text/formatCount';
+
+import { commandLabels } from './commandLabels';
+import { bannerHeight, useStyles } from './ConnectionBanner.styles';
+import { FailedEntrySheet } from './FailedEntrySheet';
+
+interface BannerProps {
+  entries: OutboxEntry[];
+  style?: StyleProp<ViewStyle>;
+}
+
+function formatOfflineText(entries: OutboxEntry[]): string {
+  if (entries.length === 0) {
+    return 'Offline';
+  }
+  const areMessages = entries.every(
+    ({ command }) => commandLabels[command.type] === commandLabels.sendMessage,
+  );
+  return `Offline · ${formatCount(entries.length, areMessages ? 'message' : 'change')} will send when you’re back`;
+}
+
+function OfflineBanner({ entries, style }: BannerProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible role="status" style={[styles.banner, styles.offline, style]}>
+      <Icon icon={WifiOff} size="xs" color="inverseText" />
+      <Text variant="footnote" weight="semibold" color="inverseText" style={styles.text}>
+        {formatOfflineText(entries)}
+      </Text>
+    </View>
+  );
+}
+
+function FailureBanner({ entries, style }: BannerProps): ReactElement {
+  const styles = useStyles();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Pressable
+        hitSlop={getHitSlop(bannerHeight)}
+        onPress={() => setIsSheetOpen(true)}
+        style={[styles.banner, styles.failure, style]}
+      >
+        <Icon icon={CircleAlert} size="xs" color="danger" />
+        <Text variant="footnote" weight="semibold" color="danger" style={styles.text}>
+          {`${formatCount(entries.length, 'item')} not sent · Review`}
+        </Text>
+      </Pressable>
+      <FailedEntrySheet
+        entries={entries}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+/** The slim banner under a header: the app is offline, or something was not sent. */
+export function ConnectionBanner({ style }: Pick<BannerProps, 'style'>): ReactElement | null {
+  const isOffline = useStore(useUserServices().connection, ({ status }) => status === 'offline');
+  const entries = useUnsentEntries();
+  if (isOffline) {
+    return <OfflineBanner entries={entries.filter((entry) => !entry.failure)} style={style} />;
+  }
+  const failedEntries = entries.filter((entry) => entry.failure);
+  return failedEntries.length > 0 ? <FailureBanner entries={failedEntries} style={style} /> : null;
+}

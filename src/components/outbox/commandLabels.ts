@@ -1,0 +1,26 @@
+import type { CommandType } from '@/services/outbox/commands';
+
+/** What the user calls each command. One without a label is bookkeeping, and is never shown. */
+export const commandLabels: Record<CommandType, string | undefined> = {
+  createTask: 'New task',
+  updateTask: 'Task edit',
+  performTaskAction: 'Task update',
+  addWatchers: 'New watchers',
+  removeWatcher: 'Watcher removal',
+  rateTask: 'Rating',
+  createDirectConversation: undefined,
+  createGroup: 'New group',
+  renameGroup: 'Group name',
+  addParticipants: 'New group members',
+  removeParticipant: 'Group member removal',
+  updateConversationSettings: 'Chat setting',
+  markConversationRead: undefined,
+  setPinnedMessage: 'Pinned message',
+  sendMessage: 'Message',
+  forwardMessage: 'Message',
+  editMessage: 'Message edit',
+  deleteMessage: 'Message deletion',
+  setReaction: 'Reaction',
+  setMessageSaved: 'Saved message',
+  markFeedRead: undefined,
+};

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { InlineError } from '@/components/ui/InlineError';
+import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
+
+import { useStyles } from './MemberChecklistSheet.styles';
+import { MemberSearchList } from './MemberSearchList';
+
+interface MemberChecklistProps {
+  initialIds?: string[];
+  excludedIds?: string[];
+  maxCount: number;
+  /** Shown while more than `maxCount` members are selected. */
+  limitMessage: string;
+  submitLabel: string;
+  onSubmit: (userIds: string[]) => void;
+}
+
+function MemberChecklist({
+  initialIds = [],
+  excludedIds,
+  maxCount,
+  limitMessage,
+  submitLabel,
+  onSubmit,
+}: MemberChecklistProps): ReactElement {
+  const styles = useStyles();
+  const [selectedIds, setSelectedIds] = useState(initialIds);
+  const isOverLimit = selectedIds.length > maxCount;
+
+  function toggleMember(userId: string): void {
+    setSelectedIds((ids) =>
+      ids.includes(userId) ? ids.filter((id) => id !== userId) : [...ids, userId],
+    );
+  }
+
+  return (
+    <>
+      <MemberSearchList
+        rowRole="checkbox"
+        selectedIds={selectedIds}
+        excludedIds={excludedIds}
+        onPress={toggleMember}
+      />
+      <View style={styles.footer}>
+        <InlineError message={isOverLimit ? limitMessage : undefined} />
+        <Button
+          label={submitLabel}
+          size="large"
+          isDisabled={isOverLimit}
+          onPress={() => onSubmit(selectedIds)}
+        />
+      </View>
+    </>
+  );
+}
+
+/** Picks any number of members, and closes when they are submitted. */
+export function MemberChecklistSheet({
+  title,
+  isOpen,
+  onClose,
+  onSubmit,
+  ...checklistProps
+}: SheetVisibilityProps & MemberChecklistProps & { title: string }): ReactElement {
+  return (
+    <Sheet variant="list" title={title} isOpen={isOpen} onClose={onClose}>
+      <MemberChecklist
+        {...checklistProps}
+        onSubmit={(userIds) => {
+          onClose();
+          onSubmit(userIds);
+        }}
+      />
+    </Sheet>
+  );
+}

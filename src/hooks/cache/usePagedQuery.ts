@@ -1,0 +1,45 @@
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+
+export interface PagingState {
+  /** The first page is not loaded, and has not failed. */
+  isLoading: boolean;
+  /** Why the first page is missing. Once a page is loaded, a failed refetch leaves it on screen. */
+  error: Error | null;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  refresh: () => Promise<unknown>;
+}
+
+export interface PagedList<Item> extends PagingState {
+  items: Item[];
+}
+
+type PageFetcher<Page> = (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
+
+const noPages: never[] = [];
+
+export function usePagedQuery<Page extends { nextCursor?: string }>(
+  queryKey: QueryKey,
+  fetchPage: PageFetcher<Page>,
+  options?: { enabled?: boolean; staleTime?: number },
+): PagingState & { pages: Page[] } {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    ...options,
+  });
+  return {
+    pages: query.data?.pages ?? noPages,
+    isLoading: query.isPending,
+    error: query.data ? null : query.error,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetchingNextPage) {
+        void query.fetchNextPage();
+      }
+    },
+    refresh: () => query.refetch(),
+  };
+}

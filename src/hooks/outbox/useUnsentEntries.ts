@@ -1,0 +1,9 @@
+import { commandLabels } from '@/components/outbox/commandLabels';
+import type { OutboxEntry } from '@/services/outbox/commands';
+
+import { useOutboxEntries } from './useOutboxEntries';
+
+/** Returns the outbox entries that the user would miss. */
+export function useUnsentEntries(): OutboxEntry[] {
+  return useOutboxEntries(({ command }) => commandLabels[command.type] !== undefined);
+}

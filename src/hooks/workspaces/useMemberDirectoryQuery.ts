@@ -1,0 +1,68 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useUserServices } from '@/hooks/session/useUserServices';
+import type { Member, MemberPage } from '@/services/api/generated';
+import { applyServerEvent } from '@/services/cache/applyServerEvent';
+import type { CacheContext } from '@/services/cache/CacheContext';
+import { queryKeys } from '@/services/cache/queryKeys';
+import type { MembersById } from '@/services/cache/updates/workspaces';
+
+import type { MemberDirectory } from './useMembers';
+
+async function fetchMembers(
+  cache: CacheContext,
+  workspaceId: string,
+  signal: AbortSignal,
+): Promise<MembersById> {
+  const members: Member[] = [];
+  let page: MemberPage | undefined;
+  do {
+    const query = { cursor: page?.nextCursor, limit: 100 };
+    page = (await cache.api.listMembers({ path: { workspaceId }, query, signal })).data;
+    members.push(...page.members);
+  } while (page.nextCursor);
+  applyServerEvent(cache, { type: 'members:loaded', payload: { workspaceId, members } });
+  return cache.queryClient.getQueryData(queryKeys.members(workspaceId)) ?? {};
+}
+
+function createDirectory(workspaceId: string, loadedMembers?: MembersById): MemberDirectory {
+  const members = Object.values(loadedMembers ?? {}).map((member) =>
+    member.displayName ? member : { ...member, displayName: 'Deleted user' },
+  );
+  const membersById = new Map(members.map((member) => [member.userId, member]));
+  const collator = new Intl.Collator();
+
+  function getMember(userId: string): Member {
+    return (
+      membersById.get(userId) ?? {
+        userId,
+        workspaceId,
+        displayName: 'Teammate',
+        timezone: 'UTC',
+        role: 'member',
+        isActive: false,
+        updatedAt: '',
+      }
+    );
+  }
+
+  return {
+    activeMembers: members
+      .filter((member) => member.isActive)
+      .sort((first, second) => collator.compare(first.displayName, second.displayName)),
+    getMember,
+    getDisplayName: (userId) => getMember(userId).displayName,
+    isLoading: !loadedMembers,
+  };
+}
+
+/** Loads every member of a workspace. Components read the result through `useMembers`. */
+export function useMemberDirectoryQuery(workspaceId: string): MemberDirectory {
+  const services = useUserServices();
+  const { data } = useQuery({
+    queryKey: queryKeys.members(workspaceId),
+    queryFn: ({ signal }) => fetchMembers(services, workspaceId, signal),
+  });
+  return useMemo(() => createDirectory(workspaceId, data), [workspaceId, data]);
+}

@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import type { Member } from '@/services/api/generated';
+
+export interface MemberDirectory {
+  /** The current members, the user included, sorted by name. */
+  activeMembers: Member[];
+  /** Also covers removed members. A deleted or unknown user gets a name that can be shown. */
+  getMember: (userId: string) => Member;
+  getDisplayName: (userId: string) => string;
+  isLoading: boolean;
+}
+
+export const MemberDirectoryContext = createContext<MemberDirectory | null>(null);
+
+export function useMembers(): MemberDirectory {
+  return useRequiredContext(MemberDirectoryContext, 'MemberDirectoryContext');
+}

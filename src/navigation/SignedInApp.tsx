@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { TimeProvider } from '@/components/app/TimeProvider';
+import { WorkspaceProvider } from '@/components/app/WorkspaceProvider';
+import { RefusalNotices } from '@/components/outbox/RefusalNotices';
+import { UserServicesContext } from '@/hooks/session/useUserServices';
+import { useCurrentWorkspace } from '@/hooks/workspaces/useCurrentWorkspace';
+import type { UserServices } from '@/services/session/userServices';
+
+import { NavigationRoot } from './NavigationRoot';
+import { PickerNavigator, WorkspaceNavigator } from './StackNavigators';
+
+function WorkspaceSwitch(): ReactElement {
+  const workspace = useCurrentWorkspace();
+  if (!workspace) {
+    return (
+      <NavigationRoot>
+        <PickerNavigator />
+      </NavigationRoot>
+    );
+  }
+  return (
+    <WorkspaceProvider key={workspace.id} workspaceId={workspace.id}>
+      <NavigationRoot>
+        <WorkspaceNavigator />
+        <RefusalNotices />
+      </NavigationRoot>
+    </WorkspaceProvider>
+  );
+}
+
+export function SignedInApp({ services }: { services: UserServices }): ReactElement {
+  return (
+    <UserServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>
+        <TimeProvider>
+          <WorkspaceSwitch />
+        </TimeProvider>
+      </QueryClientProvider>
+    </UserServicesContext>
+  );
+}

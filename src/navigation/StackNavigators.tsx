@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ConversationScreen } from '@/screens/chats/ConversationScreen';
+import { TaskScreen } from '@/screens/tasks/TaskScreen';
+import { WorkspacePickerScreen } from '@/screens/workspaces/WorkspacePickerScreen';
+
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const screenOptions = { headerShown: false };
+
+/** The screens of a user who has no workspace open. */
+export function PickerNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Workspaces" component={WorkspacePickerScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function WorkspaceNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+
+      <Stack.Screen name="Workspaces" component={WorkspacePickerScreen} />
+
+      <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
+
+      <Stack.Screen
+        name="Conversation"
+        component={ConversationScreen}
+        getId={({ params }) => params.conversationId}
+      />
+    </Stack.Navigator>
+  );
+}

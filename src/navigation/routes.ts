@@ -1,0 +1,30 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Feed: undefined;
+  Tasks: undefined;
+  Chats: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Workspaces: undefined;
+
+  /** `messageId` is the message to scroll to and highlight. */
+  Task: { taskId: string; messageId?: string };
+
+  Conversation: { conversationId: string; messageId?: string };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** Inside a sheet, only `navigate` and `goBack` are available. */
+export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}
