@@ -1,0 +1,27 @@
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
+import { getSendState, sendStateLabels, type SendState } from '@/utils/messages/sendState';
+
+export const sendStateIconProps: Record<SendState, ComponentProps<typeof Icon>> = {
+  sending: { icon: Clock, color: 'textSecondary', size: 12 },
+  failed: { icon: CircleAlert, color: 'danger', size: 'xs' },
+  sent: { icon: Check, color: 'textSecondary', size: 'xs' },
+  read: { icon: CheckCheck, color: 'info', size: 'sm' },
+};
+
+interface SendStateIconProps {
+  /** One of the user's own messages. */
+  message: DisplayedMessage;
+  readByAllAt?: string;
+}
+
+export function SendStateIcon({ message, readByAllAt }: SendStateIconProps): ReactElement {
+  const sendState = getSendState(message, readByAllAt);
+  return <Icon {...sendStateIconProps[sendState]} label={sendStateLabels[sendState]} />;
+}

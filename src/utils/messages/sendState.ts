@@ -1,0 +1,21 @@
+export type SendState = 'sending' | 'failed' | 'sent' | 'read';
+
+export const sendStateLabels: Record<SendState, string> = {
+  sending: 'Sending',
+  failed: 'Not sent',
+  sent: 'Sent',
+  read: 'Read',
+};
+
+export interface SendProgress {
+  createdAt: string;
+  pending?: { failure?: unknown };
+}
+
+/** `readByAllAt` is the time up to which every other participant has read. */
+export function getSendState({ createdAt, pending }: SendProgress, readByAllAt = ''): SendState {
+  if (pending) {
+    return pending.failure ? 'failed' : 'sending';
+  }
+  return createdAt <= readByAllAt ? 'read' : 'sent';
+}
