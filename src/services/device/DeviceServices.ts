@@ -42,7 +42,7 @@ export interface Clock {
 export interface RealtimeSocket {
   connect: () => void;
   disconnect: () => void;
-  on: (eventName: string, listener: (payload: never) => void) => void;
+  on: <Payload>(eventName: string, listener: (payload: Payload) => void) => void;
   emit: (eventName: string, payload: unknown) => void;
 }
 

@@ -57,7 +57,7 @@ export function startConnection(
   }
 
   for (const type of socketEventTypes) {
-    socket.on(type, (payload) => applyServerEvent(cache, { type, payload }));
+    socket.on(type, (payload: never) => applyServerEvent(cache, { type, payload }));
   }
   socket.on('connect', () => {
     offlineTimer.cancel();
