@@ -20,6 +20,12 @@ export type StackRoutes = {
   Task: { taskId: string; messageId?: string };
 
   Conversation: { conversationId: string; messageId?: string };
+  ConversationInfo: { conversationId: string };
+  ConversationSearch: { conversationId: string };
+  StartChat: undefined;
+  CreateGroup: undefined;
+  ChatArchive: undefined;
+  SavedMessages: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
