@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { createServer, request as sendRequest } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+export type Fault = 'loseRequest' | 'loseResponse';
+
+/** Starts an HTTP proxy in front of the test server. Each write consumes one entry of `faults`. */
+export async function startFaultProxy() {
+  const faults: Fault[] = [];
+  const server = createServer((request, response) => {
+    const { method, headers, url } = request;
+    const fault = method === 'GET' ? undefined : faults.shift();
+    if (fault === 'loseRequest') {
+      response.destroy();
+      return;
+    }
+    const upstream = sendRequest(
+      `${process.env.TEST_API_URL}${url}`,
+      { method, headers },
+      (answer) => {
+        if (fault === 'loseResponse') {
+          answer.resume();
+          response.destroy();
+        } else {
+          answer.pipe(response.writeHead(answer.statusCode!, answer.headers));
+        }
+      },
+    );
+    upstream.on('error', (error) => response.destroy(error));
+    request.pipe(upstream);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    faults,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}
