@@ -1,7 +1,7 @@
 import type { Task, TaskFilter } from '@/services/api/generated';
 import { compareByCreation, compareStrings } from '@/utils/sorting/compare';
 
-import { canRate, getInvolvedUserIds, isUnfinished } from './taskRules';
+import { canRate, isInvolved, isUnfinished } from './taskRules';
 
 const filterPredicates: Record<TaskFilter, (task: Task, userId: string) => boolean> = {
   sent: (task, userId) => task.creatorId === userId && isUnfinished(task),
@@ -19,7 +19,7 @@ export const taskFilters = Object.keys(filterPredicates) as TaskFilter[];
 const unfinishedFilters: TaskFilter[] = ['sent', 'received', 'in_progress', 'watching'];
 
 export function matchesTaskFilter(task: Task, filter: TaskFilter, userId: string): boolean {
-  return filterPredicates[filter](task, userId) && getInvolvedUserIds(task).includes(userId);
+  return filterPredicates[filter](task, userId) && isInvolved(task, userId);
 }
 
 const latestTimestamp = '9999-12-31T23:59:59.999Z';

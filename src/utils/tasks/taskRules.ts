@@ -45,6 +45,10 @@ export function getInvolvedUserIds(task: Task): string[] {
   return [...new Set([task.creatorId, task.assigneeId, ...task.watcherIds])];
 }
 
+export function isInvolved(task: Task, userId: string): boolean {
+  return getInvolvedUserIds(task).includes(userId);
+}
+
 /** Returns the code with which the server would refuse the action, if it would. */
 export function getActionErrorCode(
   task: Task,
@@ -52,7 +56,7 @@ export function getActionErrorCode(
   userId: string,
 ): ErrorCode | undefined {
   const { role, statuses } = actionRules[actionType];
-  if (!getInvolvedUserIds(task).includes(userId)) {
+  if (!isInvolved(task, userId)) {
     return 'not_participant';
   }
   if (role === 'creator' && task.creatorId !== userId) {

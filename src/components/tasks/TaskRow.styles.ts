@@ -1,0 +1,10 @@
+import { buildStyles } from '@/design/buildStyles';
+import { cardPadding, spacing } from '@/design/spacing';
+
+export const useStyles = buildStyles(() => ({
+  // The negative margin extends the touch target over the card's padding.
+  summary: { gap: spacing.sm, margin: -cardPadding, padding: cardPadding },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));
