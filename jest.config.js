@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 /** Returns the configuration that every project of `platform` shares. */
 function createProject(platform) {
   return {
@@ -7,6 +9,10 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/jest/transformer.js', { platform }] },
+    // The bottom sheet's worklets need Babel, and the preset does not list that package.
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@gorhom/bottom-sheet|'),
+    ),
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',
       '<rootDir>/test/support/jest/mockNativeModules.js',
@@ -16,6 +22,8 @@ function createProject(platform) {
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
       // This is the build of joi that Metro bundles.
       '^joi$': '<rootDir>/node_modules/joi/dist/joi-browser.min.js',
+      // Metro bundles this source too. Worklets in the CommonJS build capture all of react-native.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
       // These packages resolve to ES modules under the `react-native` export condition.
       '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
       '^lucide-react-native/icons/(.*)$':
