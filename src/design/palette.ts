@@ -8,7 +8,7 @@ export const lightColors = {
   accent: '#F97316',
   primary: '#D14700',
   onPrimary: '#FFFFFF',
-  primaryText: '#C2410C',
+  primaryText: '#BA3E0B',
   primaryBackground: '#FFF1E6',
   info: '#1D4ED8',
   infoBackground: '#DBEAFE',
@@ -33,7 +33,7 @@ export const lightColors = {
   /** Translucent, so that it works on both bubble colors. */
   quoteBackground: '#94A3B814',
   highlight: '#FDE68A',
-  textSelection: '#F9731699',
+  textSelection: '#F9731666',
   mention: '#6D28D9',
   mentionBackground: '#EDE9FE',
 };
@@ -74,7 +74,7 @@ export const darkColors: ThemeColors = {
   pressed: '#FFFFFF14',
   quoteBackground: '#00000033',
   highlight: '#78500F',
-  textSelection: '#FB923C99',
+  textSelection: '#FB923C66',
   mention: '#C4B5FD',
   mentionBackground: '#372A63',
 };

@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { maxFontScale } from '@/design/textStyles';
 
 import { useStyles } from './Badge.styles';
-import { formatCount } from './formatCount';
+import { formatBadgeCount } from './formatBadgeCount';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -33,7 +33,7 @@ export function Badge({
         color="onPrimary"
         maxFontSizeMultiplier={maxFontScale.compact}
       >
-        {formatCount(count)}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { countCodePoints } from '@/utils/text/codePoints';
+
 import { Text } from './Text';
 
 interface CharacterCounterProps {
@@ -9,7 +11,7 @@ interface CharacterCounterProps {
 }
 
 export function CharacterCounter({ text, limit }: CharacterCounterProps): ReactElement {
-  const count = Array.from(text).length;
+  const count = countCodePoints(text);
   const isOverLimit = count > limit;
   return (
     <Text

@@ -6,7 +6,7 @@ import type { ColorName } from '@/design/palette';
 import { getHitSlop } from '@/design/sizes';
 
 import { chipHeight, useStyles } from './Chip.styles';
-import { formatCount } from './formatCount';
+import { formatBadgeCount } from './formatBadgeCount';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
@@ -81,7 +81,7 @@ export function Chip({
         </Text>
         {count !== undefined && (
           <Text variant="callout" weight="medium" color={isSelected ? color : 'textSecondary'}>
-            {formatCount(count)}
+            {formatBadgeCount(count)}
           </Text>
         )}
       </Pressable>

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import type { TextRange } from '@/utils/text/TextRange';
+
 import { useStyles } from './HighlightedText.styles';
-import { splitByRanges, type TextRange } from './splitByRanges';
+import { splitByRanges } from './splitByRanges';
 import { Text, type TextProps } from './Text';
 
 interface HighlightedTextProps extends Omit<TextProps, 'children'> {

@@ -9,7 +9,7 @@ import Animated, {
 
 import { durationsMs } from '@/design/motion';
 
-const minOpacity = 0.55;
+const minOpacity = 0.65;
 const infiniteRepeatCount = -1;
 
 interface SkeletonGroupProps {

@@ -36,7 +36,7 @@ export function Text({
       <NativeText
         maxFontSizeMultiplier={isNested ? undefined : maxFontScale.default}
         style={[
-          !isNested && { ...textStyles.body, color: colors.text },
+          !isNested && { ...textStyles.body, minWidth: 0, color: colors.text },
           variant && textStyles[variant],
           weight && { fontFamily: fontFamilies[weight] },
           color && { color: colors[color] },

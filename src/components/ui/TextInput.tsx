@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ComponentType, ReactElement, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -41,7 +42,8 @@ export function TextInput({
     <IsInsideTextContext value>
       <Input
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.textSelection}
+        // iOS derives the caret and a translucent highlight from this color. Android uses it as is.
+        selectionColor={Platform.OS === 'ios' ? colors.accent : colors.textSelection}
         selectionHandleColor={colors.accent}
         cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,7 +1,8 @@
-const flagPattern = /\p{Regional_Indicator}{2}/u;
-const emojiPattern =
-  /\p{Extended_Pictographic}(?:\uFE0F|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/u;
-const letterPattern = /[\p{L}\p{N}]\p{M}*/u;
+import { EMOJI } from '@/utils/text/isLargeEmoji';
+
+// In Indic scripts, a virama joins the next consonant into the same grapheme.
+const letterPattern =
+  /[\p{L}\p{N}](?:(?:\u094D|\u09CD|\u0ACD|\u0B4D|\u0C4D|\u0CCD|\u0D4D)\p{L}|\p{M})*/u;
 const arabicPattern = /\p{Script=Arabic}/u;
 
 /**
@@ -14,7 +15,7 @@ export function getInitials(name: string, maxCount: 1 | 2 = 2): string {
     .split(/\s+/)
     .flatMap((word) => letterPattern.exec(word)?.[0] ?? []);
   if (firstLetter === undefined) {
-    return (emojiPattern.exec(name) ?? flagPattern.exec(name))?.[0] ?? '?';
+    return name.match(EMOJI)?.[0] ?? '?';
   }
   // Two adjacent Arabic letters join, and read as a word.
   const hasOneInitial = maxCount === 1 || arabicPattern.test(firstLetter);

@@ -1,8 +1,4 @@
-/** UTF-16 offsets into a string; `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
+import type { TextRange } from '@/utils/text/TextRange';
 
 interface TextSegment {
   text: string;

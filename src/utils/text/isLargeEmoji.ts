@@ -3,7 +3,7 @@ const MAX_EMOJI_COUNT = 3;
 const MAX_TEXT_LENGTH = 64;
 
 /** A flag, a keycap, or pictographs with their modifiers and tags, joined by U+200D. */
-const EMOJI =
+export const EMOJI =
   /\p{Regional_Indicator}{2}|[\d#*]\uFE0F?\u20E3|\p{Extended_Pictographic}(?:\uFE0F|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/gu;
 /** Pictographs that render as text unless U+FE0F follows. */
 const TEXT_SYMBOL = /[©®™](?!\uFE0F)/;

@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { countCodePoints } from '@/utils/text/codePoints';
+
 import { Button } from '../Button';
 import { InlineError } from '../InlineError';
 import { Text } from '../Text';
@@ -37,7 +39,7 @@ function getLengthError(value: string, characterLimit = Infinity): string | unde
   if (value === '') {
     return 'This can’t be empty.';
   }
-  const isOverLimit = Array.from(value).length > characterLimit;
+  const isOverLimit = countCodePoints(value) > characterLimit;
   return isOverLimit ? `Use ${characterLimit} characters or fewer.` : undefined;
 }
 

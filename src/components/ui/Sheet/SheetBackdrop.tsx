@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 
 import { Pressable } from '../Pressable';
 import { useStyles } from './Sheet.styles';
-import { SheetIdContext, SheetStackContext } from './sheetStack';
+import { SheetIdContext, useSheetStack } from './sheetStack';
 
 export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactElement {
   const styles = useStyles();
   const id = useContext(SheetIdContext);
-  const sheet = useStore(useContext(SheetStackContext), ({ openSheets }) =>
+  const sheet = useStore(useSheetStack(), ({ openSheets }) =>
     id ? openSheets.get(id) : undefined,
   );
   // The index runs from -1 (closed) to 0 (open).

@@ -5,7 +5,6 @@ import {
 } from '@gorhom/bottom-sheet';
 import {
   useCallback,
-  useContext,
   useId,
   useLayoutEffect,
   useRef,
@@ -25,7 +24,7 @@ import { useBackHandler } from '../useBackHandler';
 import { useStyles } from './Sheet.styles';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContainer } from './SheetContainer';
-import { SheetStackContext } from './sheetStack';
+import { useSheetStack } from './sheetStack';
 
 const animationConfig = { duration: durationsMs.slow, easing: Easing.out(Easing.cubic) };
 
@@ -46,7 +45,7 @@ interface SheetModalProps {
   children: ReactNode;
 }
 
-/** One opening of a sheet: it enters when mounted, and exits with its last children when unmounted. */
+/** One opening of a sheet: it enters on mount, and exits with its last children on unmount. */
 export function SheetModal({
   label,
   variant,
@@ -55,7 +54,7 @@ export function SheetModal({
   children,
 }: SheetModalProps): ReactElement {
   const id = useId();
-  const stack = useContext(SheetStackContext);
+  const stack = useSheetStack();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   useBackHandler(true, onClose);
@@ -94,6 +93,9 @@ export function SheetModal({
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
+      // Without over-drag, the content needs no hidden padding below it.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       animationConfigs={animationConfig}
       // An edge-to-edge window is not resized for the keyboard, so the sheet has to move itself.
       android_keyboardInputMode="adjustPan"

@@ -25,7 +25,15 @@ export function createSheetStack(): StoreApi<SheetStack> {
   }));
 }
 
-export const SheetStackContext = createContext(createSheetStack());
+export const SheetStackContext = createContext<StoreApi<SheetStack> | null>(null);
+
+export function useSheetStack(): StoreApi<SheetStack> {
+  const stack = useContext(SheetStackContext);
+  if (!stack) {
+    throw new Error('useSheetStack requires a SheetProvider');
+  }
+  return stack;
+}
 
 /** The id of the enclosing sheet. */
 export const SheetIdContext = createContext<string | null>(null);
