@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { TimeProvider } from '@/components/app/TimeProvider';
 import { WorkspaceProvider } from '@/components/app/WorkspaceProvider';
 import { RefusalNotices } from '@/components/outbox/RefusalNotices';
+import { RatingUndoNotices } from '@/components/ratings/RatingUndoNotices';
 import { UserServicesContext } from '@/hooks/session/useUserServices';
 import { useCurrentWorkspace } from '@/hooks/workspaces/useCurrentWorkspace';
 import type { UserServices } from '@/services/session/userServices';
@@ -25,6 +26,7 @@ function WorkspaceSwitch(): ReactElement {
       <NavigationRoot>
         <WorkspaceNavigator />
         <RefusalNotices />
+        <RatingUndoNotices />
       </NavigationRoot>
     </WorkspaceProvider>
   );

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
+import { RatingsScreen } from '@/screens/ratings/RatingsScreen';
 import { TaskScreen } from '@/screens/tasks/TaskScreen';
 import { WorkspacePickerScreen } from '@/screens/workspaces/WorkspacePickerScreen';
 
@@ -24,6 +25,7 @@ export function WorkspaceNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Ratings" component={RatingsScreen} />
 
       <Stack.Screen name="Workspaces" component={WorkspacePickerScreen} />
 

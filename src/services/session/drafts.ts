@@ -6,6 +6,8 @@ export interface ConversationDraft {
 export interface Drafts {
   /** By conversation id. */
   conversations: Record<string, ConversationDraft>;
+  /** By task id. */
+  ratingComments: Record<string, string | undefined>;
 }
 
-export const emptyDrafts: Drafts = { conversations: {} };
+export const emptyDrafts: Drafts = { conversations: {}, ratingComments: {} };
