@@ -1,0 +1,15 @@
+import * as Linking from 'expo-linking';
+
+import type { Links } from './DeviceServices';
+
+export const links: Links = {
+  getInitialUrl: Linking.getInitialURL,
+  subscribe: (listener) => {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+  openUrl: async (url) => {
+    await Linking.openURL(url);
+  },
+  openSettings: Linking.openSettings,
+};
