@@ -42,6 +42,8 @@ const serverLifecycle = {
 module.exports = {
   // React Native loads modules on first use, so the first test of a file also transforms them.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...createProject('ios'),

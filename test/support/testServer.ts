@@ -4,11 +4,21 @@ import { closeSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { isReachable } from '../../scripts/isReachable';
+
 const serverDirectory = path.resolve(__dirname, '../../server');
 const buildDirectory = path.resolve(__dirname, '../../build');
 const executablePath = path.join(buildDirectory, 'baton-dev');
 const startTimeoutMs = 60_000;
 const pollIntervalMs = 50;
+
+const serverEnvironment = {
+  // Servers that shared one Redis would take each other's jobs, so each uses its in-process queue.
+  REDIS_URL: '',
+  // All tests share one IP address, and factories write faster than a user.
+  RATE_LIMIT_SIGN_INS_PER_IP: '100000',
+  RATE_LIMIT_WRITES_PER_SECOND: '10000',
+};
 
 interface TestServerOptions {
   port: number;
@@ -30,17 +40,10 @@ export function buildTestServer(): void {
   });
 }
 
-function isHealthy(url: string): Promise<boolean> {
-  return fetch(`${url}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
-}
-
 /** Starts the output of `buildTestServer` on a new database and waits until it is healthy. */
 export async function startTestServer(options: TestServerOptions): Promise<TestServer> {
   const url = `http://127.0.0.1:${options.port}`;
-  if (await isHealthy(url)) {
+  if (await isReachable(`${url}/health`)) {
     throw new Error(`another server is listening: url=${url}`);
   }
 
@@ -48,7 +51,7 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
   const logFile = openSync(logPath, 'w');
   const server = spawn(executablePath, ['-temporary-database', `-demo=${options.hasDemoContent}`], {
     cwd: serverDirectory,
-    env: { ...process.env, PORT: String(options.port) },
+    env: { ...process.env, ...serverEnvironment, PORT: String(options.port) },
     stdio: ['ignore', logFile, logFile],
   });
   closeSync(logFile);
@@ -60,7 +63,7 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
   }
 
   const deadline = Date.now() + startTimeoutMs;
-  while (!(await isHealthy(url))) {
+  while (!(await isReachable(`${url}/health`))) {
     if (server.exitCode !== null || Date.now() > deadline) {
       await stop();
       throw new Error(`the server did not start: url=${url}\n${readFileSync(logPath, 'utf8')}`);

@@ -1,0 +1,82 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import type { TestUser } from '../apiFactories';
+import { startTestServer } from '../testServer';
+import { logInDemoUser, type DemoUserName } from './logInDemoUser';
+import { emulatePhone, standardPhone } from './phones';
+import { getApiPort } from './ports';
+import { storeBrowserSession } from './storeBrowserSession';
+
+export { expect };
+
+interface OpenAppOptions {
+  /** The user who is signed in. Without one, the app opens on Sign in. */
+  user?: TestUser | DemoUserName;
+  /** The device's timezone. The default is the user's, or else Europe/Berlin. */
+  timezone?: string;
+  /** The `baton://` URL that launches the app. */
+  link?: string;
+}
+
+interface Fixtures {
+  /** `test.use({ hasDemoContent: false })` starts the server on an empty database. */
+  hasDemoContent: boolean;
+  /** The address of this test's own server and database. It is also in `TEST_API_URL`. */
+  apiUrl: string;
+  /** Each call opens the app on another phone. A console error or warning fails the test. */
+  openApp: (options?: OpenAppOptions) => Promise<Page>;
+}
+
+function collectConsoleErrors(context: BrowserContext, consoleErrors: string[]) {
+  context.on('weberror', (event) => consoleErrors.push(String(event.error().stack)));
+  context.on('console', (message) => {
+    // Chromium itself logs each refused or offline request.
+    const isRequestFailure = /^(Failed to load resource|WebSocket connection to)/.test(
+      message.text(),
+    );
+    if (['error', 'warning'].includes(message.type()) && !isRequestFailure) {
+      consoleErrors.push(message.text());
+    }
+  });
+}
+
+export const test = base.extend<Fixtures>({
+  hasDemoContent: [true, { option: true }],
+
+  apiUrl: [
+    async ({ hasDemoContent }, provideFixture, { parallelIndex }) => {
+      const server = await startTestServer({
+        port: getApiPort(parallelIndex),
+        hasDemoContent,
+        logFileName: `playwright-server-${parallelIndex}.log`,
+      });
+      process.env.TEST_API_URL = server.url;
+      await provideFixture(server.url);
+      await server.stop();
+    },
+    { auto: true },
+  ],
+
+  openApp: async ({ browser, apiUrl }, provideFixture) => {
+    const contexts: BrowserContext[] = [];
+    const consoleErrors: string[] = [];
+
+    await provideFixture(async ({ user: userOrName, timezone, link } = {}) => {
+      const user = typeof userOrName === 'string' ? await logInDemoUser(userOrName) : userOrName;
+      const timezoneId = timezone ?? user?.timezone ?? 'Europe/Berlin';
+      const context = await browser.newContext({ timezoneId });
+      contexts.push(context);
+      collectConsoleErrors(context, consoleErrors);
+      const page = await context.newPage();
+      await emulatePhone(page, standardPhone);
+      if (user) {
+        await storeBrowserSession(page, user);
+      }
+      await page.goto(`/?api=${apiUrl}${link ? `#link=${link}` : ''}`);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(consoleErrors, 'console errors and warnings').toEqual([]);
+  },
+});

@@ -1,0 +1,1 @@
+export { buildTestServer as default } from '../testServer';

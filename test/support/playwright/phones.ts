@@ -1,0 +1,28 @@
+import type { CDPSession, Page, ViewportSize } from '@playwright/test';
+
+interface Phone {
+  viewport: ViewportSize;
+  /** The heights of the status bar and the home indicator. */
+  insets: { top: number; bottom: number };
+}
+
+export const standardPhone: Phone = {
+  viewport: { width: 390, height: 844 },
+  insets: { top: 47, bottom: 34 },
+};
+
+export const smallPhone: Phone = {
+  viewport: { width: 320, height: 568 },
+  insets: { top: 20, bottom: 0 },
+};
+
+// Chromium keeps an override only while the session that set it is attached.
+const sessionsByPage = new WeakMap<Page, CDPSession>();
+
+export async function emulatePhone(page: Page, { viewport, insets }: Phone): Promise<void> {
+  const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
+  sessionsByPage.set(page, session);
+  // safe-area-context measures its frame when the insets change, so the viewport changes first.
+  await page.setViewportSize(viewport);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
