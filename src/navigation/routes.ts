@@ -19,6 +19,7 @@ export type StackRoutes = {
 
   /** `messageId` is the message to scroll to and highlight. */
   Task: { taskId: string; messageId?: string };
+  WatchedTasks: undefined;
 
   Conversation: { conversationId: string; messageId?: string };
   ConversationInfo: { conversationId: string };

@@ -5,6 +5,7 @@ export interface PagingState {
   isLoading: boolean;
   /** Why the first page is missing. Once a page is loaded, a failed refetch leaves it on screen. */
   error: Error | null;
+  hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
   refresh: () => Promise<unknown>;
@@ -34,6 +35,7 @@ export function usePagedQuery<Page extends { nextCursor?: string }>(
     pages: query.data?.pages ?? noPages,
     isLoading: query.isPending,
     error: query.data ? null : query.error,
+    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {
       if (query.hasNextPage && !query.isFetchingNextPage) {

@@ -10,6 +10,7 @@ export const queryKeys = {
   ratings: (workspaceId: string) => ['ratings', workspaceId],
 
   taskList: (workspaceId: string, filter: TaskFilter) => ['list', workspaceId, 'tasks', filter],
+  taskSearch: (workspaceId: string, query: string) => ['transient', workspaceId, 'tasks', query],
   chatList: (workspaceId: string, filter: ConversationFilter) => [
     'list',
     workspaceId,

@@ -17,6 +17,7 @@ import {
   type ConnectionStore,
 } from '@/services/realtime/connection';
 import { TypingTracker } from '@/services/realtime/TypingTracker';
+import type { TabFilter } from '@/utils/tasks/taskFilters';
 
 import { emptyDrafts, type Drafts } from './drafts';
 import { loadPersistedStore } from './loadPersistedStore';
@@ -25,6 +26,8 @@ import { openUserStorage, type UserStorage } from './userStorage';
 interface Preferences {
   /** The workspace that was open last. */
   workspaceId?: string;
+  /** The filter that the Tasks tab showed last. */
+  taskFilter?: TabFilter;
 }
 
 /** Everything that exists once per signed-in user. None of it is shared with the next user. */

@@ -1,5 +1,6 @@
 import type { Task, TaskFilter } from '@/services/api/generated';
 import { compareByCreation, compareStrings } from '@/utils/sorting/compare';
+import { matchesSearchQuery } from '@/utils/text/search';
 
 import { canRate, isInvolved, isUnfinished } from './taskRules';
 
@@ -16,10 +17,20 @@ const filterPredicates: Record<TaskFilter, (task: Task, userId: string) => boole
 
 export const taskFilters = Object.keys(filterPredicates) as TaskFilter[];
 
+/** The filters of the Tasks tab, in the order shown. */
+export const tabFilters = ['sent', 'received', 'in_progress', 'completed', 'canceled'] as const;
+
+export type TabFilter = (typeof tabFilters)[number];
+
 const unfinishedFilters: TaskFilter[] = ['sent', 'received', 'in_progress', 'watching'];
 
 export function matchesTaskFilter(task: Task, filter: TaskFilter, userId: string): boolean {
   return filterPredicates[filter](task, userId) && isInvolved(task, userId);
+}
+
+/** Reports whether every word of `query` occurs in the title or the description. */
+export function matchesTaskQuery({ title, description = '' }: Task, query: string): boolean {
+  return matchesSearchQuery(`${title} ${description}`, query);
 }
 
 const latestTimestamp = '9999-12-31T23:59:59.999Z';
@@ -31,7 +42,7 @@ function compareByDeadline(first: Task, second: Task): number {
   );
 }
 
-function compareByLastChange(first: Task, second: Task): number {
+export function compareByLastChange(first: Task, second: Task): number {
   return compareStrings(second.updatedAt, first.updatedAt) || compareStrings(second.id, first.id);
 }
 
