@@ -33,6 +33,7 @@ export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevic
     connectivity: createFakeConnectivity(),
     lifecycle: createFakeLifecycle(),
     localization: createFakeLocalization(),
+    screenReader: { isEnabled: () => false },
     clock: systemClock,
     createUuid: () => crypto.randomUUID(),
     createSocket: createFakeSocket,

@@ -4,6 +4,8 @@ import { useDevice } from '@/services/device/DeviceContext';
 import type { Command } from '@/services/outbox/commands';
 
 const undoWindowMs = 5000;
+/** Covers hearing the announcement and moving the focus to the snackbar. */
+const screenReaderUndoWindowMs = 30_000;
 
 interface RatingCommands {
   /** Queues `stars` for the end of the undo window. */
@@ -14,7 +16,7 @@ interface RatingCommands {
 /** Either command replaces a rating of `task` that is still waiting. */
 export function useRatingCommands(task: Task): RatingCommands {
   const { outbox } = useUserServices();
-  const { clock } = useDevice();
+  const { clock, screenReader } = useDevice();
 
   function createCommand(rating: RatingRequest): Command {
     return { type: 'rateTask', taskId: task.id, conversationId: task.conversationId, rating };
@@ -22,7 +24,8 @@ export function useRatingCommands(task: Task): RatingCommands {
 
   return {
     rateWithUndo: (stars) => {
-      outbox.enqueueCommand(createCommand({ stars }), { notBefore: clock.getNow() + undoWindowMs });
+      const delayMs = screenReader.isEnabled() ? screenReaderUndoWindowMs : undoWindowMs;
+      outbox.enqueueCommand(createCommand({ stars }), { notBefore: clock.getNow() + delayMs });
     },
     submitRating: (rating) => {
       outbox.enqueueCommand(createCommand(rating));

@@ -31,6 +31,10 @@ export interface Localization {
   uses24HourClock: () => boolean;
 }
 
+export interface ScreenReader {
+  isEnabled: () => boolean;
+}
+
 export interface Clock {
   /** Returns milliseconds since the Unix epoch. */
   getNow: () => number;
@@ -80,6 +84,7 @@ export interface DeviceServices {
   connectivity: Connectivity;
   lifecycle: AppLifecycle;
   localization: Localization;
+  screenReader: ScreenReader;
   clock: Clock;
   /** Returns a random version 4 UUID. */
   createUuid: () => string;

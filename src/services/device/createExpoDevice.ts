@@ -7,6 +7,7 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { clipboard } from './clipboard';
 import { connectivity } from './connectivity';
 import { createCrashReporter } from './createCrashReporter';
+import { createScreenReader } from './createScreenReader';
 import { createSocket } from './createSocket';
 import type { DeviceServices } from './DeviceServices';
 import { getApiUrl } from './getApiUrl';
@@ -30,6 +31,7 @@ export function createExpoDevice(): DeviceServices {
     connectivity,
     lifecycle,
     localization,
+    screenReader: createScreenReader(),
     clock: systemClock,
     createUuid: randomUUID,
     createSocket,
