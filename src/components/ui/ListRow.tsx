@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { TextRange } from '@/utils/text/TextRange';
+
+import { HighlightedText } from './HighlightedText';
 import { useStyles } from './ListRow.styles';
 import { Pressable } from './Pressable';
 import { SelectionMark } from './SelectionMark';
@@ -8,6 +11,8 @@ import { Text } from './Text';
 
 interface ListRowProps {
   title: string;
+  /** The parts of `title` that match a search. */
+  titleRanges?: TextRange[];
   subtitle?: string;
   leading?: ReactNode;
   /** A non-interactive element at the end of the row, such as a tag or a badge. */
@@ -24,6 +29,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleRanges = [],
   subtitle,
   leading,
   trailing,
@@ -41,9 +47,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.labels}>
-        <Text weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
+        <HighlightedText text={title} ranges={titleRanges} weight="semibold" numberOfLines={2} />
         {subtitle !== undefined && (
           <Text variant="footnote" color="textSecondary" numberOfLines={2}>
             {subtitle}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
+import { Text } from '@/components/ui/Text';
 
 import { useStyles } from './MemberChecklistSheet.styles';
 import { MemberSearchList } from './MemberSearchList';
@@ -11,6 +12,9 @@ import { MemberSearchList } from './MemberSearchList';
 interface MemberChecklistProps {
   initialIds?: string[];
   excludedIds?: string[];
+  /** Shown above the submit button. */
+  note?: string;
+  minCount?: number;
   maxCount: number;
   /** Shown while more than `maxCount` members are selected. */
   limitMessage: string;
@@ -21,6 +25,8 @@ interface MemberChecklistProps {
 function MemberChecklist({
   initialIds = [],
   excludedIds,
+  note,
+  minCount = 0,
   maxCount,
   limitMessage,
   submitLabel,
@@ -45,11 +51,16 @@ function MemberChecklist({
         onPress={toggleMember}
       />
       <View style={styles.footer}>
+        {note !== undefined && (
+          <Text variant="footnote" color="textSecondary" align="center">
+            {note}
+          </Text>
+        )}
         <InlineError message={isOverLimit ? limitMessage : undefined} />
         <Button
           label={submitLabel}
           size="large"
-          isDisabled={isOverLimit}
+          isDisabled={isOverLimit || selectedIds.length < minCount}
           onPress={() => onSubmit(selectedIds)}
         />
       </View>

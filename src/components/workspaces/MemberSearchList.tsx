@@ -3,8 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useMembers } from '@/hooks/workspaces/useMembers';
-import { matchesSearchQuery } from '@/utils/text/search';
+import { matchesMember } from '@/utils/chats/findChatMatches';
+import { findMatchRanges } from '@/utils/text/search';
 
 import { MemberRow } from './MemberRow';
 import { useStyles } from './MemberSearchList.styles';
@@ -14,6 +16,8 @@ interface MemberSearchListProps {
   rowRole: 'button' | 'radio' | 'checkbox';
   selectedIds?: string[];
   excludedIds?: string[];
+  /** Shown above the members while the search field is empty. */
+  header?: ReactElement;
   onPress: (userId: string) => void;
 }
 
@@ -22,16 +26,14 @@ export function MemberSearchList({
   rowRole,
   selectedIds,
   excludedIds,
+  header,
   onPress,
 }: MemberSearchListProps): ReactElement {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const candidates = useMembers().activeMembers.filter(
-    ({ userId }) => !excludedIds?.includes(userId),
-  );
-  const matches = candidates.filter(({ displayName, email }) =>
-    matchesSearchQuery(`${displayName} ${email}`, query),
-  );
+  const { activeMembers, isLoading } = useMembers();
+  const candidates = activeMembers.filter(({ userId }) => !excludedIds?.includes(userId));
+  const matches = candidates.filter((member) => matchesMember(member, query));
 
   return (
     <>
@@ -41,20 +43,24 @@ export function MemberSearchList({
         onChangeText={setQuery}
         style={styles.search}
       />
-      {matches.length > 0 ? (
+      {isLoading && <SkeletonList avatarSize={40} />}
+      {matches.length > 0 && (
         <List
           data={matches}
           keyExtractor={({ userId }) => userId}
-          renderItem={({ item: { userId } }) => (
+          renderItem={({ item: { userId, displayName } }) => (
             <MemberRow
               userId={userId}
+              titleRanges={findMatchRanges(displayName, query)}
               role={rowRole}
               isSelected={selectedIds?.includes(userId)}
               onPress={() => onPress(userId)}
             />
           )}
+          ListHeaderComponent={query === '' ? header : undefined}
         />
-      ) : (
+      )}
+      {!isLoading && matches.length === 0 && (
         <EmptyState
           illustration="search"
           title={candidates.length > 0 ? 'Nobody by that name' : 'Nobody else to choose'}

@@ -17,6 +17,13 @@ export const queryKeys = {
     'chats',
     filter,
   ],
+  chatSearch: (workspaceId: string, query: string) => ['transient', workspaceId, 'chats', query],
+  sharedTasks: (workspaceId: string, userId: string) => [
+    'transient',
+    workspaceId,
+    'sharedTasks',
+    userId,
+  ],
   feedList: (workspaceId: string) => ['list', workspaceId, 'feed'],
 
   history: (conversationId: string) => ['history', conversationId],
@@ -30,4 +37,12 @@ export const queryKeys = {
   ],
   /** The prefix of every query that holds copies of messages: search, saved and shared items. */
   messageResults: ['transient', 'messageResults'],
+  messageSearch: (workspaceId: string, criteria: { query: string; conversationId?: string }) => [
+    'transient',
+    'messageResults',
+    workspaceId,
+    'search',
+    criteria,
+  ],
+  savedMessages: (workspaceId: string) => ['transient', 'messageResults', workspaceId, 'saved'],
 } as const;
