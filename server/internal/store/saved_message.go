@@ -1,0 +1,31 @@
+package store
+
+import (
+	"github.com/google/uuid"
+
+	"baton/server/internal/model"
+)
+
+// CreateSavedMessage inserts saved unless it exists.
+func (s *Store) CreateSavedMessage(saved model.SavedMessage) error {
+	_, err := s.insertIfAbsent(&saved)
+	return err
+}
+
+// DeleteSavedMessage deletes saved if it exists.
+func (s *Store) DeleteSavedMessage(saved model.SavedMessage) error {
+	return s.db.Delete(&saved).Error
+}
+
+// DeleteSavedMessages removes a message from everyone's saved messages, and returns who had saved it.
+func (s *Store) DeleteSavedMessages(messageID uuid.UUID) (model.IDList, error) {
+	return pluckIDs(s.db.Raw("DELETE FROM saved_messages WHERE message_id = ? RETURNING user_id", messageID), "user_id")
+}
+
+// ListSavedMessages returns a page of the messages that a user saved, newest message first.
+func (s *Store) ListSavedMessages(workspaceID, userID uuid.UUID, page model.PageRequest) (model.Page[model.Message], error) {
+	return findMessagePage(s.queryMessages().
+		Joins("JOIN saved_messages ON saved_messages.message_id = messages.id").
+		Joins("JOIN conversations ON conversations.id = saved_messages.conversation_id").
+		Where("saved_messages.user_id = ? AND conversations.workspace_id = ?", userID, workspaceID), page)
+}

@@ -1,0 +1,127 @@
+package store
+
+import (
+	"errors"
+	"fmt"
+	"maps"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"baton/server/internal/model"
+)
+
+// Store runs queries within one context and, usually, one transaction.
+// A missing row is a not_found refusal, and a duplicate key an id_conflict refusal.
+type Store struct {
+	db *gorm.DB
+}
+
+// namedArgs holds the values of a statement's @name parameters.
+type namedArgs = map[string]any
+
+var (
+	forShare = clause.Locking{Strength: clause.LockingStrengthShare}
+	// forUpdate excludes other writers but, unlike FOR UPDATE, not foreign key checks.
+	forUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
+)
+
+// insert writes a row or a slice of rows, without their associations.
+func (s *Store) insert(rows any) error {
+	result := s.db.Omit(clause.Associations).Create(rows)
+	if errors.Is(result.Error, gorm.ErrDuplicatedKey) {
+		return model.NewError(model.CodeIDConflict, "id is already in use: table=%s", result.Statement.Table)
+	}
+	return result.Error
+}
+
+// insertIfAbsent writes row unless its key exists, and reports whether it did.
+func (s *Store) insertIfAbsent(row any) (bool, error) {
+	result := s.db.Omit(clause.Associations).Clauses(clause.OnConflict{DoNothing: true}).Create(row)
+	return result.RowsAffected > 0, result.Error
+}
+
+// update writes every column of row, zero values included. The caller holds the lock that guards it.
+func (s *Store) update(row any) error {
+	return s.db.Model(row).Select("*").Omit(clause.Associations).UpdateColumns(row).Error
+}
+
+func takeRow[T any](query *gorm.DB) (T, error) {
+	var row T
+	result := query.Take(&row)
+	if errors.Is(result.Error, gorm.ErrRecordNotFound) {
+		return row, model.NewError(model.CodeNotFound, "resource does not exist: table=%s", result.Statement.Table)
+	}
+	return row, result.Error
+}
+
+func findRows[T any](query *gorm.DB) ([]T, error) {
+	var rows []T
+	err := query.Find(&rows).Error
+	return rows, err
+}
+
+func pluckIDs(query *gorm.DB, column string) (model.IDList, error) {
+	var ids []uuid.UUID
+	err := query.Pluck(column, &ids).Error
+	return ids, err
+}
+
+func countRows(query *gorm.DB) (int, error) {
+	var rowCount int64
+	err := query.Count(&rowCount).Error
+	return int(rowCount), err
+}
+
+// findLimited returns up to limit rows of an ordered query, and reports whether it has more.
+func findLimited[T any](query *gorm.DB, limit int) ([]T, bool, error) {
+	rows, err := findRows[T](query.Limit(limit + 1))
+	return rows[:min(limit, len(rows))], len(rows) > limit, err
+}
+
+func findPage[T any](query *gorm.DB, limit int, getCursor func(T) model.Cursor) (model.Page[T], error) {
+	rows, hasMore, err := findLimited[T](query, limit)
+	page := model.Page[T]{Items: rows}
+	if hasMore {
+		page.NextCursor = new(getCursor(rows[len(rows)-1]))
+	}
+	return page, err
+}
+
+// orderNewestFirst sorts by timeColumn and idColumn descending, starting after the cursor.
+func orderNewestFirst(query *gorm.DB, timeColumn, idColumn string, after *model.Cursor) *gorm.DB {
+	if after != nil {
+		query = query.Where(fmt.Sprintf("(%s, %s) < (?, ?)", timeColumn, idColumn), after.Time, after.ID)
+	}
+	return query.Order(timeColumn + " DESC, " + idColumn + " DESC")
+}
+
+// orderByID sorts by idColumn ascending, starting after the cursor.
+func orderByID(query *gorm.DB, idColumn string, after *model.Cursor) *gorm.DB {
+	if after != nil {
+		query = query.Where(idColumn+" > ?", after.ID)
+	}
+	return query.Order(idColumn)
+}
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
+
+// matchWords keeps the rows in which the folded text of expression contains every word of searchQuery.
+func matchWords(query *gorm.DB, expression, searchQuery string) *gorm.DB {
+	for _, word := range model.SplitSearchWords(searchQuery) {
+		query = query.Where(expression+" LIKE ?", "%"+likeEscaper.Replace(word)+"%")
+	}
+	return query
+}
+
+// selectFilterCounts selects one count per condition, in a column named after its filter.
+func selectFilterCounts[Filter ~string](query *gorm.DB, conditions map[Filter]string) *gorm.DB {
+	var columns []string
+	for _, filter := range slices.Sorted(maps.Keys(conditions)) {
+		columns = append(columns, fmt.Sprintf("count(*) FILTER (WHERE %s) AS %q", conditions[filter], filter))
+	}
+	return query.Select(strings.Join(columns, ", "))
+}
