@@ -1,0 +1,40 @@
+package service
+
+import (
+	"fmt"
+
+	"baton/server/internal/model"
+)
+
+// SignInPagePath is the path of the page that an emailed magic link opens.
+const SignInPagePath = "/sign-in"
+
+func buildMagicLinkEmail(address, publicURL, token, code string) model.Email {
+	return model.Email{
+		To:      address,
+		Subject: code + " is your Baton code",
+		Heading: "Sign in to Baton",
+		Paragraphs: []string{fmt.Sprintf(
+			"Enter this code in the app, or open the link on your phone. It works once, within %.0f minutes.",
+			model.MagicLinkLifetime.Minutes())},
+		Code:        code,
+		ActionLabel: "Open Baton",
+		ActionURL:   publicURL + SignInPagePath + "?token=" + token,
+		Footer:      "If you did not ask for this email, you can ignore it.",
+	}
+}
+
+func buildInvitationEmail(address, inviterName, workspaceName string) model.Email {
+	return model.Email{
+		To:      address,
+		Subject: fmt.Sprintf("%s invited you to %s on Baton", inviterName, workspaceName),
+		Heading: "Join " + workspaceName,
+		Paragraphs: []string{
+			fmt.Sprintf("%s invited you to the workspace %s on Baton, where the team chats and hands out tasks.", inviterName, workspaceName),
+			fmt.Sprintf("Open Baton on your phone and sign in as %s to accept.", address),
+		},
+		ActionLabel: "View invitation",
+		ActionURL:   "baton://invitations",
+		Footer:      "If you were not expecting this invitation, you can ignore it.",
+	}
+}

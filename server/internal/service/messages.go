@@ -1,0 +1,131 @@
+package service
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"baton/server/internal/model"
+	"baton/server/internal/store"
+)
+
+// Messages holds the use cases of sending, changing and reading messages.
+type Messages struct {
+	deps *Dependencies
+}
+
+// MessageInput is a message to send.
+type MessageInput struct {
+	ID               uuid.UUID
+	Body             string
+	ReplyToMessageID *uuid.UUID
+}
+
+// SendMessage posts a message to a conversation of the actor.
+func (s *Messages) SendMessage(ctx context.Context, command Command, conversationID uuid.UUID, input MessageInput) (model.Message, error) {
+	return runCommand(ctx, s.deps, command, input.ID, readMessage, func(tx *transaction) (model.Message, error) {
+		message := model.Message{ID: input.ID, Kind: model.MessageText, ReplyToMessageID: input.ReplyToMessageID}
+		conversation, err := tx.lockConversationForMessage(conversationID)
+		if err != nil {
+			return message, err
+		}
+		body, err := model.NormalizeText("body", input.Body)
+		if err != nil {
+			return message, err
+		}
+		message.SetBody(body, conversation.ParticipantIDs())
+		// A reply to a deleted message is accepted, because it may have been queued before the deletion.
+		if input.ReplyToMessageID != nil {
+			quoted, err := tx.store.GetConversationMessage(conversationID, *input.ReplyToMessageID)
+			if err != nil {
+				return message, err
+			}
+			message.ReplyToMessage = &quoted
+		}
+		return tx.postMessage(conversation, message)
+	})
+}
+
+// ForwardMessage copies a message that the actor may open into a conversation of the same workspace.
+func (s *Messages) ForwardMessage(ctx context.Context, command Command, conversationID, messageID, sourceMessageID uuid.UUID) (model.Message, error) {
+	return runCommand(ctx, s.deps, command, messageID, readMessage, func(tx *transaction) (model.Message, error) {
+		conversation, err := tx.lockConversationForMessage(conversationID)
+		if err != nil {
+			return model.Message{}, err
+		}
+		source, err := tx.readForwardSource(conversation.WorkspaceID, sourceMessageID)
+		if err != nil {
+			return model.Message{}, err
+		}
+		message := model.Message{ID: messageID, Kind: source.Kind, IsForwarded: true}
+		// The actor did not write the mentions in the body, so they notify nobody.
+		message.SetBody(source.Body, nil)
+		return tx.postMessage(conversation, message)
+	})
+}
+
+func (tx *transaction) readForwardSource(workspaceID, messageID uuid.UUID) (model.Message, error) {
+	source, err := tx.store.GetMessage(messageID)
+	if err != nil {
+		return source, err
+	}
+	conversation, err := requireConversation(tx.store, tx.actorID, source.ConversationID)
+	if err != nil {
+		return source, err
+	}
+	if conversation.WorkspaceID != workspaceID || source.Kind == model.MessageSystem {
+		return source, model.NewFieldError(model.CodeInvalidRequest, "sourceMessageId", "source must be a user's message in the same workspace")
+	}
+	return source, source.CheckNotDeleted()
+}
+
+func readMessage(db *store.Store, userID, messageID uuid.UUID) (model.Message, error) {
+	message, err := db.GetMessage(messageID)
+	if err != nil {
+		return message, err
+	}
+	_, err = requireConversation(db, userID, message.ConversationID)
+	return message, err
+}
+
+// postMessage adds the actor's message to a locked conversation. Every new message passes through it.
+func (tx *transaction) postMessage(conversation *model.Conversation, message model.Message) (model.Message, error) {
+	message.ConversationID, message.SenderID = conversation.ID, tx.actorID
+	message.CreatedAt, message.UpdatedAt = conversation.ChangedAt, conversation.ChangedAt
+	if err := tx.store.CreateMessage(message); err != nil {
+		return message, err
+	}
+	if conversation.LastMessageAt == nil || conversation.LastMessageAt.Before(message.CreatedAt) {
+		conversation.LastMessageAt = new(message.CreatedAt)
+		if err := tx.store.UpdateConversation(conversation); err != nil {
+			return message, err
+		}
+	}
+	tx.postedMessages = append(tx.postedMessages, message)
+	tx.publishEvent(model.EventMessageNew, conversation.ParticipantIDs(), message)
+	if err := tx.unarchiveConversation(conversation); err != nil {
+		return message, err
+	}
+	return message, tx.addMentionItems(conversation, message, message.Mentions)
+}
+
+func (tx *transaction) postSystemMessage(conversation *model.Conversation, messageID uuid.UUID, event model.SystemEvent) (model.Message, error) {
+	return tx.postMessage(conversation, model.Message{ID: messageID, Kind: model.MessageSystem, SystemEvent: &event})
+}
+
+// unarchiveConversation returns the conversation to the chat list of everyone who has not muted it.
+func (tx *transaction) unarchiveConversation(conversation *model.Conversation) error {
+	var userIDs model.IDList
+	for _, participant := range conversation.Participants {
+		if participant.IsArchived && !participant.IsMuted {
+			userIDs = append(userIDs, participant.UserID)
+		}
+	}
+	if len(userIDs) == 0 {
+		return nil
+	}
+	if err := tx.store.UnarchiveConversation(conversation.ID, userIDs); err != nil {
+		return err
+	}
+	return tx.publishSummaries(conversation.ID, userIDs)
+}

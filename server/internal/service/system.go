@@ -1,0 +1,13 @@
+package service
+
+import "context"
+
+// System holds the use cases that concern the server itself.
+type System struct {
+	deps *Dependencies
+}
+
+// CheckHealth fails if PostgreSQL does not answer.
+func (s *System) CheckHealth(ctx context.Context) error {
+	return s.deps.Database.Ping(ctx)
+}

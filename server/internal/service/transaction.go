@@ -1,0 +1,145 @@
+package service
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"baton/server/internal/model"
+	"baton/server/internal/store"
+)
+
+const writeTimeout = time.Minute
+
+// Command identifies one authenticated write across its retries.
+type Command struct {
+	Session  model.Session
+	ClientID uuid.UUID
+}
+
+// transaction is one write in progress. It collects the effects that must wait for the commit.
+//
+// Locks are taken in this order: the user, memberships, conversations. A conversation's lock also
+// guards its participants, messages and task. Ending a membership locks all of the member's
+// conversations, so a write needs membership locks only if it grants access or depends on a role.
+type transaction struct {
+	store *store.Store
+	// actorID is uuid.Nil in a write without a session.
+	actorID uuid.UUID
+	now     time.Time
+
+	postedMessages  []model.Message
+	events          []model.Event
+	endedSessionIDs model.IDList
+	emails          []model.Email
+}
+
+// publishEvent sends an event after the commit. Pass payload by value, in the state to be sent.
+func (tx *transaction) publishEvent(name model.EventName, recipientIDs model.IDList, payload any) {
+	tx.events = append(tx.events, model.Event{Name: name, RecipientIDs: recipientIDs, Payload: payload})
+}
+
+// runTransaction commits apply and then performs the effects that it collected. A client that
+// disconnects does not cancel it, because the commit could succeed without its events being sent.
+func (d *Dependencies) runTransaction(ctx context.Context, apply func(*transaction) error) error {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), writeTimeout)
+	defer cancel()
+
+	var tx *transaction
+	err := d.Database.RunTransaction(ctx, func(db *store.Store) error {
+		tx = &transaction{store: db, now: model.TruncateTimestamp(d.Now())}
+		return apply(tx)
+	})
+	if err != nil {
+		return err
+	}
+	if len(tx.endedSessionIDs) > 0 {
+		d.Events.DisconnectSessions(ctx, tx.endedSessionIDs)
+	}
+	if len(tx.events) > 0 {
+		d.Events.PublishEvents(ctx, tx.events)
+	}
+	if len(tx.emails) > 0 {
+		if err := d.Mailer.SendEmails(ctx, tx.emails); err != nil {
+			return fmt.Errorf("send emails: count=%d: %w", len(tx.emails), err)
+		}
+	}
+	return nil
+}
+
+// resourceReader returns the current state of a resource if userID may see it.
+type resourceReader[T any] func(db *store.Store, userID, resourceID uuid.UUID) (T, error)
+
+// runCommand runs an authenticated write at most once per clientId. For a repeated clientId it
+// skips apply, validation included, and returns readCurrent of the resourceID recorded first.
+func runCommand[T any](
+	ctx context.Context, deps *Dependencies, command Command, resourceID uuid.UUID,
+	readCurrent resourceReader[T], apply func(*transaction) (T, error),
+) (T, error) {
+	var result T
+	userID := command.Session.UserID
+	if err := deps.checkRateLimit(ctx, "write:"+userID.String(), deps.WriteLimit); err != nil {
+		return result, err
+	}
+
+	var isNew bool
+	err := deps.runTransaction(ctx, func(tx *transaction) (err error) {
+		tx.actorID = userID
+		isNew, err = tx.store.ClaimCommand(model.ProcessedCommand{UserID: userID, ClientID: command.ClientID, ResourceID: resourceID})
+		if err != nil || !isNew {
+			return err
+		}
+		result, err = apply(tx)
+		return err
+	})
+	if err != nil || isNew {
+		return result, err
+	}
+
+	return readSnapshot(ctx, deps, func(db *store.Store) (T, error) {
+		processed, err := db.GetCommand(userID, command.ClientID)
+		if err != nil {
+			return result, err
+		}
+		return readCurrent(db, userID, processed.ResourceID)
+	})
+}
+
+// runCommandWithoutResult is runCommand for a write whose response has no content.
+func runCommandWithoutResult(ctx context.Context, deps *Dependencies, command Command, resourceID uuid.UUID, apply func(*transaction) error) error {
+	readNothing := func(*store.Store, uuid.UUID, uuid.UUID) (struct{}, error) { return struct{}{}, nil }
+	_, err := runCommand(ctx, deps, command, resourceID, readNothing, func(tx *transaction) (struct{}, error) {
+		return struct{}{}, apply(tx)
+	})
+	return err
+}
+
+// readSnapshot runs read on one consistent snapshot of the database.
+func readSnapshot[T any](ctx context.Context, deps *Dependencies, read func(*store.Store) (T, error)) (T, error) {
+	var result T
+	err := deps.Database.RunSnapshot(ctx, func(db *store.Store) (err error) {
+		result, err = read(db)
+		return err
+	})
+	return result, err
+}
+
+// readAsMember is readSnapshot for a read that requires an active membership.
+func readAsMember[T any](ctx context.Context, deps *Dependencies, userID, workspaceID uuid.UUID, read func(*store.Store) (T, error)) (T, error) {
+	return readSnapshot(ctx, deps, func(db *store.Store) (result T, err error) {
+		if _, err := requireMember(db, userID, workspaceID); err != nil {
+			return result, err
+		}
+		return read(db)
+	})
+}
+
+// replaceNotFound returns replacement if err is a not_found refusal, and err otherwise.
+func replaceNotFound(err, replacement error) error {
+	if model.HasCode(err, model.CodeNotFound) {
+		return replacement
+	}
+	return err
+}
