@@ -1,0 +1,72 @@
+// Command baton is the production server. It is configured by environment variables.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/jackc/pgx/v5"
+
+	"baton/server/internal/app"
+	"baton/server/internal/config"
+	"baton/server/internal/mail"
+	"baton/server/internal/store"
+)
+
+const bcryptCost = 12
+
+func main() {
+	if err := runServer(); err != nil {
+		fmt.Fprintln(os.Stderr, "baton:", err)
+		os.Exit(1)
+	}
+}
+
+func runServer() (err error) {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	environment := env.ToMap(os.Environ())
+	settings, settingsErr := config.Load(environment)
+	smtp, smtpErr := config.LoadSMTP(environment)
+	if err := errors.Join(settingsErr, smtpErr); err != nil {
+		return err
+	}
+	mailer, err := mail.NewSMTPMailer(smtp)
+	if err != nil {
+		return err
+	}
+	connection, err := pgx.ParseConfig(settings.DatabaseURL)
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	database, err := store.Open(ctx, connection, int(settings.DatabaseMaxConnections))
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, database.Close()) }()
+
+	server, err := app.New(app.Options{
+		Config:     settings,
+		Database:   database,
+		Mailer:     mailer,
+		Logger:     slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Now:        time.Now,
+		BcryptCost: bcryptCost,
+	})
+	if err != nil {
+		return err
+	}
+	listener, err := app.Listen(ctx, settings.Port)
+	if err != nil {
+		return err
+	}
+	return server.Serve(ctx, listener)
+}

@@ -1,0 +1,123 @@
+// Package realtime delivers events to connected devices over Socket.IO.
+package realtime
+
+import (
+	"context"
+	"log/slog"
+	"slices"
+	"sync"
+
+	"github.com/google/uuid"
+	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/zishang520/socket.io/v3/pkg/types"
+
+	"baton/server/internal/model"
+	"baton/server/internal/openapi"
+)
+
+// maxPacketBytes bounds what a client may send: a token or a conversation id.
+const maxPacketBytes = 4096
+
+// Hub tracks this process's sockets by user, and implements service.EventPublisher for them.
+type Hub struct {
+	server *socket.Server
+	logger *slog.Logger
+
+	// Socket.IO's shared rooms are not used: a join can race with the deletion of an empty room.
+	mutex             sync.RWMutex
+	connectionsByUser map[uuid.UUID][]*connection
+}
+
+// NewHub returns a hub without connections. Browsers of another origin can connect only if
+// isOriginAllowed is not nil and accepts it.
+func NewHub(logger *slog.Logger, isOriginAllowed func(origin string) bool) *Hub {
+	options := socket.DefaultServerOptions()
+	options.SetTransports(types.NewSet(socket.WebSocket))
+	options.SetMaxHttpBufferSize(maxPacketBytes)
+	options.SetServeClient(false)
+	if isOriginAllowed != nil {
+		options.SetCors(&types.Cors{Origin: isOriginAllowed})
+	}
+	return &Hub{server: socket.NewServer(nil, options), logger: logger, connectionsByUser: map[uuid.UUID][]*connection{}}
+}
+
+// PublishEvents implements service.EventPublisher. Each event is encoded once for all its recipients.
+func (h *Hub) PublishEvents(ctx context.Context, events []model.Event) {
+	for _, event := range events {
+		if err := h.emitEvent(event); err != nil {
+			h.logger.ErrorContext(ctx, "publish event", "event", event.Name, "error", err)
+		}
+	}
+}
+
+// DisconnectSessions implements service.EventPublisher.
+func (h *Hub) DisconnectSessions(_ context.Context, sessionIDs model.IDList) {
+	for _, connection := range h.findSessionConnections(sessionIDs) {
+		h.removeConnection(connection)
+		connection.socket.Disconnect(true)
+	}
+}
+
+// Close closes every socket. Clients reconnect by themselves.
+func (h *Hub) Close() {
+	h.server.Close(nil)
+}
+
+func (h *Hub) emitEvent(event model.Event) error {
+	socketRooms := h.findSocketRooms(event)
+	// An empty list of rooms would address every socket.
+	if len(socketRooms) == 0 {
+		return nil
+	}
+	payload, err := openapi.MarshalEventPayload(event.Payload)
+	if err != nil {
+		return err
+	}
+	return h.server.To(socketRooms...).Emit(string(event.Name), payload)
+}
+
+// findSocketRooms returns the private room of each socket that receives event.
+func (h *Hub) findSocketRooms(event model.Event) []socket.Room {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	var socketRooms []socket.Room
+	for _, userID := range event.RecipientIDs {
+		for _, connection := range h.connectionsByUser[userID] {
+			if event.RoomID == nil || connection.roomIDs.Has(*event.RoomID) {
+				socketRooms = append(socketRooms, socket.Room(connection.socket.Id()))
+			}
+		}
+	}
+	return socketRooms
+}
+
+func (h *Hub) findSessionConnections(sessionIDs model.IDList) []*connection {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	var matches []*connection
+	for _, connections := range h.connectionsByUser {
+		for _, connection := range connections {
+			if sessionIDs.Contains(connection.session.ID) {
+				matches = append(matches, connection)
+			}
+		}
+	}
+	return matches
+}
+
+func (h *Hub) addConnection(added *connection) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.connectionsByUser[added.session.UserID] = append(h.connectionsByUser[added.session.UserID], added)
+}
+
+// removeConnection is idempotent, because a socket can report its end more than once.
+func (h *Hub) removeConnection(removed *connection) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	userID := removed.session.UserID
+	h.connectionsByUser[userID] = slices.DeleteFunc(h.connectionsByUser[userID], func(other *connection) bool { return other == removed })
+	if len(h.connectionsByUser[userID]) == 0 {
+		delete(h.connectionsByUser, userID)
+	}
+}
