@@ -1,0 +1,193 @@
+package apitest
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"strings"
+	"sync"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"baton/server/dev/databases"
+	"baton/server/dev/fakes"
+	"baton/server/internal/app"
+	"baton/server/internal/config"
+	"baton/server/internal/store"
+)
+
+const (
+	publicURL          = "https://baton.example.com"
+	maxTestConnections = 5
+)
+
+// startTime is Tuesday 15:41 in Berlin. The server's clock stays there until a test advances it.
+var startTime = time.Date(2027, time.January, 12, 14, 41, 0, 0, time.UTC)
+
+// templateDatabase is migrated once and copied for each test.
+var templateDatabase *pgx.ConnConfig
+
+func TestMain(m *testing.M) {
+	if err := runWithTemplateDatabase(m); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runWithTemplateDatabase(m *testing.M) (err error) {
+	ctx := context.Background()
+	base, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), databases.DefaultURL))
+	if err != nil {
+		return err
+	}
+	base.RuntimeParams["synchronous_commit"] = "off"
+	templateDatabase = databases.DeriveTemporary(base)
+	if err := databases.Create(ctx, templateDatabase, databases.DefaultTemplate); err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, databases.Drop(ctx, templateDatabase)) }()
+	migrated, err := store.Open(ctx, templateDatabase, maxTestConnections)
+	if err != nil {
+		return err
+	}
+	if err := migrated.Close(); err != nil {
+		return err
+	}
+	m.Run()
+	return nil
+}
+
+type testServer struct {
+	t          *testing.T
+	url        string
+	httpClient *http.Client
+	options    app.Options
+	connection *pgx.ConnConfig
+	clock      *fakes.Clock
+	mailer     *fakes.Mailer
+	logs       logRecorder
+	queries    queryCounter
+}
+
+// startTestServer serves a new database on a loopback port until the test ends.
+func startTestServer(t *testing.T, overrides ...func(*app.Options)) *testServer {
+	t.Helper()
+	server := &testServer{
+		t:          t,
+		httpClient: &http.Client{Transport: &http.Transport{}},
+		clock:      fakes.NewClock(startTime),
+		mailer:     fakes.NewMailer(slog.New(slog.DiscardHandler)),
+	}
+	settings, err := config.Load(map[string]string{
+		"DATABASE_URL":           databases.DefaultURL,
+		"PUBLIC_URL":             publicURL,
+		"SECRET_KEY":             strings.Repeat("k", 32),
+		"RATE_LIMIT_WRITE_BURST": "100000",
+	})
+	require.NoError(t, err)
+	server.options = app.Options{
+		Config:     settings,
+		Database:   server.openDatabase(),
+		Mailer:     server.mailer,
+		Logger:     slog.New(slog.NewTextHandler(&server.logs, nil)),
+		Now:        server.clock.Now,
+		BcryptCost: bcrypt.MinCost,
+	}
+	for _, override := range overrides {
+		override(&server.options)
+	}
+	server.startServing()
+	return server
+}
+
+func (s *testServer) openDatabase() *store.Database {
+	ctx := context.Background()
+	s.connection = databases.DeriveTemporary(templateDatabase)
+	require.NoError(s.t, databases.Create(ctx, s.connection, templateDatabase.Database))
+	s.t.Cleanup(func() { assert.NoError(s.t, databases.Drop(ctx, s.connection)) })
+	traced := s.connection.Copy()
+	traced.Tracer = &s.queries
+	database, err := store.Open(ctx, traced, maxTestConnections)
+	require.NoError(s.t, err)
+	s.t.Cleanup(func() { assert.NoError(s.t, database.Close()) })
+	return database
+}
+
+func (s *testServer) startServing() {
+	server, err := app.New(s.options)
+	require.NoError(s.t, err)
+	listener, err := new(net.ListenConfig).Listen(s.t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(s.t, err)
+	s.url = "http://" + listener.Addr().String()
+	serveErrors := make(chan error)
+	go func() { serveErrors <- server.Serve(s.t.Context(), listener) }()
+	s.t.Cleanup(func() {
+		s.httpClient.CloseIdleConnections()
+		assert.NoError(s.t, <-serveErrors)
+		for line := range strings.Lines(s.logs.String()) {
+			if strings.Contains(line, "level=ERROR") {
+				s.t.Log(line)
+			}
+		}
+	})
+}
+
+// queryText returns the first column of a query, for assertions about what is stored.
+func (s *testServer) queryText(query string, args ...any) []string {
+	s.t.Helper()
+	ctx := s.t.Context()
+	connection, err := pgx.ConnectConfig(ctx, s.connection)
+	require.NoError(s.t, err)
+	defer func() { assert.NoError(s.t, connection.Close(ctx)) }()
+	rows, err := connection.Query(ctx, query, args...)
+	require.NoError(s.t, err)
+	values, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	require.NoError(s.t, err)
+	return values
+}
+
+// countQueries returns the number of SQL statements that the server sends while run executes.
+func (s *testServer) countQueries(run func()) int {
+	before := s.queries.Load()
+	run()
+	return int(s.queries.Load() - before)
+}
+
+type queryCounter struct {
+	atomic.Int64
+}
+
+func (c *queryCounter) TraceQueryStart(ctx context.Context, _ *pgx.Conn, _ pgx.TraceQueryStartData) context.Context {
+	c.Add(1)
+	return ctx
+}
+
+func (*queryCounter) TraceQueryEnd(context.Context, *pgx.Conn, pgx.TraceQueryEndData) {}
+
+type logRecorder struct {
+	mutex sync.Mutex
+	text  strings.Builder
+}
+
+func (r *logRecorder) Write(line []byte) (int, error) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	return r.text.Write(line)
+}
+
+func (r *logRecorder) String() string {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	return r.text.String()
+}
