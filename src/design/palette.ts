@@ -34,6 +34,8 @@ export const lightColors = {
   quoteBackground: '#94A3B814',
   highlight: '#FDE68A',
   textSelection: '#F9731666',
+  /** Not `transparent`, whose value 0 Android can take for an unset text color. */
+  transparentText: '#FFFFFF00',
   mention: '#6D28D9',
   mentionBackground: '#EDE9FE',
 };
@@ -75,6 +77,7 @@ export const darkColors: ThemeColors = {
   quoteBackground: '#00000033',
   highlight: '#78500F',
   textSelection: '#FB923C66',
+  transparentText: '#FFFFFF00',
   mention: '#C4B5FD',
   mentionBackground: '#372A63',
 };

@@ -5,6 +5,8 @@ import { TimeProvider } from '@/components/app/TimeProvider';
 import { WorkspaceProvider } from '@/components/app/WorkspaceProvider';
 import { RefusalNotices } from '@/components/outbox/RefusalNotices';
 import { RatingUndoNotices } from '@/components/ratings/RatingUndoNotices';
+import { TaskComposerProvider } from '@/components/taskComposer/TaskComposerProvider';
+import { TaskComposerSheet } from '@/components/taskComposer/TaskComposerSheet';
 import { UserServicesContext } from '@/hooks/session/useUserServices';
 import { useCurrentWorkspace } from '@/hooks/workspaces/useCurrentWorkspace';
 import type { UserServices } from '@/services/session/userServices';
@@ -23,11 +25,14 @@ function WorkspaceSwitch(): ReactElement {
   }
   return (
     <WorkspaceProvider key={workspace.id} workspaceId={workspace.id}>
-      <NavigationRoot>
-        <WorkspaceNavigator />
-        <RefusalNotices />
-        <RatingUndoNotices />
-      </NavigationRoot>
+      <TaskComposerProvider>
+        <NavigationRoot>
+          <WorkspaceNavigator />
+          <TaskComposerSheet />
+          <RefusalNotices />
+          <RatingUndoNotices />
+        </NavigationRoot>
+      </TaskComposerProvider>
     </WorkspaceProvider>
   );
 }

@@ -24,6 +24,8 @@
       input,
       textarea {
         outline: none;
+        /* react-native-web ignores `cursorColor`, and the text color may be transparent. */
+        caret-color: #f97316;
       }
     </style>
   </head>

@@ -13,12 +13,15 @@ import { useStyles } from './MessageQuoteView.styles';
 
 interface MessageQuoteViewProps {
   message: MessageQuote;
+  /** Replaces the sender's name. */
+  title?: string;
   onPress?: () => void;
   onLongPress?: () => void;
 }
 
 export function MessageQuoteView({
   message,
+  title,
   onPress,
   onLongPress,
 }: MessageQuoteViewProps): ReactElement {
@@ -31,7 +34,7 @@ export function MessageQuoteView({
       <View style={styles.accentBar} />
       <View style={styles.labels}>
         <Text variant="footnote" weight="semibold" color="primaryText" numberOfLines={1}>
-          {senderName}
+          {title ?? senderName}
         </Text>
         <View style={styles.preview}>
           {icon && <Icon icon={icon} size="xs" color="textSecondary" />}

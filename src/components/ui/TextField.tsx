@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CharacterCounter } from './CharacterCounter';
+import { FieldError } from './FieldError';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useStyles } from './TextField.styles';
 import { TextInput, type TextInputProps } from './TextInput';
-import { useAnnouncement } from './useAnnouncement';
 
 const passwordInputProps: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -104,13 +104,8 @@ function FieldMessage({
   error,
   hint,
 }: Pick<TextFieldProps, 'error' | 'hint'>): ReactElement | null {
-  useAnnouncement(error);
   if (error) {
-    return (
-      <Text role="alert" variant="footnote" color="danger">
-        {error}
-      </Text>
-    );
+    return <FieldError message={error} />;
   }
   return hint ? (
     <Text variant="footnote" color="textSecondary">

@@ -53,7 +53,7 @@ export function parseTaskDraft(draft: MentionDraft, options: TaskDraftOptions): 
 }
 
 /** A possessive ("@Lena's notes") is part of the sentence, so it stays in the title. */
-function getRemovedRanges(text: string, { start, end }: Mention): TextRange[] {
+export function getRemovedRanges(text: string, { start, end }: Mention): TextRange[] {
   const prefix = text.slice(0, start);
   const suffix = text.slice(end);
   if (POSSESSIVE.test(suffix)) return [];

@@ -1,0 +1,37 @@
+import { buildStyles } from '@/design/buildStyles';
+import { radius } from '@/design/radius';
+import { spacing } from '@/design/spacing';
+import { textStyles } from '@/design/textStyles';
+
+/** The height of the pill with one line of text, and the diameter of the button beside it. */
+export const pillHeight = 48;
+
+const borderWidth = 1.5;
+
+export const inputHeight = pillHeight - 2 * borderWidth;
+export const inputPadding = (inputHeight - textStyles.body.lineHeight) / 2;
+/** Half of a seventh line shows that the text scrolls. */
+export const maxInputHeight = Math.round(inputHeight + 5.5 * textStyles.body.lineHeight);
+
+export const useStyles = buildStyles(({ colors, elevation }) => ({
+  composer: {
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  pill: {
+    flex: 1,
+    borderWidth,
+    borderColor: colors.surface,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: elevation.card,
+  },
+  taskPill: { borderColor: colors.accent },
+  error: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  input: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.md },
+  actionButton: { boxShadow: elevation.card },
+}));

@@ -1,0 +1,136 @@
+import { useIsFocused } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
+import { useSnackbarOffset } from '@/components/ui/Snackbar/useSnackbarOffset';
+import { useBackHandler } from '@/components/ui/useBackHandler';
+import { MemberPickerSheet } from '@/components/workspaces/MemberPickerSheet';
+import { interpretDraft } from '@/hooks/composer/interpretDraft';
+import { useConversationDraft } from '@/hooks/composer/useConversationDraft';
+import { useDraftContext } from '@/hooks/composer/useDraftContext';
+import { useInputFocus } from '@/hooks/composer/useInputFocus';
+import { useMentionSuggestions } from '@/hooks/composer/useMentionSuggestions';
+import { useSendDraft } from '@/hooks/composer/useSendDraft';
+import type { Conversation } from '@/services/api/generated';
+
+import { HighlightedInput } from './HighlightedInput';
+import { MentionSuggestionList } from './MentionSuggestionList';
+import { inputPadding, maxInputHeight, pillHeight, useStyles } from './MessageComposer.styles';
+import { ModeButton } from './ModeButton';
+import { QuoteBar } from './QuoteBar';
+import { TaskModeBar } from './TaskModeBar';
+
+interface MessageComposerProps {
+  conversation: Conversation;
+  /** A message or a task card was added to the end of the conversation. Not called for an edit. */
+  onSend: () => void;
+}
+
+/** The floating input under a conversation. The caller applies the bottom inset. */
+export function MessageComposer({ conversation, onSend }: MessageComposerProps): ReactElement {
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  const [isAskingForAssignee, setIsAskingForAssignee] = useState(false);
+  const context = useDraftContext(conversation);
+  const { draft, mode, quote, content, setContent, updateDraft, exitMode } = useConversationDraft(
+    conversation.id,
+  );
+  const { payload, highlights, error, canSend } = useMemo(
+    () => interpretDraft(draft, context),
+    [draft, context],
+  );
+  const { suggestions, acceptSuggestion, inputProps } = useMentionSuggestions(
+    content,
+    setContent,
+    context.participants.filter(({ id }) => id !== context.creatorId),
+  );
+  const sendDraft = useSendDraft(conversation.id, context, {
+    onSend,
+    onAssigneeMissing: () => setIsAskingForAssignee(true),
+  });
+  const { inputRef, focusInput } = useInputFocus(draft);
+  useSnackbarOffset(height);
+  useBackHandler(useIsFocused() && mode !== 'message', exitMode);
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={styles.composer}
+    >
+      <MentionSuggestionList
+        suggestions={suggestions}
+        onSelect={(candidate) => {
+          acceptSuggestion(candidate);
+          focusInput();
+        }}
+      />
+      <View style={styles.row}>
+        <View style={[styles.pill, mode === 'task' && styles.taskPill]}>
+          {quote && (
+            <QuoteBar
+              conversationId={conversation.id}
+              quote={quote}
+              isEditing={mode === 'edit'}
+              onCancel={exitMode}
+            />
+          )}
+          {payload.kind === 'task' && (
+            <TaskModeBar
+              conversationId={conversation.id}
+              task={payload.task}
+              draft={draft}
+              context={context}
+              onChange={(changedDraft) => {
+                updateDraft(changedDraft);
+                focusInput();
+              }}
+            />
+          )}
+          <FieldError message={error} style={styles.error} />
+          <View style={styles.inputRow}>
+            <ModeButton
+              mode={mode}
+              onToggle={() => {
+                updateDraft({ isTaskMode: !draft.isTaskMode });
+                focusInput();
+              }}
+            />
+            <HighlightedInput
+              ref={inputRef}
+              aria-label="Message"
+              placeholder={mode === 'task' ? 'New task' : 'Message'}
+              value={content.text}
+              highlights={highlights}
+              paddingVertical={inputPadding}
+              maxHeight={maxInputHeight}
+              style={styles.input}
+              {...inputProps}
+            />
+          </View>
+        </View>
+        <IconButton
+          icon={mode === 'edit' ? Check : SendHorizontal}
+          label="Send"
+          variant="primary"
+          size={pillHeight}
+          isDisabled={!canSend}
+          onPress={sendDraft}
+          style={styles.actionButton}
+        />
+      </View>
+      <MemberPickerSheet
+        title="Send this task to"
+        isOpen={isAskingForAssignee}
+        onClose={() => setIsAskingForAssignee(false)}
+        onSelect={(assigneeId) => {
+          updateDraft({ assigneeId });
+          sendDraft();
+        }}
+      />
+    </View>
+  );
+}
