@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /**
@@ -6,14 +6,19 @@ import { BackHandler, Platform } from 'react-native';
  * Of several active handlers, only the one that became active last is called.
  */
 export function useBackHandler(isActive: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  // In React 19.2, `useEffectEvent` keeps its first callback inside a memoized component.
+  const onBackRef = useRef(onBack);
+
+  useEffect(() => {
+    onBackRef.current = onBack;
+  }, [onBack]);
 
   useEffect(() => {
     if (!isActive || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
+      onBackRef.current();
       return true;
     });
     return () => subscription.remove();
