@@ -10,7 +10,8 @@ import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-const screenOptions = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back by default, which would replace swipe to reply.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** The screens of a user who has no workspace open. */
 export function PickerNavigator(): ReactElement {

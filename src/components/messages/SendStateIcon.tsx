@@ -6,13 +6,13 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
 import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
-import { getSendState, sendStateLabels, type SendState } from '@/utils/messages/sendState';
+import { getSendState, type SendState } from '@/utils/messages/sendState';
 
 export const sendStateIconProps: Record<SendState, ComponentProps<typeof Icon>> = {
-  sending: { icon: Clock, color: 'textSecondary', size: 12 },
-  failed: { icon: CircleAlert, color: 'danger', size: 'xs' },
-  sent: { icon: Check, color: 'textSecondary', size: 'xs' },
-  read: { icon: CheckCheck, color: 'info', size: 'sm' },
+  sending: { label: 'Sending', icon: Clock, color: 'textSecondary', size: 12 },
+  failed: { label: 'Not sent', icon: CircleAlert, color: 'danger', size: 'xs' },
+  sent: { label: 'Sent', icon: Check, color: 'textSecondary', size: 'xs' },
+  read: { label: 'Read', icon: CheckCheck, color: 'info', size: 'sm' },
 };
 
 interface SendStateIconProps {
@@ -22,6 +22,5 @@ interface SendStateIconProps {
 }
 
 export function SendStateIcon({ message, readByAllAt }: SendStateIconProps): ReactElement {
-  const sendState = getSendState(message, readByAllAt);
-  return <Icon {...sendStateIconProps[sendState]} label={sendStateLabels[sendState]} />;
+  return <Icon {...sendStateIconProps[getSendState(message, readByAllAt)]} />;
 }

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
-import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { Text } from '@/components/ui/Text';
 import { useUserServices } from '@/hooks/session/useUserServices';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 import { failureMessages } from '@/services/api/errorMessages';
-import { useDevice } from '@/services/device/DeviceContext';
 import { getTypedText } from '@/services/outbox/commandRules';
 import type { OutboxEntry } from '@/services/outbox/commands';
 import { convertBodyToPlainText } from '@/utils/mentions/messageBody';
@@ -20,15 +19,9 @@ function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
   const { clientId, command, failure } = entry;
   const styles = useStyles();
   const { outbox } = useUserServices();
-  const { clipboard } = useDevice();
+  const copyText = useCopyText();
   const { getDisplayName } = useMembers();
-  const { showSnackbar } = useSnackbar();
   const typedText = convertBodyToPlainText(getTypedText(command), getDisplayName);
-
-  async function copyText(): Promise<void> {
-    await clipboard.setText(typedText);
-    showSnackbar({ message: 'Copied' });
-  }
 
   return (
     <View style={styles.entry}>
@@ -47,7 +40,12 @@ function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
           onPress={() => outbox.retryEntry(clientId)}
         />
         {typedText !== '' && (
-          <Button label="Copy text" variant="secondary" size="small" onPress={copyText} />
+          <Button
+            label="Copy text"
+            variant="secondary"
+            size="small"
+            onPress={() => copyText(typedText)}
+          />
         )}
         <Button
           label="Delete"

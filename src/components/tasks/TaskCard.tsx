@@ -29,14 +29,15 @@ import { TaskStatusTag } from './TaskStatusTag';
 interface TaskCardProps {
   /** A system message with a `task_card` event. */
   message: DisplayedMessage;
+  onLongPress?: () => void;
 }
 
 /** The content of a task's live card. The conversation draws the bubble around it. */
-export function TaskCard({ message }: TaskCardProps): ReactElement {
+export function TaskCard({ message, onLongPress }: TaskCardProps): ReactElement {
   const userId = useUserId();
   const task = useTask(message.systemEvent?.taskId ?? '');
   return task && isInvolved(task, userId) ? (
-    <LiveCard task={task} />
+    <LiveCard task={task} onLongPress={onLongPress} />
   ) : (
     <RestrictedCard message={message} />
   );
@@ -55,7 +56,7 @@ function CardHeading({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-function LiveCard({ task }: { task: Task }): ReactElement {
+function LiveCard({ task, onLongPress }: { task: Task; onLongPress?: () => void }): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const userId = useUserId();
@@ -70,6 +71,7 @@ function LiveCard({ task }: { task: Task }): ReactElement {
       <Pressable
         accessibilityHint="Opens the task"
         onPress={() => navigation.navigate('Task', { taskId: task.id })}
+        onLongPress={onLongPress}
         style={styles.summary}
       >
         <CardHeading>

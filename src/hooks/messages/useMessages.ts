@@ -1,11 +1,11 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useConversationEntries } from '@/hooks/outbox/useOutboxEntries';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import {
   emptyHistory,
-  findRangeKey,
+  findRangeKeys,
   getMessagesInRange,
   latestRangeKey,
   type MessageHistory,
@@ -19,7 +19,7 @@ import {
 } from '@/services/outbox/pending/pendingMessages';
 import { loadHistoryPage } from '@/services/realtime/syncConversation';
 
-interface HistoryPaging {
+export interface HistoryPaging {
   hasMore: boolean;
   isLoading: boolean;
   error: Error | null;
@@ -31,6 +31,9 @@ export interface MessageWindow {
   messages: DisplayedMessage[];
   /** False until `useConversationRequest` has loaded the conversation once. */
   isLoaded: boolean;
+  /** Identifies the stretch of history: `latestRangeKey`, or the id of a message in it. */
+  rangeKey: string;
+  isAnchorLoading: boolean;
   /** Why the messages around the anchor could not be loaded. */
   anchorError: Error | null;
   older: HistoryPaging;
@@ -44,25 +47,42 @@ function useHistoryPaging(
   boundaryId: string | undefined,
 ): HistoryPaging {
   const services = useUserServices();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () =>
-      loadHistoryPage(services, conversationId, rangeKey, { [direction]: boundaryId }),
+  const {
+    mutate,
+    isPending,
+    error,
+    variables: requestedId,
+  } = useMutation({
+    mutationFn: (messageId: string) =>
+      loadHistoryPage(services, conversationId, rangeKey, { [direction]: messageId }),
   });
+  const isLoading = isPending && requestedId === boundaryId;
   return {
     hasMore: boundaryId !== undefined,
-    isLoading: isPending,
-    error,
+    isLoading,
+    error: requestedId === boundaryId ? error : null,
     loadMore: () => {
-      if (boundaryId && !isPending) {
-        mutate();
+      if (boundaryId && !isLoading) {
+        mutate(boundaryId);
       }
     },
   };
 }
 
+/** Keeps the current range while it is one of `candidateKeys`, because ranges can overlap. */
+function useRangeKey(candidateKeys: string[]): string {
+  const [currentKey, setCurrentKey] = useState(latestRangeKey);
+  const [firstKey = latestRangeKey] = candidateKeys;
+  const rangeKey = candidateKeys.includes(currentKey) ? currentKey : firstKey;
+  if (rangeKey !== currentKey) {
+    setCurrentKey(rangeKey);
+  }
+  return rangeKey;
+}
+
 /**
- * Returns the loaded stretch of history that holds `anchorMessageId`. Without an anchor, and
- * while the anchor's page is loading, it returns the newest messages.
+ * Returns the loaded stretch of history that holds `anchorMessageId`, or without an anchor the
+ * newest messages. While the anchor's page is loading, it returns the previous stretch.
  */
 export function useMessages(conversationId: string, anchorMessageId?: string): MessageWindow {
   const services = useUserServices();
@@ -73,14 +93,15 @@ export function useMessages(conversationId: string, anchorMessageId?: string): M
     queryFn: skipToken,
     initialData: emptyHistory,
   });
-  const anchorRangeKey = useMemo(
-    () => anchorMessageId && findRangeKey(history, anchorMessageId),
+  const anchorRangeKeys = useMemo(
+    () => (anchorMessageId ? findRangeKeys(history, anchorMessageId) : [latestRangeKey]),
     [history, anchorMessageId],
   );
+  const isAnchorMissing = anchorRangeKeys.length === 0;
   const { error: anchorError } = useQuery({
     queryKey: queryKeys.rangeRequest(conversationId, anchorMessageId ?? latestRangeKey),
     queryFn:
-      anchorMessageId && !anchorRangeKey && history.syncedAt
+      anchorMessageId && isAnchorMissing && history.syncedAt
         ? async () => {
             await loadHistoryPage(services, conversationId, anchorMessageId, {
               around: anchorMessageId,
@@ -91,7 +112,7 @@ export function useMessages(conversationId: string, anchorMessageId?: string): M
     staleTime: 0,
   });
 
-  const rangeKey = anchorRangeKey || latestRangeKey;
+  const rangeKey = useRangeKey(isAnchorMissing ? Object.keys(history.ranges) : anchorRangeKeys);
   const range = history.ranges[rangeKey];
   const messages = useMemo(() => {
     const confirmed = getMessagesInRange(history.messages, range ?? {});
@@ -104,7 +125,9 @@ export function useMessages(conversationId: string, anchorMessageId?: string): M
   return {
     messages,
     isLoaded: Boolean(range ?? findCreationEntry(conversationId, entries)),
-    anchorError,
+    rangeKey,
+    isAnchorLoading: isAnchorMissing && !anchorError,
+    anchorError: isAnchorMissing ? anchorError : null,
     older: useHistoryPaging(conversationId, rangeKey, 'before', range?.oldest?.id),
     newer: useHistoryPaging(conversationId, rangeKey, 'after', range?.newest?.id),
   };

@@ -33,12 +33,12 @@ export function getMessagesInRange(messages: Message[], range: MessageRange): Me
   );
 }
 
-/** Returns the key of a loaded range that holds the message. The latest range comes first. */
-export function findRangeKey(history: MessageHistory, messageId: string): string | undefined {
+/** Returns the keys of the loaded ranges that hold the message. The latest range comes first. */
+export function findRangeKeys(history: MessageHistory, messageId: string): string[] {
   const matches = history.messages.filter((message) => message.id === messageId);
-  return Object.entries(history.ranges).find(
-    ([, range]) => getMessagesInRange(matches, range).length > 0,
-  )?.[0];
+  return Object.entries(history.ranges)
+    .filter(([, range]) => getMessagesInRange(matches, range).length > 0)
+    .map(([rangeKey]) => rangeKey);
 }
 
 export function createQuote(message: Message): MessageQuote {

@@ -1,9 +1,9 @@
 import type { ConversationSummary, Message } from '@/services/api/generated';
+import { isNotice } from '@/utils/messages/messageRules';
 
 /** Reports whether a message adds to the unread count of `userId` until it is read. */
 export function countsAsUnread(message: Message, userId: string): boolean {
-  const isNotice = message.kind === 'system' && message.systemEvent?.type !== 'task_card';
-  return message.senderId !== userId && !message.deletedAt && !isNotice;
+  return message.senderId !== userId && !message.deletedAt && !isNotice(message);
 }
 
 /** Returns the summary after a message that is newer than everything that it covers. */

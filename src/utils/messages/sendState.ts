@@ -1,13 +1,6 @@
 export type SendState = 'sending' | 'failed' | 'sent' | 'read';
 
-export const sendStateLabels: Record<SendState, string> = {
-  sending: 'Sending',
-  failed: 'Not sent',
-  sent: 'Sent',
-  read: 'Read',
-};
-
-export interface SendProgress {
+interface SendProgress {
   createdAt: string;
   pending?: { failure?: unknown };
 }

@@ -33,7 +33,7 @@ export function SheetContent({
     </Text>
   );
 
-  if (variant === 'list') {
+  if (variant !== 'content') {
     return (
       <View style={[styles.fill, { paddingBottom: bottomInset }]}>
         {heading}

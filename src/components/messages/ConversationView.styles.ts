@@ -1,0 +1,28 @@
+import { buildStyles } from '@/design/buildStyles';
+import { radius } from '@/design/radius';
+import { spacing } from '@/design/spacing';
+
+export const useStyles = buildStyles(({ colors, elevation }) => ({
+  fill: { flex: 1 },
+  viewport: { flex: 1, overflow: 'hidden' },
+  typingPill: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+    boxShadow: elevation.raised,
+  },
+  readOnlyNotice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    margin: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+}));

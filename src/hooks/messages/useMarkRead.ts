@@ -1,0 +1,26 @@
+import { useEffect, useRef } from 'react';
+
+import { useConversationSummary } from '@/hooks/chats/useConversation';
+import { useUserServices } from '@/hooks/session/useUserServices';
+
+import { useIsOnScreen } from './useIsOnScreen';
+
+/** Marks a conversation as read up to `displayedUntil`, while the user can see the screen. */
+export function useMarkRead(conversationId: string, displayedUntil = ''): void {
+  const { outbox } = useUserServices();
+  const { unreadCount = 0, lastReadAt = '' } = useConversationSummary(conversationId) ?? {};
+  const shouldMark = useIsOnScreen() && unreadCount > 0 && displayedUntil > lastReadAt;
+  // A refused command restores `lastReadAt`, and must not be queued again.
+  const markedUntilRef = useRef('');
+
+  useEffect(() => {
+    if (shouldMark && displayedUntil > markedUntilRef.current) {
+      markedUntilRef.current = displayedUntil;
+      outbox.enqueueCommand({
+        type: 'markConversationRead',
+        conversationId,
+        lastReadAt: displayedUntil,
+      });
+    }
+  }, [outbox, conversationId, shouldMark, displayedUntil]);
+}

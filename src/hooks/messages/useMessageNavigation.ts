@@ -1,0 +1,87 @@
+import { useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type Dispatch, type SetStateAction } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
+import { getErrorMessage } from '@/services/api/errorMessages';
+import { latestRangeKey } from '@/services/cache/messageHistory';
+import type { ScrollZone } from '@/utils/messages/scrollZone';
+import type { UnreadMarker } from '@/utils/messages/unreadMarker';
+
+import { useMessages, type MessageWindow } from './useMessages';
+import { useUnreadMarker } from './useUnreadMarker';
+
+/** Where the list is asked to scroll. Each request is a new object, also for the same message. */
+export type ScrollRequest =
+  | { kind: 'latest'; messageId?: undefined }
+  | { kind: 'unread' | 'message'; messageId: string }
+  /** The requested page did not load. `messageId` keeps the current range on screen. */
+  | { kind: 'failed'; messageId?: string; error: Error };
+
+export interface MessageNavigation {
+  messageWindow: MessageWindow;
+  unreadMarker: UnreadMarker | undefined;
+  scrollRequest: ScrollRequest;
+  scrollZone: ScrollZone;
+  setScrollZone: Dispatch<SetStateAction<ScrollZone>>;
+  showMessage: (messageId: string) => void;
+  showLatest: () => void;
+}
+
+/** Decides which part of a conversation is shown: the target, the first unread or the latest. */
+export function useMessageNavigation(
+  conversationId: string,
+  targetMessageId: string | undefined,
+): MessageNavigation {
+  const { showSnackbar } = useSnackbar();
+  const [scrollRequest, setScrollRequest] = useState<ScrollRequest>({ kind: 'latest' });
+  const [scrollZone, setScrollZone] = useState<ScrollZone>('bottom');
+  const messageWindow = useMessages(conversationId, scrollRequest.messageId);
+
+  const { anchorError, rangeKey } = messageWindow;
+  if (anchorError && scrollRequest.kind === 'unread') {
+    setScrollRequest({ kind: 'latest' });
+  } else if (anchorError && scrollRequest.kind === 'message') {
+    const messageId = rangeKey === latestRangeKey ? undefined : rangeKey;
+    setScrollRequest({ kind: 'failed', messageId, error: anchorError });
+  }
+
+  const unreadMarker = useUnreadMarker(conversationId);
+  const [handledUnreadId, setHandledUnreadId] = useState<string>();
+  if (unreadMarker && unreadMarker.messageId !== handledUnreadId) {
+    setHandledUnreadId(unreadMarker.messageId);
+    if (scrollZone === 'bottom' && scrollRequest.kind !== 'message') {
+      setScrollRequest({ kind: 'unread', messageId: unreadMarker.messageId });
+    }
+  }
+
+  // Every navigation replaces `params`, so a second one to the same message is also noticed.
+  const { params } = useRoute();
+  const [handledParams, setHandledParams] = useState<object>();
+  if (targetMessageId && params !== handledParams) {
+    setHandledParams(params);
+    setScrollRequest({ kind: 'message', messageId: targetMessageId });
+  }
+
+  useEffect(() => {
+    if (scrollRequest.kind === 'failed') {
+      showSnackbar({ message: getErrorMessage(scrollRequest.error) });
+    }
+  }, [scrollRequest, showSnackbar]);
+
+  const showMessage = useCallback((messageId: string) => {
+    void KeyboardController.dismiss();
+    setScrollRequest({ kind: 'message', messageId });
+  }, []);
+  const showLatest = useCallback(() => setScrollRequest({ kind: 'latest' }), []);
+
+  return {
+    messageWindow,
+    unreadMarker,
+    scrollRequest,
+    scrollZone,
+    setScrollZone,
+    showMessage,
+    showLatest,
+  };
+}
