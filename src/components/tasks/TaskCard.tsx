@@ -4,13 +4,14 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TaskRating } from '@/components/ratings/TaskRating';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { usePerformTaskAction } from '@/hooks/tasks/usePerformTaskAction';
-import { useTask } from '@/hooks/tasks/useTask';
+import { useTask, useTaskRequest } from '@/hooks/tasks/useTask';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 import { useStackNavigation } from '@/navigation/routes';
 import type { Task } from '@/services/api/generated';
@@ -35,11 +36,17 @@ interface TaskCardProps {
 /** The content of a task's live card. The conversation draws the bubble around it. */
 export function TaskCard({ message, onLongPress }: TaskCardProps): ReactElement {
   const userId = useUserId();
-  const task = useTask(message.systemEvent?.taskId ?? '');
+  const { taskId = '', userIds: [assigneeId = ''] = [] } = message.systemEvent ?? {};
+  const task = useTask(taskId);
+  // Catch-up covers the message but not its task, which can change or drop out of the cache.
+  const canChange = task?.status !== 'completed' && task?.status !== 'canceled';
+  const mayHaveAccess = task !== undefined || [message.senderId, assigneeId].includes(userId);
+  useTaskRequest(taskId, canChange && mayHaveAccess);
+
   return task && isInvolved(task, userId) ? (
     <LiveCard task={task} onLongPress={onLongPress} />
   ) : (
-    <RestrictedCard message={message} />
+    <RestrictedCard creatorId={message.senderId} assigneeId={assigneeId} />
   );
 }
 
@@ -98,18 +105,15 @@ function LiveCard({ task, onLongPress }: { task: Task; onLongPress?: () => void 
           style={styles.action}
         />
       )}
+      <TaskRating task={task} variant="card" />
     </View>
   );
 }
 
-function RestrictedCard({ message }: TaskCardProps): ReactElement {
+function RestrictedCard(assignment: Pick<Task, 'creatorId' | 'assigneeId'>): ReactElement {
   const styles = useStyles();
   const userId = useUserId();
   const { getDisplayName } = useMembers();
-  const assignment = {
-    creatorId: message.senderId,
-    assigneeId: message.systemEvent?.userIds?.[0] ?? '',
-  };
   return (
     <View style={[styles.card, styles.summary]}>
       <CardHeading />

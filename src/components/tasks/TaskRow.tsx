@@ -3,6 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TaskRating } from '@/components/ratings/TaskRating';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { HighlightedText } from '@/components/ui/HighlightedText';
@@ -96,6 +97,7 @@ export const TaskRow = memo(function TaskRow({ task, query = '' }: TaskRowProps)
         <TaskProgress taskId={task.id} percent={task.progress} status={task.status} />
         {sendState && <IconLabel {...sendState} />}
       </Pressable>
+      <TaskRating task={task} variant="row" />
     </Card>
   );
 });

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
 
 export interface PagingState {
   /** The first page is not loaded, and has not failed. */
@@ -15,22 +20,33 @@ export interface PagedList<Item> extends PagingState {
   items: Item[];
 }
 
-type PageFetcher<Page> = (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
+export type PageFetcher<Page> = (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
 
 const noPages: never[] = [];
+
+type PagedQuery<Page> = Pick<
+  UseInfiniteQueryOptions<Page, Error, InfiniteData<Page>, QueryKey, string | undefined>,
+  'queryKey' | 'queryFn' | 'initialPageParam' | 'getNextPageParam'
+>;
+
+export function createPagedQuery<Page extends { nextCursor?: string }>(
+  queryKey: QueryKey,
+  fetchPage: PageFetcher<Page>,
+): PagedQuery<Page> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  };
+}
 
 export function usePagedQuery<Page extends { nextCursor?: string }>(
   queryKey: QueryKey,
   fetchPage: PageFetcher<Page>,
   options?: { enabled?: boolean; staleTime?: number },
 ): PagingState & { pages: Page[] } {
-  const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-    ...options,
-  });
+  const query = useInfiniteQuery({ ...createPagedQuery(queryKey, fetchPage), ...options });
   return {
     pages: query.data?.pages ?? noPages,
     isLoading: query.isPending,

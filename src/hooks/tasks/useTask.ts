@@ -5,7 +5,7 @@ import { useRow } from '@/hooks/cache/useTable';
 import { useOutboxEntries } from '@/hooks/outbox/useOutboxEntries';
 import { useUserId, useUserServices } from '@/hooks/session/useUserServices';
 import type { Task } from '@/services/api/generated';
-import { isAccessError } from '@/services/api/requestFailure';
+import { isAccessError, isRefusal, type FailureCode } from '@/services/api/requestFailure';
 import { applyServerEvent } from '@/services/cache/applyServerEvent';
 import type { CacheContext } from '@/services/cache/CacheContext';
 import { queryKeys } from '@/services/cache/queryKeys';
@@ -31,6 +31,19 @@ export function useTask(taskId: string): Task | undefined {
   );
 }
 
+export interface RefusedCreation {
+  clientId: string;
+  code: FailureCode;
+}
+
+/** Returns the refusal of a task that exists only in the outbox because the server rejected it. */
+export function useRefusedCreation(taskId: string): RefusedCreation | undefined {
+  const entry = useTaskEntries(taskId).find(({ command }) => command.type === 'createTask');
+  return entry?.failure && isRefusal(entry.failure)
+    ? { clientId: entry.clientId, code: entry.failure.code }
+    : undefined;
+}
+
 async function fetchTask(cache: CacheContext, taskId: string, signal: AbortSignal): Promise<null> {
   try {
     const { data } = await cache.api.getTask({ path: { taskId }, signal });
@@ -46,14 +59,14 @@ async function fetchTask(cache: CacheContext, taskId: string, signal: AbortSigna
 }
 
 /** Loads a task for `useTask` and keeps it current, where no list on screen does. */
-export function useTaskRequest(taskId: string): RequestState {
+export function useTaskRequest(taskId: string, isEnabled = true): RequestState {
   const services = useUserServices();
   const entries = useTaskEntries(taskId);
   return getRequestState(
     useQuery({
       queryKey: queryKeys.taskRequest(taskId),
       queryFn: ({ signal }) => fetchTask(services, taskId, signal),
-      enabled: !entries.some(({ command }) => command.type === 'createTask'),
+      enabled: isEnabled && !entries.some(({ command }) => command.type === 'createTask'),
     }),
   );
 }

@@ -1,47 +1,72 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 
-import { usePagedQuery, type PagedList } from '@/hooks/cache/usePagedQuery';
-import { useTable } from '@/hooks/cache/useTable';
-import { useOutboxEntries } from '@/hooks/outbox/useOutboxEntries';
+import {
+  createPagedQuery,
+  usePagedQuery,
+  type PagedList,
+  type PageFetcher,
+} from '@/hooks/cache/usePagedQuery';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import { useWorkspaceId } from '@/hooks/workspaces/useWorkspaceId';
 import type { Task, TaskFilter } from '@/services/api/generated';
-import { selectListValues } from '@/services/cache/listPages';
+import type { CacheContext } from '@/services/cache/CacheContext';
+import type { ListPage } from '@/services/cache/listPages';
 import { loadTaskPage } from '@/services/cache/loadListPage';
 import { queryKeys } from '@/services/cache/queryKeys';
-import { getCommandTaskId, getPendingTasks } from '@/services/outbox/pending/pendingTasks';
-import { getTaskComparator, matchesTaskFilter } from '@/utils/tasks/taskFilters';
+import { getTaskComparator, matchesTaskFilter, taskFilters } from '@/utils/tasks/taskFilters';
 
-export function useTaskList(filter: TaskFilter): PagedList<Task> {
+import { useListedTasks, type TaskSelection } from './useListedTasks';
+
+export function createTaskPageFetcher(
+  cache: CacheContext,
+  workspaceId: string,
+  criteria: { filter: TaskFilter } | { query: string },
+): PageFetcher<ListPage> {
+  return (cursor, signal) =>
+    loadTaskPage(
+      cache,
+      cache.api.listTasks({ path: { workspaceId }, query: { ...criteria, cursor }, signal }),
+    );
+}
+
+/** The tasks in `retainedIds` stay in the list after they stop matching `filter`. */
+export function useTaskList(filter: TaskFilter, retainedIds?: string[]): PagedList<Task> {
   const services = useUserServices();
-  const { api, userId } = services;
+  const { userId } = services;
   const workspaceId = useWorkspaceId();
-  const table = useTable('tasks');
-  const entries = useOutboxEntries(({ command }) => getCommandTaskId(command) !== undefined);
   const { pages, ...pagingState } = usePagedQuery(
     queryKeys.taskList(workspaceId, filter),
-    (cursor, signal) =>
-      loadTaskPage(
-        services,
-        api.listTasks({ path: { workspaceId }, query: { filter, cursor }, signal }),
-      ),
+    createTaskPageFetcher(services, workspaceId, { filter }),
   );
-
-  const items = useMemo(() => {
-    const pendingTasks = getPendingTasks((id) => table.rows[id]?.value, entries, userId);
-    return selectListValues({
+  const selection = useMemo<TaskSelection>(
+    () => ({
       pages,
-      table,
-      pendingIds: pendingTasks.keys(),
-      getValue: (id) => {
-        const task = pendingTasks.get(id) ?? table.rows[id]?.value;
-        const isListed =
-          task?.workspaceId === workspaceId && matchesTaskFilter(task, filter, userId);
-        return isListed ? task : undefined;
-      },
+      extraIds: retainedIds,
+      isListed: (task) => retainedIds?.includes(task.id) || matchesTaskFilter(task, filter, userId),
       compare: getTaskComparator(filter),
-    });
-  }, [pages, table, entries, filter, userId, workspaceId]);
+    }),
+    [pages, retainedIds, filter, userId],
+  );
+  return { items: useListedTasks(selection), ...pagingState };
+}
 
-  return { items, ...pagingState };
+/** Loads every filter on each connection, so that a switch shows its tasks at once and offline. */
+export function usePrefetchTaskLists(): void {
+  const services = useUserServices();
+  const workspaceId = useWorkspaceId();
+  const isConnected = useStore(services.connection, ({ status }) => status === 'connected');
+
+  useEffect(() => {
+    if (!isConnected) {
+      return;
+    }
+    for (const filter of taskFilters) {
+      const query = createPagedQuery(
+        queryKeys.taskList(workspaceId, filter),
+        createTaskPageFetcher(services, workspaceId, { filter }),
+      );
+      void services.queryClient.prefetchInfiniteQuery({ ...query, staleTime: 0 });
+    }
+  }, [isConnected, services, workspaceId]);
 }

@@ -41,6 +41,14 @@ export function canRate(task: Task, userId: string): boolean {
   );
 }
 
+export function canEdit(task: Task, userId: string): boolean {
+  return task.creatorId === userId && isUnfinished(task);
+}
+
+export function canManageWatchers(task: Task, userId: string): boolean {
+  return task.creatorId === userId || task.assigneeId === userId;
+}
+
 export function getInvolvedUserIds(task: Task): string[] {
   return [...new Set([task.creatorId, task.assigneeId, ...task.watcherIds])];
 }

@@ -1,0 +1,22 @@
+import { buildStyles } from '@/design/buildStyles';
+import { radius } from '@/design/radius';
+import { minTouchTarget } from '@/design/sizes';
+import { spacing } from '@/design/spacing';
+
+export const progressChipHeight = 38;
+
+export const useStyles = buildStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: minTouchTarget,
+    minHeight: progressChipHeight,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.round,
+  },
+  selectedChip: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

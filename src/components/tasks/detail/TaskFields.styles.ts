@@ -1,0 +1,14 @@
+import { buildStyles } from '@/design/buildStyles';
+import { spacing } from '@/design/spacing';
+
+export const useStyles = buildStyles(() => ({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.sm },
+  field: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  texts: { flexShrink: 1 },
+}));

@@ -1,0 +1,19 @@
+import { buildStyles } from '@/design/buildStyles';
+import { radius } from '@/design/radius';
+import { cardPadding, spacing } from '@/design/spacing';
+
+export const useStyles = buildStyles(({ colors, elevation }) => ({
+  header: { zIndex: 1, backgroundColor: colors.surface, boxShadow: elevation.card },
+  expandedHeader: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: cardPadding },
+  texts: { gap: spacing.xs },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  title: { flexShrink: 1 },
+}));

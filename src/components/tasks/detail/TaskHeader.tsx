@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { countCodePoints } from '@/utils/text/codePoints';
+
+import { TaskProgress } from '../TaskProgress';
+import { TaskStatusTag } from '../TaskStatusTag';
+import { Collapsible } from './Collapsible';
+import { TaskControls } from './TaskControls';
+import { TaskDescription } from './TaskDescription';
+import { TaskFields } from './TaskFields';
+import { useStyles } from './TaskHeader.styles';
+import { TaskToolbar, type TaskToolbarProps } from './TaskToolbar';
+
+/** Past this share of the window's height the details scroll, so that the chat stays usable. */
+const maxDetailsHeightRatio = 0.55;
+/** A longer title is set in a smaller size. */
+const maxHeadlineLength = 48;
+
+export function TaskHeader(props: TaskToolbarProps): ReactElement {
+  const { task, isCollapsed, onOpenSheet } = props;
+  const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * maxDetailsHeightRatio;
+  const progressProps = { taskId: task.id, percent: task.progress, status: task.status };
+
+  return (
+    <View style={[styles.header, !isCollapsed && styles.expandedHeader]}>
+      <TaskToolbar {...props} />
+      <Collapsible isCollapsed={isCollapsed}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          style={{ maxHeight }}
+          contentContainerStyle={styles.details}
+        >
+          <View style={styles.texts}>
+            <View style={styles.titleLine}>
+              <Text
+                role="heading"
+                variant={countCodePoints(task.title) > maxHeadlineLength ? 'title' : 'headline'}
+                style={styles.title}
+              >
+                {task.title}
+              </Text>
+              <TaskStatusTag status={task.status} />
+            </View>
+            {task.description !== undefined && <TaskDescription text={task.description} />}
+          </View>
+          <TaskFields task={task} />
+          <TaskProgress {...progressProps} />
+          <TaskControls task={task} onOpenSheet={onOpenSheet} />
+        </ScrollView>
+      </Collapsible>
+      {isCollapsed && <TaskProgress {...progressProps} variant="thin" />}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { formatCount } from '@/components/ui/formatCount';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { maxFontScale } from '@/design/textStyles';
+import { useCounts } from '@/hooks/workspaces/useCounts';
+import { tabFilters, type TabFilter } from '@/utils/tasks/taskFilters';
+
+import { useStyles } from './TaskFilterBar.styles';
+
+const filterLabels: Record<TabFilter, string> = {
+  sent: 'Sent',
+  received: 'Received',
+  in_progress: 'In progress',
+  completed: 'Completed',
+  canceled: 'Canceled',
+};
+
+/** Below this window width in dp, one line of filters needs smaller margins and labels. */
+const minRegularWidth = 375;
+
+interface TaskFilterBarProps {
+  selectedFilter: TabFilter;
+  onSelect: (filter: TabFilter) => void;
+}
+
+/** With large text the filters wrap, so that each stays one tap away. */
+export function TaskFilterBar({ selectedFilter, onSelect }: TaskFilterBarProps): ReactElement {
+  const styles = useStyles();
+  const counts = useCounts();
+  const isNarrow = useWindowDimensions().width < minRegularWidth;
+
+  return (
+    <View role="radiogroup" aria-label="Filter" style={[styles.bar, isNarrow && styles.narrowBar]}>
+      {tabFilters.map((filter) => {
+        const label = filterLabels[filter];
+        const isSelected = filter === selectedFilter;
+        return (
+          <Pressable
+            key={filter}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={counts ? `${label}, ${counts[filter]}` : label}
+            onPress={() => onSelect(filter)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <Text
+              variant="title"
+              color={isSelected ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={maxFontScale.compact}
+            >
+              {counts ? formatCount(counts[filter]) : '–'}
+            </Text>
+            <Text
+              variant="caption"
+              weight="medium"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              maxFontSizeMultiplier={maxFontScale.compact}
+              style={!isNarrow && styles.regularLabel}
+            >
+              {label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
