@@ -102,7 +102,6 @@ function LiveCard({ task, onLongPress }: { task: Task; onLongPress?: () => void 
           aria-label={`Accept ${task.title}`}
           variant="tonal"
           onPress={() => performTaskAction(task, { type: 'accept' })}
-          style={styles.action}
         />
       )}
       <TaskRating task={task} variant="card" />
@@ -115,7 +114,7 @@ function RestrictedCard(assignment: Pick<Task, 'creatorId' | 'assigneeId'>): Rea
   const userId = useUserId();
   const { getDisplayName } = useMembers();
   return (
-    <View style={[styles.card, styles.summary]}>
+    <View style={styles.card}>
       <CardHeading />
       <Text>{formatAssignment(assignment, userId, getDisplayName)}</Text>
       <IconLabel icon={Lock} text="Only people involved can open it" />

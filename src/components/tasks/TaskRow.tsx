@@ -64,7 +64,7 @@ export const TaskRow = memo(function TaskRow({ task, query = '' }: TaskRowProps)
     .join(', ');
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Pressable
         aria-label={accessibleName}
         onPress={() => navigation.navigate('Task', { taskId: task.id })}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { formatCount } from '@/components/ui/formatCount';
+import { formatBadgeCount } from '@/components/ui/formatBadgeCount';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { maxFontScale } from '@/design/textStyles';
@@ -51,7 +51,7 @@ export function TaskFilterBar({ selectedFilter, onSelect }: TaskFilterBarProps):
               color={isSelected ? 'onPrimary' : 'text'}
               maxFontSizeMultiplier={maxFontScale.compact}
             >
-              {counts ? formatCount(counts[filter]) : '–'}
+              {counts ? formatBadgeCount(counts[filter]) : '–'}
             </Text>
             <Text
               variant="caption"
