@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
 import { RatingsScreen } from '@/screens/ratings/RatingsScreen';
 import { TaskScreen } from '@/screens/tasks/TaskScreen';
+import { WatchedTasksScreen } from '@/screens/tasks/WatchedTasksScreen';
 import { WorkspacePickerScreen } from '@/screens/workspaces/WorkspacePickerScreen';
 
 import type { StackRoutes } from './routes';
@@ -31,6 +32,7 @@ export function WorkspaceNavigator(): ReactElement {
       <Stack.Screen name="Workspaces" component={WorkspacePickerScreen} />
 
       <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
+      <Stack.Screen name="WatchedTasks" component={WatchedTasksScreen} />
 
       <Stack.Screen
         name="Conversation"
