@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { TimeProvider } from '@/components/app/TimeProvider';
 import { WorkspaceProvider } from '@/components/app/WorkspaceProvider';
+import { LinkOpener } from '@/components/links/LinkOpener';
 import { RefusalNotices } from '@/components/outbox/RefusalNotices';
 import { RatingUndoNotices } from '@/components/ratings/RatingUndoNotices';
 import { TaskComposerProvider } from '@/components/taskComposer/TaskComposerProvider';
@@ -20,6 +21,7 @@ function WorkspaceSwitch(): ReactElement {
     return (
       <NavigationRoot>
         <PickerNavigator />
+        <LinkOpener />
       </NavigationRoot>
     );
   }
@@ -28,6 +30,7 @@ function WorkspaceSwitch(): ReactElement {
       <TaskComposerProvider>
         <NavigationRoot>
           <WorkspaceNavigator />
+          <LinkOpener />
           <TaskComposerSheet />
           <RefusalNotices />
           <RatingUndoNotices />

@@ -1,0 +1,27 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { DeviceServices, Unsubscribe } from '@/services/device/DeviceServices';
+import { parseLink, type AppLink } from '@/utils/links/parseLink';
+
+/** Holds the newest link until it is opened, across a sign-in and a change of workspace. */
+export type LinkStore = StoreApi<{ link?: AppLink }>;
+
+export function createLinkStore(): LinkStore {
+  return createStore(() => ({}));
+}
+
+/** Stores the URL that launched the app, and every later one. */
+export function receiveLinks(
+  store: LinkStore,
+  { links, crashReporter }: DeviceServices,
+): Unsubscribe {
+  function storeUrl(url: string | null): void {
+    const link = url && parseLink(url);
+    if (link) {
+      store.setState({ link });
+    }
+  }
+
+  links.getInitialUrl().then(storeUrl, crashReporter.recordError);
+  return links.subscribe(storeUrl);
+}
