@@ -5,15 +5,32 @@ import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useUserServices } from '@/hooks/session/useUserServices';
+import { useTask } from '@/hooks/tasks/useTask';
+import { useTaskComposer } from '@/hooks/tasks/useTaskComposer';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useMembers } from '@/hooks/workspaces/useMembers';
+import { useWorkspaceId } from '@/hooks/workspaces/useWorkspaceId';
 import { failureMessages } from '@/services/api/errorMessages';
+import { isRefusal } from '@/services/api/requestFailure';
 import { getTypedText } from '@/services/outbox/commandRules';
 import type { OutboxEntry } from '@/services/outbox/commands';
 import { convertBodyToPlainText } from '@/utils/mentions/messageBody';
 
 import { commandLabels } from './commandLabels';
 import { useStyles } from './FailedEntrySheet.styles';
+
+/** A refused task would be refused again unchanged, so it opens in the Task composer. */
+function ResendButton({ entry }: { entry: OutboxEntry }): ReactElement {
+  const { clientId, command, failure } = entry;
+  const { outbox } = useUserServices();
+  const { openTaskEditor } = useTaskComposer();
+  const task = useTask(command.type === 'createTask' && isRefusal(failure) ? command.task.id : '');
+  const action =
+    task?.workspaceId === useWorkspaceId()
+      ? { label: 'Edit and resend', onPress: () => openTaskEditor(task) }
+      : { label: 'Retry', onPress: () => outbox.retryEntry(clientId) };
+  return <Button variant="tonal" size="small" {...action} />;
+}
 
 function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
   const { clientId, command, failure } = entry;
@@ -33,12 +50,7 @@ function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
         {failure && failureMessages[failure.code]}
       </Text>
       <View style={styles.actions}>
-        <Button
-          label="Retry"
-          variant="tonal"
-          size="small"
-          onPress={() => outbox.retryEntry(clientId)}
-        />
+        <ResendButton entry={entry} />
         {typedText !== '' && (
           <Button
             label="Copy text"

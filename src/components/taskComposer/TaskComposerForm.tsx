@@ -60,7 +60,7 @@ export function TaskComposerForm({ request, onSubmit }: TaskComposerFormProps): 
       {isRestored && (
         <View style={[styles.row, styles.restoredNotice]}>
           <Text variant="footnote" style={styles.shrinking}>
-            Your draft is back
+            Draft restored
           </Text>
           <Button label="Discard" variant="text" size="small" onPress={discardChanges} />
         </View>

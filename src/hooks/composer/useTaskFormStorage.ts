@@ -28,7 +28,12 @@ export function useTaskFormStorage(request: TaskComposerRequest): TaskFormStorag
       loadForm: () => undefined,
       saveForm: ({ title, description, ...choices }) => {
         const text = [title, description].filter(Boolean).join('\n');
-        updateConversationDraft(drafts, conversationId, { ...choices, text, mentions: [] });
+        updateConversationDraft(drafts, conversationId, {
+          ...choices,
+          text,
+          mentions: [],
+          isTaskMode: true,
+        });
       },
       deleteForm: () => deleteConversationDraft(drafts, conversationId),
     };
@@ -37,7 +42,7 @@ export function useTaskFormStorage(request: TaskComposerRequest): TaskFormStorag
   const key =
     request.kind === 'edit'
       ? request.task.id
-      : `${request.sourceConversationId ?? workspaceId}:${request.text ?? ''}`;
+      : [workspaceId, request.sourceConversationId, request.assigneeId, request.text].join(':');
   return {
     loadForm: () => drafts.getState().taskForms[key],
     saveForm: (form) => storeTaskForm(drafts, key, form),

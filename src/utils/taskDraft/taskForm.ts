@@ -38,8 +38,10 @@ export function createFormFromTask(task: TaskFields, context: DraftContext): Tas
 
 /** The form has its own description field, so an overlong title stays whole and is refused. */
 export function resolveTaskForm(form: TaskForm, context: DraftContext): ResolvedTask {
-  const { title, description: overflow, ...task } = resolveTaskDraft(getTitleDraft(form), context);
-  return { ...task, title: `${title} ${overflow}`.trim(), description: form.description.trim() };
+  const task = resolveTaskDraft(getTitleDraft(form), context);
+  const isOverlong = task.description !== '';
+  const title = isOverlong ? form.title.slice(0, task.deadlineRange?.start).trim() : task.title;
+  return { ...task, title, description: form.description.trim() };
 }
 
 /** Of several pasted lines, all but the first move to the start of the description. */
