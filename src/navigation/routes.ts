@@ -16,6 +16,7 @@ export type StackRoutes = {
   Ratings: undefined;
 
   Workspaces: undefined;
+  WorkspaceSettings: undefined;
 
   /** `messageId` is the message to scroll to and highlight. */
   Task: { taskId: string; messageId?: string };
