@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { TimeProvider } from '@/components/app/TimeProvider';
 import { WorkspaceProvider } from '@/components/app/WorkspaceProvider';
 import { LinkOpener } from '@/components/links/LinkOpener';
+import { NotificationBanner } from '@/components/notifications/NotificationBanner';
 import { RefusalNotices } from '@/components/outbox/RefusalNotices';
 import { RatingUndoNotices } from '@/components/ratings/RatingUndoNotices';
 import { TaskComposerProvider } from '@/components/taskComposer/TaskComposerProvider';
@@ -22,6 +23,7 @@ function WorkspaceSwitch(): ReactElement {
       <NavigationRoot>
         <PickerNavigator />
         <LinkOpener />
+        <NotificationBanner />
       </NavigationRoot>
     );
   }
@@ -34,6 +36,7 @@ function WorkspaceSwitch(): ReactElement {
           <TaskComposerSheet />
           <RefusalNotices />
           <RatingUndoNotices />
+          <NotificationBanner />
         </NavigationRoot>
       </TaskComposerProvider>
     </WorkspaceProvider>

@@ -3,6 +3,7 @@ import type { ConversationFilter, TaskFilter } from '@/services/api/generated';
 /** The first element of a key decides how `cacheSnapshot.ts` persists its data. */
 export const queryKeys = {
   profile: ['profile'],
+  pushRegistration: ['transient', 'pushRegistration'],
   workspaces: ['workspaces'],
   members: (workspaceId: string) => ['members', workspaceId],
   invitations: (workspaceId: string) => ['transient', workspaceId, 'invitations'],

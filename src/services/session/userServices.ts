@@ -8,6 +8,10 @@ import { restoreCache, startCachePersistence } from '@/services/cache/cachePersi
 import { createQueryClient } from '@/services/cache/createQueryClient';
 import { refreshQueries } from '@/services/cache/refreshQueries';
 import type { DeviceServices, RealtimeSocket } from '@/services/device/DeviceServices';
+import {
+  createNotificationStore,
+  type NotificationStore,
+} from '@/services/notifications/createNotificationStore';
 import { Outbox } from '@/services/outbox/Outbox';
 import { loadEntries } from '@/services/outbox/outboxStorage';
 import { sendCommand } from '@/services/outbox/sendCommand';
@@ -38,6 +42,7 @@ export interface UserServices extends CacheContext {
   socket: RealtimeSocket;
   connection: ConnectionStore;
   typing: TypingTracker;
+  notifications: NotificationStore;
   outbox: Outbox;
   drafts: StoreApi<Drafts>;
   preferences: StoreApi<Preferences>;
@@ -89,6 +94,7 @@ export async function startUserServices(
     socket,
     connection,
     typing,
+    notifications: createNotificationStore(socket, device),
     outbox,
     drafts,
     preferences,
