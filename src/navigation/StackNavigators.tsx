@@ -1,7 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ChatArchiveScreen } from '@/screens/chats/ChatArchiveScreen';
+import { ConversationInfoScreen } from '@/screens/chats/ConversationInfoScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
+import { ConversationSearchScreen } from '@/screens/chats/ConversationSearchScreen';
+import { CreateGroupScreen } from '@/screens/chats/CreateGroupScreen';
+import { SavedMessagesScreen } from '@/screens/chats/SavedMessagesScreen';
+import { StartChatScreen } from '@/screens/chats/StartChatScreen';
 import { RatingsScreen } from '@/screens/ratings/RatingsScreen';
 import { TaskScreen } from '@/screens/tasks/TaskScreen';
 import { WatchedTasksScreen } from '@/screens/tasks/WatchedTasksScreen';
@@ -39,6 +45,12 @@ export function WorkspaceNavigator(): ReactElement {
         component={ConversationScreen}
         getId={({ params }) => params.conversationId}
       />
+      <Stack.Screen name="ConversationInfo" component={ConversationInfoScreen} />
+      <Stack.Screen name="ConversationSearch" component={ConversationSearchScreen} />
+      <Stack.Screen name="StartChat" component={StartChatScreen} />
+      <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
+      <Stack.Screen name="ChatArchive" component={ChatArchiveScreen} />
+      <Stack.Screen name="SavedMessages" component={SavedMessagesScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import type {
   ConversationSummary,
   Counts,
   FeedItem,
+  Member,
   Message,
   Task,
 } from '@/services/api/generated';
@@ -64,6 +65,19 @@ export function buildConversation(fields: Partial<Conversation> = {}): Conversat
     createdBy: viewerId,
     participants: [viewerId, partnerId].map((userId) => ({ userId, lastReadAt: getTimestamp(0) })),
     createdAt: getTimestamp(0),
+    updatedAt: getTimestamp(0),
+    ...fields,
+  };
+}
+
+export function buildMember(displayName: string, fields: Partial<Member> = {}): Member {
+  return {
+    userId: randomUUID(),
+    workspaceId,
+    displayName,
+    timezone: 'Europe/Berlin',
+    role: 'member',
+    isActive: true,
     updatedAt: getTimestamp(0),
     ...fields,
   };

@@ -2,6 +2,7 @@ import Forward from 'lucide-react-native/icons/forward';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MessageQuoteView } from '@/components/messages/MessageQuoteView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
@@ -88,6 +89,7 @@ function ForwardForm({ message, onClose }: ForwardFormProps): ReactElement {
   return (
     <>
       <View style={styles.header}>
+        <MessageQuoteView message={message} />
         <SearchField label="Search chats and people" value={query} onChangeText={setQuery} />
       </View>
       {targets.length > 0 ? (

@@ -2,14 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { getHitSlop } from '@/design/sizes';
 import { useUnsentEntries } from '@/hooks/outbox/useUnsentEntries';
-import { useUserServices } from '@/hooks/session/useUserServices';
+import { useIsOffline } from '@/hooks/session/useIsOffline';
 import type { OutboxEntry } from '@/services/outbox/commands';
 import { formatCount } from '@/utils/text/formatCount';
 
@@ -70,7 +69,7 @@ function FailureBanner({ entries, style }: BannerProps): ReactElement {
 
 /** The slim banner under a header: the app is offline, or something was not sent. */
 export function ConnectionBanner({ style }: Pick<BannerProps, 'style'>): ReactElement | null {
-  const isOffline = useStore(useUserServices().connection, ({ status }) => status === 'offline');
+  const isOffline = useIsOffline();
   const entries = useUnsentEntries();
   if (isOffline) {
     return <OfflineBanner entries={entries.filter((entry) => !entry.failure)} style={style} />;

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -41,15 +42,26 @@ export function createPagedQuery<Page extends { nextCursor?: string }>(
   };
 }
 
+interface PagedQueryOptions {
+  enabled?: boolean;
+  staleTime?: number;
+  /** Returns the pages of the previous `queryKey` until the first page of this one is loaded. */
+  keepsPreviousPages?: boolean;
+}
+
 export function usePagedQuery<Page extends { nextCursor?: string }>(
   queryKey: QueryKey,
   fetchPage: PageFetcher<Page>,
-  options?: { enabled?: boolean; staleTime?: number },
+  { keepsPreviousPages, ...options }: PagedQueryOptions = {},
 ): PagingState & { pages: Page[] } {
-  const query = useInfiniteQuery({ ...createPagedQuery(queryKey, fetchPage), ...options });
+  const query = useInfiniteQuery({
+    ...createPagedQuery(queryKey, fetchPage),
+    placeholderData: keepsPreviousPages ? keepPreviousData : undefined,
+    ...options,
+  });
   return {
     pages: query.data?.pages ?? noPages,
-    isLoading: query.isPending,
+    isLoading: query.isPending || query.isPlaceholderData,
     error: query.data ? null : query.error,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,

@@ -9,22 +9,13 @@ import type { ConversationFilter } from '@/services/api/generated';
 import { selectListValues } from '@/services/cache/listPages';
 import { loadConversationPage } from '@/services/cache/loadListPage';
 import { queryKeys } from '@/services/cache/queryKeys';
-import type { OutboxEntry } from '@/services/outbox/commands';
 import {
   getDisplayedSummary,
   getPendingConversationIds,
+  isLeaving,
   type DisplayedSummary,
 } from '@/services/outbox/pending/pendingConversations';
 import { compareByLastMessage, matchesConversationFilter } from '@/utils/chats/conversationFilters';
-
-function isLeaving(conversationId: string, entries: OutboxEntry[], userId: string): boolean {
-  return entries.some(
-    ({ command }) =>
-      command.type === 'removeParticipant' &&
-      command.conversationId === conversationId &&
-      command.userId === userId,
-  );
-}
 
 export function useChatList(filter: ConversationFilter): PagedList<DisplayedSummary> {
   const services = useUserServices();

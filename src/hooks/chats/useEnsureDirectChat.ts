@@ -1,22 +1,19 @@
 import { useUserServices } from '@/hooks/session/useUserServices';
-import { useMembers } from '@/hooks/workspaces/useMembers';
 import { useWorkspaceId } from '@/hooks/workspaces/useWorkspaceId';
 import { getRow } from '@/services/cache/tables';
 import { findCreationEntry } from '@/services/outbox/pending/pendingConversations';
-import { getDirectConversationId, isReadOnly } from '@/utils/chats/conversationRules';
+import { getDirectConversationId } from '@/utils/chats/conversationRules';
 
 /** The returned function gives the id of a direct chat, and queues its creation if needed. */
 export function useEnsureDirectChat(): (partnerId: string) => string {
   const { outbox, queryClient, userId } = useUserServices();
-  const { getMember } = useMembers();
   const workspaceId = useWorkspaceId();
 
   return (partnerId) => {
     const conversationId = getDirectConversationId(workspaceId, [userId, partnerId]);
     const conversation = getRow(queryClient, 'conversations', conversationId);
-    const hasRejoined = conversation && isReadOnly(conversation) && getMember(partnerId).isActive;
-    const isQueued = findCreationEntry(conversationId, outbox.store.getState().entries);
-    if ((!conversation || hasRejoined) && !isQueued) {
+    const creationEntry = findCreationEntry(conversationId, outbox.store.getState().entries);
+    if (!conversation && !creationEntry) {
       outbox.enqueueCommand({
         type: 'createDirectConversation',
         workspaceId,

@@ -71,6 +71,10 @@ export function replaceSummary(cache: CacheContext, summary: CachedSummary): voi
 export function applySummaryChange(cache: CacheContext, summary: ConversationSummary): void {
   const current = getRow(cache.queryClient, 'summaries', summary.conversationId);
   replaceSummary(cache, mergeSummary(current, summary));
+  const previousSavedIds = current?.confirmed.savedMessageIds ?? [];
+  if (summary.savedMessageIds.some((messageId) => !previousSavedIds.includes(messageId))) {
+    void refreshQueries(cache.queryClient, queryKeys.savedMessages(summary.workspaceId));
+  }
 }
 
 /**

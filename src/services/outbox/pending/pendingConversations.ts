@@ -22,6 +22,13 @@ export function findCreationEntry(
   return entries.find((entry) => getCreatedConversationId(entry.command) === conversationId);
 }
 
+/** Reports whether `entries` remove `userId` from the group. */
+export function isLeaving(conversationId: string, entries: OutboxEntry[], userId: string): boolean {
+  return getCommands(conversationId, entries).some(
+    (command) => command.type === 'removeParticipant' && command.userId === userId,
+  );
+}
+
 function getCommands(conversationId: string, entries: OutboxEntry[]): Command[] {
   return entries
     .filter(isDisplayed)
@@ -146,6 +153,9 @@ function applyToSummary(summary: DisplayedSummary, command: Command): DisplayedS
   switch (command.type) {
     case 'updateConversationSettings':
       return { ...summary, ...command.settings };
+    case 'sendMessage':
+    case 'forwardMessage':
+      return { ...summary, isArchived: summary.isArchived && summary.isMuted };
     case 'markConversationRead':
       return applyRead(summary, command.lastReadAt);
     case 'setMessageSaved': {

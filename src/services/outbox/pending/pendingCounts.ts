@@ -9,7 +9,7 @@ import {
 } from '@/utils/counts/counts';
 
 import type { OutboxEntry } from '../commands';
-import { getDisplayedSummary, getPendingConversationIds } from './pendingConversations';
+import { getDisplayedSummary, getPendingConversationIds, isLeaving } from './pendingConversations';
 import { getDisplayedFeedItem } from './pendingFeed';
 import { getPendingTasks } from './pendingTasks';
 
@@ -36,9 +36,8 @@ function getChatChanges({ userId, workspaceId, entries, summaries }: CountSource
     const cachedSummary = summaries.rows[conversationId]?.value;
     const summary = getDisplayedSummary(conversationId, cachedSummary, entries, userId);
     const before = getChatCountNames(resolveSummary(cachedSummary, userId));
-    return summary?.workspaceId === workspaceId
-      ? [{ before, after: getChatCountNames(summary) }]
-      : [];
+    const after = isLeaving(conversationId, entries, userId) ? [] : getChatCountNames(summary);
+    return summary?.workspaceId === workspaceId ? [{ before, after }] : [];
   });
 }
 

@@ -1,0 +1,81 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { List } from '@/components/ui/List';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { MemberRow } from '@/components/workspaces/MemberRow';
+import { useChatMatches } from '@/hooks/chats/useChatMatches';
+import { useMessageSearch } from '@/hooks/chats/useMessageSearch';
+import { useOpenDirectChat } from '@/hooks/chats/useOpenDirectChat';
+import { useStackNavigation } from '@/navigation/routes';
+import { buildSearchRows, type SearchRow } from '@/utils/chats/buildSearchRows';
+import { findMatchRanges } from '@/utils/text/search';
+
+import { useStyles } from './ChatSearchResults.styles';
+import { ConversationRow } from './ConversationRow';
+import { MessageResultRow } from './MessageResultRow';
+import { MessageSearchEmptyState, MessageSearchFooter } from './MessageSearchStates';
+
+function SearchRowView({ row, query }: { row: SearchRow; query: string }): ReactElement {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const openDirectChat = useOpenDirectChat();
+  switch (row.type) {
+    case 'heading':
+      return <SectionLabel style={styles.heading}>{row.title}</SectionLabel>;
+    case 'conversation':
+      return (
+        <ConversationRow
+          conversationId={row.conversationId}
+          query={query}
+          avatarSize={40}
+          onPress={() => {
+            Keyboard.dismiss();
+            navigation.navigate('Conversation', { conversationId: row.conversationId });
+          }}
+        />
+      );
+    case 'member':
+      return (
+        <>
+          <MemberRow
+            userId={row.member.userId}
+            titleRanges={findMatchRanges(row.member.displayName, query)}
+            onPress={() => {
+              Keyboard.dismiss();
+              openDirectChat(row.member.userId);
+            }}
+          />
+          <Divider />
+        </>
+      );
+    case 'message':
+      return <MessageResultRow result={row.result} query={query} subject="conversation" />;
+  }
+}
+
+/** The chats, people and messages of the workspace that match `query`. */
+export function ChatSearchResults({ query }: { query: string }): ReactElement {
+  const listRef = useRef<FlashListRef<SearchRow>>(null);
+  const search = useMessageSearch(query);
+  const rows = buildSearchRows(useChatMatches(query), search.items);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
+
+  if (rows.length === 0) {
+    return <MessageSearchEmptyState search={search} />;
+  }
+  return (
+    <List
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => <SearchRowView row={item} query={query} />}
+      ListFooterComponent={<MessageSearchFooter search={search} />}
+      isLoadingMore={search.isLoadingMore}
+      onEndReached={search.loadMore}
+    />
+  );
+}

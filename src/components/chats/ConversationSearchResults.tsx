@@ -1,0 +1,38 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { List } from '@/components/ui/List';
+import { useMessageSearch } from '@/hooks/chats/useMessageSearch';
+import type { MessageResult } from '@/utils/chats/messageResults';
+
+import { MessageResultRow } from './MessageResultRow';
+import { MessageSearchEmptyState } from './MessageSearchStates';
+
+interface ConversationSearchResultsProps {
+  conversationId: string;
+  query: string;
+}
+
+/** The messages of one conversation that match `query`. */
+export function ConversationSearchResults({
+  conversationId,
+  query,
+}: ConversationSearchResultsProps): ReactElement {
+  const listRef = useRef<FlashListRef<MessageResult>>(null);
+  const search = useMessageSearch(query, conversationId);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
+
+  if (search.items.length === 0) {
+    return <MessageSearchEmptyState search={search} />;
+  }
+  return (
+    <List
+      ref={listRef}
+      data={search.items}
+      keyExtractor={(result) => result.message.id}
+      renderItem={({ item }) => <MessageResultRow result={item} query={query} subject="sender" />}
+      isLoadingMore={search.isLoadingMore}
+      onEndReached={search.loadMore}
+    />
+  );
+}

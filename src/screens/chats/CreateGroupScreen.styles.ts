@@ -1,0 +1,7 @@
+import { buildStyles } from '@/design/buildStyles';
+import { spacing } from '@/design/spacing';
+
+export const useStyles = buildStyles(() => ({
+  submitButton: { marginRight: spacing.md },
+  nameField: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
+}));

@@ -1,0 +1,34 @@
+import {
+  buildConversation,
+  buildMember,
+  partnerId,
+  viewerId,
+} from '../../../test/support/entityFactories';
+import { findChatMatches } from './findChatMatches';
+
+const viewer = buildMember('Zoe Adler', { userId: viewerId });
+const partner = buildMember('Jörg Brandt', { userId: partnerId });
+const teammate = buildMember('Zoé Marin', { email: 'design@example.com' });
+const directChat = buildConversation();
+const group = buildConversation({
+  id: 'group',
+  kind: 'group',
+  name: 'Café launch',
+  directUserIds: undefined,
+});
+const candidates = {
+  conversations: [directChat, group],
+  activeMembers: [partner, viewer, teammate],
+  getMember: () => partner,
+  userId: viewerId,
+};
+
+it.each([
+  ['a direct chat by its partner, once', 'JORG', [directChat], []],
+  ['a group by the words of its name in any order', ' launch  cafe', [group], []],
+  ['a member without a chat, but not the viewer', 'zoe', [], [teammate]],
+  ['a member by email', 'design@', [], [teammate]],
+  ['everything for a blank query', ' ', [directChat, group], [teammate]],
+])('matches %s', (_description, query, conversations, members) => {
+  expect(findChatMatches(query, candidates)).toEqual({ conversations, members });
+});

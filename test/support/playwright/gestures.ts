@@ -1,0 +1,37 @@
+import { expect, type Locator } from '@playwright/test';
+
+const swipeStepCount = 10;
+
+/** Starts a touch at the center of `target`. Playwright itself can only tap. */
+async function startTouch(target: Locator) {
+  await target.tap({ trial: true });
+  const box = (await target.boundingBox())!;
+  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const session = await target.page().context().newCDPSession(target.page());
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  return {
+    moveTouch: (offsetX: number) =>
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{ ...start, x: start.x + offsetX }],
+      }),
+    endTouch: (type: 'touchEnd' | 'touchCancel') =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints: [] }),
+  };
+}
+
+/** Holds `target` until it opens a sheet. */
+export async function longPressElement(target: Locator) {
+  const { endTouch } = await startTouch(target);
+  await expect(target.page().getByRole('dialog')).toBeVisible();
+  await endTouch('touchCancel');
+}
+
+/** Drags `target` horizontally by `distanceDp`; a negative distance is to the left. */
+export async function swipeElement(target: Locator, distanceDp: number) {
+  const { moveTouch, endTouch } = await startTouch(target);
+  for (let step = 1; step <= swipeStepCount; step += 1) {
+    await moveTouch((distanceDp * step) / swipeStepCount);
+  }
+  await endTouch('touchEnd');
+}
