@@ -19,5 +19,5 @@ test('shows the Offline banner when the browser goes offline', async ({ openApp 
 
   await page.context().setOffline(true);
 
-  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(page.getByRole('status').getByText('Offline')).toBeVisible();
 });
