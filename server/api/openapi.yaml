@@ -1405,6 +1405,9 @@ components:
       properties:
         token: { type: string }
         profile: { $ref: '#/components/schemas/Profile' }
+        isNameDerived:
+          type: boolean
+          description: True if a magic link just created the account, whose displayName is then derived from its address.
     Profile:
       type: object
       required: [id, email, displayName, timezone, isTimezoneAutomatic, isEmailVerified, hasPassword, notificationSettings, createdAt, updatedAt]

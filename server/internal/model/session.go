@@ -26,6 +26,8 @@ type SignIn struct {
 	Token   string
 	Session Session
 	User    User
+	// IsNameDerived reports that this sign-in created the account, and named it after its address.
+	IsNameDerived bool
 }
 
 // Session is one signed-in installation.

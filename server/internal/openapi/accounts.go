@@ -9,7 +9,7 @@ func ConvertError(refusal *model.Error) Error {
 
 // ConvertSignIn returns a new session's token and profile.
 func ConvertSignIn(signIn model.SignIn) Session {
-	return Session{Token: signIn.Token, Profile: ConvertProfile(signIn.User)}
+	return Session{Token: signIn.Token, Profile: ConvertProfile(signIn.User), IsNameDerived: &signIn.IsNameDerived}
 }
 
 // ConvertProfile returns a user's own view of their account.

@@ -76,7 +76,11 @@ func (s *Accounts) VerifyMagicLink(ctx context.Context, proof MagicLinkProof, ti
 		return signIn, err
 	}
 	err = s.deps.runTransaction(ctx, func(tx *transaction) error {
-		user, err := tx.claimAccount(link.Email, timezone)
+		isCreated, err := tx.store.CreateUserIfAbsent(model.NewUser(link.Email, model.DeriveDisplayName(link.Email), timezone, tx.now))
+		if err != nil {
+			return err
+		}
+		user, err := tx.claimAccount(link.Email)
 		if err != nil {
 			return err
 		}
@@ -84,6 +88,7 @@ func (s *Accounts) VerifyMagicLink(ctx context.Context, proof MagicLinkProof, ti
 			return err
 		}
 		signIn, err = tx.createSession(user, model.SignInMagicLink)
+		signIn.IsNameDerived = isCreated
 		return err
 	})
 	return signIn, err
@@ -117,10 +122,7 @@ func (s *Accounts) VerifyEmail(ctx context.Context, command Command, token, code
 
 // claimAccount returns the verified account of a proven address. Anyone could have registered an
 // unverified account, so its password and sessions are revoked.
-func (tx *transaction) claimAccount(email, timezone string) (model.User, error) {
-	if _, err := tx.store.CreateUserIfAbsent(model.NewUser(email, model.DeriveDisplayName(email), timezone, tx.now)); err != nil {
-		return model.User{}, err
-	}
+func (tx *transaction) claimAccount(email string) (model.User, error) {
 	user, err := tx.store.LockUserByEmail(email)
 	if err != nil || user.EmailVerifiedAt != nil {
 		return user, err
