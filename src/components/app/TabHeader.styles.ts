@@ -16,6 +16,7 @@ export const useStyles = buildStyles(() => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     minHeight: minTouchTarget,
     marginTop: -spacing.xs,
