@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { createSocket } from '@/services/device/createSocket';
@@ -6,6 +6,9 @@ import { createSocket } from '@/services/device/createSocket';
 import { createFakeDevice, type FakeDevice } from '../../dev/fakes/createFakeDevice';
 import { storeSession } from './storeSession';
 import type { TestUser } from './apiFactories';
+
+// A wait in the whole app spans real requests, for which the default of one second is too short.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Returns a stand-in device that talks to the real test server. */
 export function createTestDevice(overrides: Partial<FakeDevice> = {}) {

@@ -34,7 +34,10 @@ function collectConsoleErrors(context: BrowserContext, consoleErrors: string[]) 
     const isRequestFailure = /^(Failed to load resource|WebSocket connection to)/.test(
       message.text(),
     );
-    if (['error', 'warning'].includes(message.type()) && !isRequestFailure) {
+    // The bottom sheet's web build logs this for each text input, which is not a scroll view.
+    const isSheetInputWarning = message.text() === 'could not find scrollable ref!';
+    const isExpected = isRequestFailure || isSheetInputWarning;
+    if (['error', 'warning'].includes(message.type()) && !isExpected) {
       consoleErrors.push(message.text());
     }
   });
