@@ -2,7 +2,7 @@ import { test, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import { expectAccessible } from './expectAccessible';
-import { emulatePhone, smallPhone, standardPhone } from './phones';
+import { emulateInsets, smallPhone, standardPhone } from './phones';
 import { waitForStableLayout } from './waitForStableLayout';
 
 const outputDirectory = path.resolve(__dirname, '../../../screenshots');
@@ -16,7 +16,12 @@ const variants = [
 
 async function applyVariant(page: Page, { colorScheme, phone }: (typeof variants)[number]) {
   await page.emulateMedia({ colorScheme });
-  await emulatePhone(page, phone);
+  if (page.viewportSize()?.width !== phone.viewport.width) {
+    // An open bottom sheet reads the insets only when its container is resized.
+    await emulateInsets(page, phone.insets);
+    await waitForStableLayout(page);
+    await page.setViewportSize(phone.viewport);
+  }
   await waitForStableLayout(page);
 }
 

@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import type { TestUser } from '../apiFactories';
 import { startTestServer } from '../testServer';
 import { logInDemoUser, type DemoUserName } from './logInDemoUser';
-import { emulatePhone, standardPhone } from './phones';
+import { emulateInsets, standardPhone } from './phones';
 import { getApiPort } from './ports';
 import { storeBrowserSession } from './storeBrowserSession';
 
@@ -71,7 +71,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       collectConsoleErrors(context, consoleErrors);
       const page = await context.newPage();
-      await emulatePhone(page, standardPhone);
+      await emulateInsets(page, standardPhone.insets);
       if (user) {
         await storeBrowserSession(page, user);
       }

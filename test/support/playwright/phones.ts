@@ -19,10 +19,8 @@ export const smallPhone: Phone = {
 // Chromium keeps an override only while the session that set it is attached.
 const sessionsByPage = new WeakMap<Page, CDPSession>();
 
-export async function emulatePhone(page: Page, { viewport, insets }: Phone): Promise<void> {
+export async function emulateInsets(page: Page, insets: Phone['insets']): Promise<void> {
   const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
   sessionsByPage.set(page, session);
-  // safe-area-context measures its frame when the insets change, so the viewport changes first.
-  await page.setViewportSize(viewport);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
