@@ -15,6 +15,8 @@ const pollIntervalMs = 50;
 const serverEnvironment = {
   // Servers that shared one Redis would take each other's jobs, so each uses its in-process queue.
   REDIS_URL: '',
+  // The database is temporary, so a commit need not wait for the disk.
+  PGOPTIONS: '-c synchronous_commit=off',
   // All tests share one IP address, and factories write faster than a user.
   RATE_LIMIT_SIGN_INS_PER_IP: '100000',
   RATE_LIMIT_WRITES_PER_SECOND: '10000',
@@ -34,10 +36,14 @@ export interface TestServer {
 }
 
 export function buildTestServer(): void {
-  execFileSync('go', ['build', '-buildvcs=false', '-o', executablePath, './dev'], {
-    cwd: serverDirectory,
-    stdio: 'inherit',
-  });
+  execFileSync(
+    'go',
+    ['build', '-buildvcs=false', '-ldflags=-s -w', '-o', executablePath, './dev'],
+    {
+      cwd: serverDirectory,
+      stdio: 'inherit',
+    },
+  );
 }
 
 /** Starts the output of `buildTestServer` on a new database and waits until it is healthy. */
