@@ -12,7 +12,7 @@ type ErrorCode string
 // The values of the contract's ErrorCode schema.
 const (
 	CodeUnauthenticated    ErrorCode = "unauthenticated"
-	CodeInvalidCredentials ErrorCode = "invalid_credentials"
+	CodeInvalidCredentials ErrorCode = "invalid_credentials" //nolint:gosec // An error code, not a credential.
 
 	CodeNotMember           ErrorCode = "not_member"
 	CodeNotAdmin            ErrorCode = "not_admin"
