@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"baton/server/internal/app"
 	"baton/server/internal/openapi"
 )
 
@@ -30,9 +29,9 @@ type testTeam struct {
 	ana, ben, cai, dee *testUser
 }
 
-func createTestTeam(t *testing.T, overrides ...func(*app.Options)) testTeam {
+func createTestTeam(t *testing.T) testTeam {
 	t.Helper()
-	server := startTestServer(t, overrides...)
+	server := startTestServer(t)
 	ana := server.createAdmin("Ana", "Ops")
 	return testTeam{server, ana, ana.createMember("Ben"), ana.createMember("Cai"), ana.createMember("Dee")}
 }

@@ -142,3 +142,7 @@ func collectBodies(messages []openapi.Message) []string {
 func collectParticipantIDs(conversation openapi.Conversation) []uuid.UUID {
 	return mapList(conversation.Participants, func(participant openapi.Participant) uuid.UUID { return participant.UserID })
 }
+
+func collectSystemEvents(messages []openapi.Message) []openapi.SystemEvent {
+	return mapList(messages, func(message openapi.Message) openapi.SystemEvent { return *message.SystemEvent })
+}

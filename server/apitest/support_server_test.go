@@ -24,6 +24,8 @@ import (
 	"baton/server/dev/fakes"
 	"baton/server/internal/app"
 	"baton/server/internal/config"
+	"baton/server/internal/openapi"
+	"baton/server/internal/service"
 	"baton/server/internal/store"
 )
 
@@ -34,6 +36,11 @@ const (
 
 // startTime is Tuesday 15:41 in Berlin. The server's clock stays there until a test advances it.
 var startTime = time.Date(2027, time.January, 12, 14, 41, 0, 0, time.UTC)
+
+// buildTimestamp returns the instant that is offset away from startTime.
+func buildTimestamp(offset time.Duration) openapi.Timestamp {
+	return openapi.Timestamp(startTime.Add(offset))
+}
 
 // templateDatabase is migrated once and copied for each test.
 var templateDatabase *pgx.ConnConfig
@@ -73,6 +80,7 @@ type testServer struct {
 	url        string
 	httpClient *http.Client
 	options    app.Options
+	services   *service.Services
 	connection *pgx.ConnConfig
 	clock      *fakes.Clock
 	mailer     *fakes.Mailer
@@ -129,7 +137,7 @@ func (s *testServer) startServing() {
 	require.NoError(s.t, err)
 	listener, err := new(net.ListenConfig).Listen(s.t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(s.t, err)
-	s.url = "http://" + listener.Addr().String()
+	s.url, s.services = "http://"+listener.Addr().String(), server.Services
 	serveErrors := make(chan error)
 	go func() { serveErrors <- server.Serve(s.t.Context(), listener) }()
 	s.t.Cleanup(func() {

@@ -40,17 +40,30 @@ func (c testClient) connectSocket() *testSocket {
 	return opened
 }
 
-func (c testClient) startHandshake() *testSocket {
+// openTransport returns a client whose WebSocket is open. Left to Connect, opening races inside the
+// Go client, which then misses its own open event, drops the reply or sends the handshake twice.
+func (c testClient) openTransport() *socket.Socket {
 	c.t.Helper()
 	options := socket.DefaultOptions()
 	options.SetTransports(types.NewSet(socket.WebSocket))
 	options.SetAuth(object{"token": c.token})
 	options.SetAutoConnect(false)
-	options.SetForceNew(true)
 	options.SetReconnection(false)
-	client, err := socket.Connect(c.server.url, options)
-	require.NoError(c.t, err)
+	for {
+		openErrors := make(chan error, 1)
+		manager := socket.NewManager(c.server.url, options).Open(func(err error) { openErrors <- err })
+		// An engine that is already open may have reported it before Open subscribed.
+		if manager.Engine().ReadyState() != "open" {
+			require.NoError(c.t, receiveValue(c.t, openErrors))
+			return manager.Socket("/", options)
+		}
+		manager.Engine().Close()
+	}
+}
 
+func (c testClient) startHandshake() *testSocket {
+	c.t.Helper()
+	client := c.openTransport()
 	opened := &testSocket{t: c.t, client: client}
 	opened.connects = opened.subscribeOnce("connect")
 	opened.connectErrors = opened.subscribeOnce("connect_error")

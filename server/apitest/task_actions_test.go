@@ -132,7 +132,7 @@ func TestEachActionPostsOneSystemMessage(t *testing.T) {
 		{Type: "task_declined", Text: new("On leave")},
 		{Type: "task_reassigned", UserIDs: &[]uuid.UUID{team.cai.id}},
 		{Type: "task_completed"},
-	}, mapList(messages, func(message openapi.Message) openapi.SystemEvent { return *message.SystemEvent }))
+	}, collectSystemEvents(messages))
 }
 
 func TestActionResponseEqualsTheStoredAndThePublishedTask(t *testing.T) {
