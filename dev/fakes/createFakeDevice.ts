@@ -41,6 +41,7 @@ export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevic
     clipboard: createFakeClipboard(),
     links: createFakeLinks(),
     playHaptic: () => undefined,
+    setAppearance: () => undefined,
     DateTimePicker: FakeDateTimePicker,
     ...overrides,
   };

@@ -9,9 +9,12 @@ import { RefusalNotices } from '@/components/outbox/RefusalNotices';
 import { RatingUndoNotices } from '@/components/ratings/RatingUndoNotices';
 import { TaskComposerProvider } from '@/components/taskComposer/TaskComposerProvider';
 import { TaskComposerSheet } from '@/components/taskComposer/TaskComposerSheet';
+import { useAutomaticTimezone } from '@/hooks/profile/useAutomaticTimezone';
 import { UserServicesContext } from '@/hooks/session/useUserServices';
 import { useCurrentWorkspace } from '@/hooks/workspaces/useCurrentWorkspace';
+import { SetupScreen } from '@/screens/auth/SetupScreen';
 import type { UserServices } from '@/services/session/userServices';
+import type { SetupStep } from '@/utils/accounts/getSetupSteps';
 
 import { NavigationRoot } from './NavigationRoot';
 import { PickerNavigator, WorkspaceNavigator } from './StackNavigators';
@@ -43,12 +46,23 @@ function WorkspaceSwitch(): ReactElement {
   );
 }
 
-export function SignedInApp({ services }: { services: UserServices }): ReactElement {
+interface SignedInAppProps {
+  services: UserServices;
+  /** A question to answer before the rest of the app opens. */
+  setupStep?: SetupStep;
+}
+
+function SignedInContent({ setupStep }: Pick<SignedInAppProps, 'setupStep'>): ReactElement {
+  useAutomaticTimezone();
+  return setupStep ? <SetupScreen step={setupStep} /> : <WorkspaceSwitch />;
+}
+
+export function SignedInApp({ services, setupStep }: SignedInAppProps): ReactElement {
   return (
     <UserServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
         <TimeProvider>
-          <WorkspaceSwitch />
+          <SignedInContent setupStep={setupStep} />
         </TimeProvider>
       </QueryClientProvider>
     </UserServicesContext>

@@ -12,6 +12,7 @@ import { RatingsScreen } from '@/screens/ratings/RatingsScreen';
 import { TaskScreen } from '@/screens/tasks/TaskScreen';
 import { WatchedTasksScreen } from '@/screens/tasks/WatchedTasksScreen';
 import { WorkspacePickerScreen } from '@/screens/workspaces/WorkspacePickerScreen';
+import { WorkspaceSettingsScreen } from '@/screens/workspaces/WorkspaceSettingsScreen';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -36,6 +37,7 @@ export function WorkspaceNavigator(): ReactElement {
       <Stack.Screen name="Ratings" component={RatingsScreen} />
 
       <Stack.Screen name="Workspaces" component={WorkspacePickerScreen} />
+      <Stack.Screen name="WorkspaceSettings" component={WorkspaceSettingsScreen} />
 
       <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
       <Stack.Screen name="WatchedTasks" component={WatchedTasksScreen} />

@@ -1,22 +1,36 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import { useSheetStack } from '@/components/ui/Sheet/sheetStack';
 import { usePendingLink } from '@/hooks/links/usePendingLink';
+import { useWorkspaceDirectory } from '@/hooks/workspaces/useWorkspaceDirectory';
 
 import { InvitationsOpener } from './InvitationsOpener';
+import { SignInLinkOpener } from './SignInLinkOpener';
 import { TargetOpener } from './TargetOpener';
 import { TaskOpener } from './TaskOpener';
 
-/** Opens the pending link of a signed-in user. It must follow the navigator that it drives. */
+/** Opens the links of a signed-in user. It must follow the navigator that it drives. */
 export function LinkOpener(): ReactElement | null {
   const { link, clearLink } = usePendingLink();
-  switch (link?.type) {
-    case 'invitations':
-      return <InvitationsOpener onDone={clearLink} />;
-    case 'task':
-      return <TaskOpener taskId={link.taskId} onDone={clearLink} />;
-    case 'target':
-      return <TargetOpener target={link.target} onDone={clearLink} />;
-    default:
-      return null;
+  const sheetStack = useSheetStack();
+  // The first response decides which workspace opens, which would unmount an opener at work.
+  const { isFetched } = useWorkspaceDirectory();
+
+  useEffect(() => {
+    if (link) {
+      sheetStack.getState().openSheets.forEach((sheet) => sheet.onClose());
+    }
+  }, [link, sheetStack]);
+
+  if (!isFetched) {
+    return null;
   }
+  return (
+    <>
+      <SignInLinkOpener />
+      {link?.type === 'invitations' && <InvitationsOpener onDone={clearLink} />}
+      {link?.type === 'task' && <TaskOpener taskId={link.taskId} onDone={clearLink} />}
+      {link?.type === 'target' && <TargetOpener target={link.target} onDone={clearLink} />}
+    </>
+  );
 }

@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useUserServices } from '@/hooks/session/useUserServices';
-import type { Member, MemberPage } from '@/services/api/generated';
+import { fetchAllPages } from '@/services/api/fetchAllPages';
+import type { Member } from '@/services/api/generated';
 import { applyServerEvent } from '@/services/cache/applyServerEvent';
 import type { CacheContext } from '@/services/cache/CacheContext';
 import { queryKeys } from '@/services/cache/queryKeys';
@@ -15,13 +16,10 @@ async function fetchMembers(
   workspaceId: string,
   signal: AbortSignal,
 ): Promise<MembersById> {
-  const members: Member[] = [];
-  let page: MemberPage | undefined;
-  do {
-    const query = { cursor: page?.nextCursor, limit: 100 };
-    page = (await cache.api.listMembers({ path: { workspaceId }, query, signal })).data;
-    members.push(...page.members);
-  } while (page.nextCursor);
+  const pages = await fetchAllPages((query) =>
+    cache.api.listMembers({ path: { workspaceId }, query, signal }),
+  );
+  const members = pages.flatMap((page) => page.members);
   applyServerEvent(cache, { type: 'members:loaded', payload: { workspaceId, members } });
   return cache.queryClient.getQueryData(queryKeys.members(workspaceId)) ?? {};
 }

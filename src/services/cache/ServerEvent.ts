@@ -6,6 +6,7 @@ import type {
   Message,
   ServerEvents,
   Task,
+  Workspace,
   WorkspaceDirectory,
 } from '@/services/api/generated';
 
@@ -34,6 +35,7 @@ interface LoadEvents {
   'messages:loaded': { conversationId: string; messages: Message[] };
   'feed:loaded': FeedItem[];
   'members:loaded': { workspaceId: string; members: Member[] };
+  'workspace:loaded': Workspace;
   'workspaces:loaded': WorkspaceDirectory;
 }
 

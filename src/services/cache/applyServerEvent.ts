@@ -15,6 +15,7 @@ import {
   applyWorkspaceChange,
   storeMembers,
   storeProfile,
+  storeWorkspace,
   storeWorkspaces,
 } from './updates/workspaces';
 
@@ -58,6 +59,8 @@ export function applyServerEvent(cache: CacheContext, { type, payload }: ServerE
       return applyWorkspaceChange(cache, payload.workspaceId);
     case 'workspace:removed':
       return applyWorkspaceRemoval(cache, payload.workspaceId);
+    case 'workspace:loaded':
+      return storeWorkspace(cache, payload);
     case 'workspaces:loaded':
       return storeWorkspaces(cache, payload);
     default:

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 export type Unsubscribe = () => void;
 
+export type AppearanceName = 'system' | 'light' | 'dark';
+
 export interface TokenStorage {
   getToken: () => Promise<string | null>;
   setToken: (token: string) => Promise<void>;
@@ -94,6 +96,8 @@ export interface DeviceServices {
   clipboard: Clipboard;
   links: Links;
   playHaptic: () => void;
+  /** Sets the color scheme of the native views, such as pickers and text menus. */
+  setAppearance: (appearance: AppearanceName) => void;
   /** Opens when mounted, and ends with one call of `onConfirm` or `onCancel`. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -16,6 +16,7 @@ import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { localization } from './localization';
 import { playHaptic } from './playHaptic';
+import { setAppearance } from './setAppearance';
 import { systemClock } from './systemClock';
 import { tokenStorage } from './tokenStorage';
 
@@ -38,6 +39,7 @@ export function createExpoDevice(): DeviceServices {
     clipboard,
     links,
     playHaptic,
+    setAppearance,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };
 }

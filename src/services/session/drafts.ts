@@ -72,3 +72,29 @@ export function deleteConversationDraft(store: StoreApi<Drafts>, conversationId:
 export function storeTaskForm(store: StoreApi<Drafts>, key: string, form: TaskForm | null): void {
   store.setState(({ taskForms }) => ({ taskForms: replaceEntry(taskForms, key, form) }));
 }
+
+export function listDraftKeys({ conversations, taskForms, ratingComments }: Drafts): string[] {
+  return [conversations, taskForms, ratingComments].flatMap((record) => Object.keys(record));
+}
+
+/** Counts the drafts that hold typed text. */
+export function countDrafts({ conversations, taskForms, ratingComments }: Drafts): number {
+  const texts = [
+    ...Object.values(conversations).map(({ text, edit }) => text || edit?.text),
+    ...Object.values(taskForms).map(({ title, description }) => title || description),
+    ...Object.values(ratingComments),
+  ];
+  return texts.filter((text) => text?.trim()).length;
+}
+
+export function deleteDrafts(store: StoreApi<Drafts>, keys: string[]): void {
+  function omitKeys<Value>(record: Record<string, Value>): Record<string, Value> {
+    return Object.fromEntries(Object.entries(record).filter(([key]) => !keys.includes(key)));
+  }
+
+  store.setState((drafts): Drafts => ({
+    conversations: omitKeys(drafts.conversations),
+    taskForms: omitKeys(drafts.taskForms),
+    ratingComments: omitKeys(drafts.ratingComments),
+  }));
+}

@@ -25,6 +25,7 @@ import type { TabFilter } from '@/utils/tasks/taskFilters';
 
 import { emptyDrafts, type Drafts } from './drafts';
 import { loadPersistedStore } from './loadPersistedStore';
+import { startWorkspaceCleanup } from './startWorkspaceCleanup';
 import { openUserStorage, type UserStorage } from './userStorage';
 
 interface Preferences {
@@ -32,6 +33,10 @@ interface Preferences {
   workspaceId?: string;
   /** The filter that the Tasks tab showed last. */
   taskFilter?: TabFilter;
+  /** The workspace that the user lost last, until they have seen the picker's note about it. */
+  formerWorkspaceName?: string;
+  /** The workspace of each draft, by its key, and of each outbox entry, by its `clientId`. */
+  workspaceIdsByItem?: Record<string, string>;
 }
 
 /** Everything that exists once per signed-in user. None of it is shared with the next user. */
@@ -81,6 +86,7 @@ export async function startUserServices(
   const stopFunctions = [
     // A refusal means that the cache is behind the server.
     outbox.subscribeToRefusals(() => void refreshQueries(queryClient)),
+    startWorkspaceCleanup({ queryClient, outbox, drafts, preferences }),
     outbox.startSending(),
     startConnection(connection, socket, cache, device),
     startCachePersistence(queryClient, storage, device),

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
-import { countCodePoints } from '@/utils/text/codePoints';
 import { formatInteger } from '@/utils/text/formatCount';
+import { limitCodePoints } from '@/utils/text/limitCodePoints';
 import { LIMITS } from '@/utils/text/limits';
 
 import type { ResolvedTask, ValidTask } from './TaskDraft';
@@ -18,10 +18,6 @@ interface TaskValidation {
   validTask: ValidTask | null;
   /** The message to show beside each invalid field. */
   errors: Partial<Record<keyof ResolvedTask, string>>;
-}
-
-function limitCodePoints(limit: number): Joi.CustomValidator<string> {
-  return (text, helpers) => (countCodePoints(text) > limit ? helpers.error('string.max') : text);
 }
 
 function rejectPastDeadline(utc: string, helpers: Joi.CustomHelpers): string | Joi.ErrorReport {

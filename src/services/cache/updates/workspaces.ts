@@ -1,4 +1,4 @@
-import type { Member, Profile, WorkspaceDirectory } from '@/services/api/generated';
+import type { Member, Profile, Workspace, WorkspaceDirectory } from '@/services/api/generated';
 import { selectNewerVersion } from '@/utils/sorting/compare';
 
 import type { CacheContext } from '../CacheContext';
@@ -22,6 +22,19 @@ export function storeProfile({ queryClient }: CacheContext, profile: Profile): v
   queryClient.setQueryData<Profile>(queryKeys.profile, (current) =>
     selectNewerVersion(current, profile),
   );
+}
+
+/** Adds or replaces one workspace of the directory. */
+export function storeWorkspace({ queryClient }: CacheContext, workspace: Workspace): void {
+  // A directory that was requested before the user joined would look like a removal.
+  void refreshQueries(queryClient, queryKeys.workspaces);
+  queryClient.setQueryData<WorkspaceDirectory>(queryKeys.workspaces, (directory) => {
+    if (!directory) {
+      return undefined;
+    }
+    const workspacesById = new Map(directory.workspaces.map((other) => [other.id, other]));
+    return { ...directory, workspaces: [...workspacesById.set(workspace.id, workspace).values()] };
+  });
 }
 
 /** Also purges the workspaces from which the user was removed while the app was offline. */

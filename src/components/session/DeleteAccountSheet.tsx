@@ -1,0 +1,40 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
+import { useDeleteAccount } from '@/hooks/profile/useProfileWrites';
+import { useUserServices } from '@/hooks/session/useUserServices';
+import { useWorkspaceDirectory } from '@/hooks/workspaces/useWorkspaceDirectory';
+import { getErrorMessage } from '@/services/api/errorMessages';
+import type { Workspace } from '@/services/api/generated';
+import { getFailure } from '@/services/api/requestFailure';
+import { formatNameList } from '@/utils/text/names';
+
+function formatError(error: Error, workspaces: Workspace[] = []): string {
+  const names = workspaces
+    .filter(({ role, memberCount }) => role === 'admin' && memberCount > 1)
+    .map(({ name }) => name);
+  return getFailure(error).code === 'last_admin' && names.length > 0
+    ? `A workspace can’t be left without an admin. First make sure there is another one in ${formatNameList(names)}.`
+    : getErrorMessage(error);
+}
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { email } = useUserServices().initialProfile;
+  const workspaces = useWorkspaceDirectory().data?.workspaces;
+  const { mutate: deleteAccount, isPending, error } = useDeleteAccount();
+  return (
+    <ConfirmationSheet
+      isOpen
+      isDestructive
+      onClose={onClose}
+      icon={Trash2}
+      title="Delete your account?"
+      description={`This erases your name and ${email}, and you leave every workspace. Your messages stay, from “Deleted user”. It can’t be undone.`}
+      confirmLabel="Delete my account"
+      isLoading={isPending}
+      error={error && formatError(error, workspaces)}
+      onConfirm={deleteAccount}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { buildStyles } from '@/design/buildStyles';
+import { spacing } from '@/design/spacing';
+
+export const workspaceAvatarSize = 48;
+
+export const useStyles = buildStyles(() => ({
+  card: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+}));

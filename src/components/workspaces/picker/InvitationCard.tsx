@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { InlineError } from '@/components/ui/InlineError';
+import { Text } from '@/components/ui/Text';
+import { useAcceptInvitation, useDeclineInvitation } from '@/hooks/workspaces/useWorkspaceWrites';
+import { getErrorMessage } from '@/services/api/errorMessages';
+import type { ReceivedInvitation } from '@/services/api/generated';
+
+import { useStyles, workspaceAvatarSize } from './InvitationCard.styles';
+
+export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactElement {
+  const styles = useStyles();
+  const { id, workspaceName, inviterName } = invitation;
+  const acceptance = useAcceptInvitation(id);
+  const refusal = useDeclineInvitation(id);
+  const { error } = acceptance.submittedAt > refusal.submittedAt ? acceptance : refusal;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <Avatar id={workspaceName} name={workspaceName} shape="square" size={workspaceAvatarSize} />
+        <View style={styles.fill}>
+          <Text weight="semibold">{workspaceName}</Text>
+          <Text variant="footnote" color="textSecondary">
+            {`Invited by ${inviterName || 'a former admin'}`}
+          </Text>
+        </View>
+      </View>
+      <InlineError message={error && getErrorMessage(error)} />
+      <View style={styles.actions}>
+        <Button
+          label="Decline"
+          aria-label={`Decline ${workspaceName}`}
+          variant="secondary"
+          isLoading={refusal.isPending}
+          isDisabled={acceptance.isPending}
+          onPress={refusal.mutate}
+          style={styles.fill}
+        />
+        <Button
+          label="Join"
+          aria-label={`Join ${workspaceName}`}
+          isLoading={acceptance.isPending}
+          isDisabled={refusal.isPending}
+          onPress={acceptance.mutate}
+          style={styles.fill}
+        />
+      </View>
+    </Card>
+  );
+}
