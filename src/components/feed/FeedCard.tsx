@@ -31,7 +31,7 @@ export const FeedCard = memo(function FeedCard({ feedItem }: { feedItem: FeedIte
   const actorName = getFirstName(getDisplayName(actorId));
   const action = formatFeedAction(feedItem);
   // A direct chat has no title: it is named after the partner, who is the actor.
-  const title = task?.title ?? feedItem.title ?? getDisplayName(actorId);
+  const title = task?.title ?? feedItem.title ?? `Chat with ${getDisplayName(actorId)}`;
   const accessibleName = [
     `${actorName} ${action}: ${title}`,
     describeFeedChange(feedItem, timeContext, getDisplayName),

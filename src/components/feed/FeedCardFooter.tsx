@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TaskRating } from '@/components/ratings/TaskRating';
 import { DeadlineLabel } from '@/components/tasks/DeadlineLabel';
@@ -12,7 +12,7 @@ import type { Task, TaskAction } from '@/services/api/generated';
 import type { FeedEvent } from '@/utils/feed/feedLabels';
 import { canPerformAction, canRate } from '@/utils/tasks/taskRules';
 
-import { useStyles } from './FeedCardFooter.styles';
+import { minWidthForIndentedStars, useStyles } from './FeedCardFooter.styles';
 
 interface FeedCardFooterProps {
   feedEvent: FeedEvent;
@@ -30,6 +30,7 @@ export function FeedCardFooter({
   const styles = useStyles();
   const userId = useUserId();
   const performTaskAction = usePerformTaskAction();
+  const isNarrow = useWindowDimensions().width < minWidthForIndentedStars;
 
   function submitAction(action: TaskAction): void {
     performTaskAction(task, action);
@@ -67,7 +68,7 @@ export function FeedCardFooter({
   }
   if (feedEvent === 'completed' && (canRate(task, userId) || task.rating)) {
     return (
-      <View style={styles.footer}>
+      <View style={[styles.footer, isNarrow && styles.unindented]}>
         <TaskRating task={task} variant="row" onRate={onAction} />
       </View>
     );
