@@ -2,6 +2,8 @@ import { expect, type Locator } from '@playwright/test';
 
 const swipeStepCount = 10;
 
+type Axis = 'x' | 'y';
+
 /** Starts a touch at the center of `target`. Playwright itself can only tap. */
 async function startTouch(target: Locator) {
   await target.tap({ trial: true });
@@ -10,10 +12,10 @@ async function startTouch(target: Locator) {
   const session = await target.page().context().newCDPSession(target.page());
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   return {
-    moveTouch: (offsetX: number) =>
+    moveTouch: (axis: Axis, offsetDp: number) =>
       session.send('Input.dispatchTouchEvent', {
         type: 'touchMove',
-        touchPoints: [{ ...start, x: start.x + offsetX }],
+        touchPoints: [{ ...start, [axis]: start[axis] + offsetDp }],
       }),
     endTouch: (type: 'touchEnd' | 'touchCancel') =>
       session.send('Input.dispatchTouchEvent', { type, touchPoints: [] }),
@@ -27,11 +29,11 @@ export async function longPressElement(target: Locator) {
   await endTouch('touchCancel');
 }
 
-/** Drags `target` horizontally by `distanceDp`; a negative distance is to the left. */
-export async function swipeElement(target: Locator, distanceDp: number) {
+/** Drags `target` along `axis` by `distanceDp`; a negative distance is to the left or up. */
+export async function swipeElement(target: Locator, distanceDp: number, axis: Axis = 'x') {
   const { moveTouch, endTouch } = await startTouch(target);
   for (let step = 1; step <= swipeStepCount; step += 1) {
-    await moveTouch((distanceDp * step) / swipeStepCount);
+    await moveTouch(axis, (distanceDp * step) / swipeStepCount);
   }
   await endTouch('touchEnd');
 }
