@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { List } from '@/components/ui/List';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -18,7 +19,13 @@ import { ConversationRow } from './ConversationRow';
 import { MessageResultRow } from './MessageResultRow';
 import { MessageSearchEmptyState, MessageSearchFooter } from './MessageSearchStates';
 
-function SearchRowView({ row, query }: { row: SearchRow; query: string }): ReactElement {
+interface SearchRowViewProps {
+  row: SearchRow;
+  query: string;
+  onExpand: (sectionTitle: string) => void;
+}
+
+function SearchRowView({ row, query, onExpand }: SearchRowViewProps): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const openDirectChat = useOpenDirectChat();
@@ -51,6 +58,14 @@ function SearchRowView({ row, query }: { row: SearchRow; query: string }): React
           <Divider />
         </>
       );
+    case 'expander':
+      return (
+        <Button
+          label={`Show ${row.hiddenCount} more`}
+          variant="text"
+          onPress={() => onExpand(row.title)}
+        />
+      );
     case 'message':
       return <MessageResultRow result={row.result} query={query} subject="conversation" />;
   }
@@ -60,7 +75,8 @@ function SearchRowView({ row, query }: { row: SearchRow; query: string }): React
 export function ChatSearchResults({ query }: { query: string }): ReactElement {
   const listRef = useRef<FlashListRef<SearchRow>>(null);
   const search = useMessageSearch(query);
-  const rows = buildSearchRows(useChatMatches(query), search.items);
+  const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
+  const rows = buildSearchRows(useChatMatches(query), search.items, expandedTitles);
   useEffect(() => listRef.current?.scrollToTop(), [query]);
 
   if (rows.length === 0) {
@@ -72,7 +88,13 @@ export function ChatSearchResults({ query }: { query: string }): ReactElement {
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      renderItem={({ item }) => <SearchRowView row={item} query={query} />}
+      renderItem={({ item }) => (
+        <SearchRowView
+          row={item}
+          query={query}
+          onExpand={(title) => setExpandedTitles([...expandedTitles, title])}
+        />
+      )}
       ListFooterComponent={<MessageSearchFooter search={search} />}
       isLoadingMore={search.isLoadingMore}
       onEndReached={search.loadMore}

@@ -17,6 +17,6 @@ export const useStyles = buildStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  previewPrefix: { maxWidth: '50%' },
+  previewPrefix: { flexShrink: 0, maxWidth: '50%' },
   previewText: { flexShrink: 1 },
 }));

@@ -1,6 +1,7 @@
 import Forward from 'lucide-react-native/icons/forward';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MessageQuoteView } from '@/components/messages/MessageQuoteView';
 import { Button } from '@/components/ui/Button';
@@ -58,6 +59,7 @@ function ForwardForm({ message, onClose }: ForwardFormProps): ReactElement {
   const { getDisplayName } = useMembers();
   const { showSnackbar } = useSnackbar();
   const forwardMessage = useForwardMessage();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [query, setQuery] = useState('');
   const [selectedTargets, setSelectedTargets] = useState<ForwardTarget[]>([]);
   const targets = getForwardTargets(useChatMatches(query), useUserId());
@@ -89,7 +91,7 @@ function ForwardForm({ message, onClose }: ForwardFormProps): ReactElement {
   return (
     <>
       <View style={styles.header}>
-        <MessageQuoteView message={message} />
+        {!isKeyboardVisible && <MessageQuoteView message={message} />}
         <SearchField label="Search chats and people" value={query} onChangeText={setQuery} />
       </View>
       {targets.length > 0 ? (

@@ -22,7 +22,10 @@ export function ChatArchiveScreen({ navigation }: ScreenProps<'ChatArchive'>): R
       <ConversationList
         list={list}
         header={
-          <ListNotice icon={Info} text="A new message brings a chat back, unless it’s muted." />
+          <ListNotice
+            icon={Info}
+            text="A new message brings a chat back to your list. Muted chats stay here."
+          />
         }
         emptyState={
           <EmptyState

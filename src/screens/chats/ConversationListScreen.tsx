@@ -44,6 +44,8 @@ export function ConversationListScreen(): ReactElement {
     unread: useChatList('unread'),
     groups: useChatList('groups'),
   };
+  const list = lists[filter];
+  const isEmpty = list.items.length === 0 && !list.isLoading && !list.error;
   const archivedCount = counts?.archivedChats ?? 0;
   const hasArchiveLink = filter === 'all' && archivedCount > 0;
   const isSearching = query.trim() !== '';
@@ -74,7 +76,7 @@ export function ConversationListScreen(): ReactElement {
         ) : (
           <ConversationList
             key={filter}
-            list={lists[filter]}
+            list={list}
             header={hasArchiveLink ? <ArchiveLinkRow archivedCount={archivedCount} /> : undefined}
             hasFloatingButton
             emptyState={
@@ -87,7 +89,7 @@ export function ConversationListScreen(): ReactElement {
           />
         )}
       </View>
-      {!isSearching && (
+      {!isSearching && !isEmpty && (
         <FloatingButton
           icon={MessageCirclePlus}
           label="New chat"

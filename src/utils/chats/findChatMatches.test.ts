@@ -27,7 +27,8 @@ it.each([
   ['a direct chat by its partner, once', 'JORG', [directChat], []],
   ['a group by the words of its name in any order', ' launch  cafe', [group], []],
   ['a member without a chat, but not the viewer', 'zoe', [], [teammate]],
-  ['a member by email', 'design@', [], [teammate]],
+  ['a member by email', 'Design@ ', [], [teammate]],
+  ['nobody by the domain of their email', 'example', [], []],
   ['everything for a blank query', ' ', [directChat, group], [teammate]],
 ])('matches %s', (_description, query, conversations, members) => {
   expect(findChatMatches(query, candidates)).toEqual({ conversations, members });

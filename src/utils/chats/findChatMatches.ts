@@ -1,4 +1,5 @@
 import type { Conversation, Member } from '@/services/api/generated';
+import { normalizeEmail } from '@/utils/text/emails';
 import { matchesSearchQuery } from '@/utils/text/search';
 
 import { getPartnerId } from './conversationRules';
@@ -16,8 +17,9 @@ export interface ChatMatches {
   members: Member[];
 }
 
+/** An email matches only by its start, because the members of a workspace share a domain. */
 export function matchesMember({ displayName, email = '' }: Member, query: string): boolean {
-  return matchesSearchQuery(`${displayName} ${email}`, query);
+  return matchesSearchQuery(displayName, query) || email.startsWith(normalizeEmail(query));
 }
 
 export function findChatMatches(query: string, candidates: ChatCandidates): ChatMatches {

@@ -10,6 +10,7 @@ import { maxFontScale } from '@/design/textStyles';
 import { useConversationTitle } from '@/hooks/chats/useConversationTitle';
 import { useStackNavigation } from '@/navigation/routes';
 import type { Conversation } from '@/services/api/generated';
+import { isReadOnly } from '@/utils/chats/conversationRules';
 
 import { ConversationAvatar } from '../ConversationAvatar';
 import { useStyles } from './ConversationOverview.styles';
@@ -41,7 +42,7 @@ export function ConversationOverview({
   const routeParams = { conversationId: conversation.id };
   const actions: OverviewAction[] = [
     {
-      label: 'Message',
+      label: isReadOnly(conversation) ? 'Open chat' : 'Message',
       icon: MessageCircle,
       onPress: () => navigation.navigate('Conversation', routeParams, { pop: true }),
     },
