@@ -24,6 +24,9 @@ function createProject(platform) {
       '^joi$': '<rootDir>/node_modules/joi/dist/joi-browser.min.js',
       // Metro bundles this source too. Worklets in the CommonJS build capture all of react-native.
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+      // Metro bundles this source. In the CommonJS build, gesture callbacks do not become worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       // These packages resolve to ES modules under the `react-native` export condition.
       '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
       '^lucide-react-native/icons/(.*)$':
