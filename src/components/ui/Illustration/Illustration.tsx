@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/design/themes';
@@ -47,12 +47,16 @@ const cardsByIllustration = {
 
 export type IllustrationName = keyof typeof cardsByIllustration;
 
+/** In a lower window, the full size would push an empty state's button off the screen. */
+const minWindowHeightForFullSize = 680;
+
 export function Illustration({ name }: { name: IllustrationName }): ReactElement {
   const { colors } = useTheme();
+  const scale = useWindowDimensions().height < minWindowHeightForFullSize ? 0.55 : 1;
   const [upperCard, lowerCard] = cardsByIllustration[name];
   return (
     <View aria-hidden>
-      <Svg width={240} height={160}>
+      <Svg width={240 * scale} height={160 * scale} viewBox="0 0 240 160">
         <Circle cx={120} cy={80} r={80} fill={colors.primaryBackground} />
         <IllustrationCard x={10} y={28} {...upperCard} />
         <IllustrationCard x={38} y={86} {...lowerCard} />
