@@ -2,5 +2,5 @@ import { buildStyles } from '@/design/buildStyles';
 import { spacing } from '@/design/spacing';
 
 export const useStyles = buildStyles(() => ({
-  hint: { paddingVertical: spacing.md },
+  topMargin: { height: spacing.md },
 }));

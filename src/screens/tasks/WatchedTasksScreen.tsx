@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
 import { TaskList } from '@/components/tasks/list/TaskList';
@@ -6,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Text } from '@/components/ui/Text';
 import { useTaskList } from '@/hooks/tasks/useTaskList';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -19,11 +19,7 @@ export function WatchedTasksScreen({ navigation }: ScreenProps<'WatchedTasks'>):
       <ConnectionBanner />
       <TaskList
         list={useTaskList('watching')}
-        header={
-          <Text variant="footnote" color="textSecondary" style={styles.hint}>
-            Once finished, a task that you watch moves to Completed or Canceled.
-          </Text>
-        }
+        header={<View style={styles.topMargin} />}
         emptyState={
           <EmptyState
             illustration="tasks"

@@ -16,7 +16,7 @@ interface TaskDetailProps {
 
 export function TaskDetail({ task, targetMessageId }: TaskDetailProps): ReactElement {
   const [sheetName, setSheetName] = useState<TaskSheetName>();
-  const { isCollapsed, expandHeader, handleScrolledChange } = useHeaderCollapse();
+  const { isCollapsed, expandHeader, setIsScrolled } = useHeaderCollapse();
   return (
     <Screen
       edges={['top']}
@@ -33,7 +33,7 @@ export function TaskDetail({ task, targetMessageId }: TaskDetailProps): ReactEle
       <ConversationView
         conversationId={task.conversationId}
         targetMessageId={targetMessageId}
-        onScrolledChange={handleScrolledChange}
+        onScrolledChange={setIsScrolled}
       />
       <TaskSheets
         task={task}

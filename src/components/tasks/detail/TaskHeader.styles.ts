@@ -7,13 +7,4 @@ export const useStyles = buildStyles(({ colors, elevation }) => ({
   expandedHeader: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: cardPadding },
   texts: { gap: spacing.xs },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  title: { flexShrink: 1 },
 }));

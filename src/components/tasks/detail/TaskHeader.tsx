@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { countCodePoints } from '@/utils/text/codePoints';
-
 import { TaskProgress } from '../TaskProgress';
-import { TaskStatusTag } from '../TaskStatusTag';
 import { Collapsible } from './Collapsible';
 import { TaskControls } from './TaskControls';
 import { TaskDescription } from './TaskDescription';
 import { TaskFields } from './TaskFields';
 import { useStyles } from './TaskHeader.styles';
+import { TaskTitle } from './TaskTitle';
 import { TaskToolbar, type TaskToolbarProps } from './TaskToolbar';
 
 /** Past this share of the window's height the details scroll, so that the chat stays usable. */
 const maxDetailsHeightRatio = 0.55;
-/** A longer title is set in a smaller size. */
-const maxHeadlineLength = 48;
 
 export function TaskHeader(props: TaskToolbarProps): ReactElement {
   const { task, isCollapsed, onOpenSheet } = props;
@@ -35,16 +30,7 @@ export function TaskHeader(props: TaskToolbarProps): ReactElement {
           contentContainerStyle={styles.details}
         >
           <View style={styles.texts}>
-            <View style={styles.titleLine}>
-              <Text
-                role="heading"
-                variant={countCodePoints(task.title) > maxHeadlineLength ? 'title' : 'headline'}
-                style={styles.title}
-              >
-                {task.title}
-              </Text>
-              <TaskStatusTag status={task.status} />
-            </View>
+            <TaskTitle task={task} />
             {task.description !== undefined && <TaskDescription text={task.description} />}
           </View>
           <TaskFields task={task} />

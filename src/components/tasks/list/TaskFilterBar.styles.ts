@@ -25,6 +25,7 @@ export const useStyles = buildStyles(({ colors }) => ({
     paddingBottom: 6,
     borderRadius: radius.control - barPadding,
   },
+  regularSegment: { minWidth: 52 },
   selectedSegment: { backgroundColor: colors.primary },
   regularLabel: { fontSize: 12, lineHeight: 16 },
 }));

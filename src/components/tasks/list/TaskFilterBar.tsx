@@ -44,7 +44,11 @@ export function TaskFilterBar({ selectedFilter, onSelect }: TaskFilterBarProps):
             aria-checked={isSelected}
             aria-label={counts ? `${label}, ${counts[filter]}` : label}
             onPress={() => onSelect(filter)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !isNarrow && styles.regularSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text
               variant="title"
