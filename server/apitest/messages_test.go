@@ -179,12 +179,12 @@ func TestForwardStaysWithinTheWorkspace(t *testing.T) {
 	team.ana.forwardMessage(source, salesChatID).requireRefusal(http.StatusUnprocessableEntity, "invalid_request")
 }
 
-func TestSendingTakesSevenStatements(t *testing.T) {
+func TestSendingTakesEightStatements(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)
 	groupID := team.ana.createGroup("Launch", team.ben, team.cai, team.dee)
 
 	queryCount := team.countQueries(func() { team.ana.sendText(groupID, "Hello") })
 
-	assert.Equal(t, 7, queryCount, "session, BEGIN, clientId, lock, participants, INSERT, COMMIT")
+	assert.Equal(t, 8, queryCount, "session, BEGIN, clientId, lock, participants, INSERT, notification settings, COMMIT")
 }

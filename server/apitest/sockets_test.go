@@ -83,7 +83,7 @@ func TestClientThatStopsReadingIsDisconnected(t *testing.T) {
 	t.Parallel()
 	server := startTestServer(t)
 	ana, hub := server.createUser("Ana"), realtime.NewHub(server.options.Logger, nil)
-	handler, err := hub.NewHandler(server.services)
+	handler, err := hub.NewHandler(server.app.Services)
 	require.NoError(t, err)
 	hubServer := httptest.NewServer(handler)
 	t.Cleanup(hubServer.Close)

@@ -25,7 +25,6 @@ import (
 	"baton/server/internal/app"
 	"baton/server/internal/config"
 	"baton/server/internal/openapi"
-	"baton/server/internal/service"
 	"baton/server/internal/store"
 )
 
@@ -80,10 +79,11 @@ type testServer struct {
 	url        string
 	httpClient *http.Client
 	options    app.Options
-	services   *service.Services
+	app        *app.App
 	connection *pgx.ConnConfig
 	clock      *fakes.Clock
 	mailer     *fakes.Mailer
+	pushes     *fakes.PushGateway
 	logs       logRecorder
 	queries    queryCounter
 }
@@ -96,21 +96,26 @@ func startTestServer(t *testing.T, overrides ...func(*app.Options)) *testServer 
 		httpClient: &http.Client{Transport: &http.Transport{}},
 		clock:      fakes.NewClock(startTime),
 		mailer:     fakes.NewMailer(slog.New(slog.DiscardHandler)),
+		pushes:     &fakes.PushGateway{},
 	}
 	settings, err := config.Load(map[string]string{
 		"DATABASE_URL":           databases.DefaultURL,
 		"PUBLIC_URL":             publicURL,
 		"SECRET_KEY":             strings.Repeat("k", 32),
 		"RATE_LIMIT_WRITE_BURST": "100000",
+		// Tests run each scan themselves.
+		"SCAN_INTERVAL_SECONDS": "3600",
 	})
 	require.NoError(t, err)
 	server.options = app.Options{
-		Config:     settings,
-		Database:   server.openDatabase(),
-		Mailer:     server.mailer,
-		Logger:     slog.New(slog.NewTextHandler(&server.logs, nil)),
-		Now:        server.clock.Now,
-		BcryptCost: bcrypt.MinCost,
+		Config:      settings,
+		Database:    server.openDatabase(),
+		Mailer:      server.mailer,
+		Jobs:        &fakes.JobQueue{},
+		PushGateway: server.pushes,
+		Logger:      slog.New(slog.NewTextHandler(&server.logs, nil)),
+		Now:         server.clock.Now,
+		BcryptCost:  bcrypt.MinCost,
 	}
 	for _, override := range overrides {
 		override(&server.options)
@@ -137,7 +142,7 @@ func (s *testServer) startServing() {
 	require.NoError(s.t, err)
 	listener, err := new(net.ListenConfig).Listen(s.t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(s.t, err)
-	s.url, s.services = "http://"+listener.Addr().String(), server.Services
+	s.url, s.app = "http://"+listener.Addr().String(), server
 	serveErrors := make(chan error)
 	go func() { serveErrors <- server.Serve(s.t.Context(), listener) }()
 	s.t.Cleanup(func() {

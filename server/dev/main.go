@@ -78,6 +78,12 @@ func runServer() (err error) {
 			return fmt.Errorf("load demo workspace: %w", err)
 		}
 	}
+	if settings.RedisURL != "" {
+		if err := options.UseRedis(); err != nil {
+			return err
+		}
+		defer func() { err = errors.Join(err, options.Redis.Close()) }()
+	}
 	server, err := app.New(options)
 	if err != nil {
 		return err
@@ -96,6 +102,7 @@ func buildOptions(settings config.Config, database *store.Database, mailer *fake
 		Config:                settings,
 		Database:              database,
 		Mailer:                mailer,
+		Jobs:                  &fakes.JobQueue{},
 		Logger:                slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Now:                   time.Now,
 		BcryptCost:            bcrypt.MinCost,

@@ -53,14 +53,19 @@ func runServer() (err error) {
 	}
 	defer func() { err = errors.Join(err, database.Close()) }()
 
-	server, err := app.New(app.Options{
+	options := app.Options{
 		Config:     settings,
 		Database:   database,
 		Mailer:     mailer,
 		Logger:     slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Now:        time.Now,
 		BcryptCost: bcryptCost,
-	})
+	}
+	if err := options.UseRedis(); err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, options.Redis.Close()) }()
+	server, err := app.New(options)
 	if err != nil {
 		return err
 	}

@@ -11,10 +11,13 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+	"github.com/redis/go-redis/v9"
 
 	"baton/server/internal/config"
 	"baton/server/internal/httpapi"
 	"baton/server/internal/model"
+	"baton/server/internal/push"
 	"baton/server/internal/ratelimit"
 	"baton/server/internal/realtime"
 	"baton/server/internal/service"
@@ -30,14 +33,25 @@ const (
 	shutdownTimeout   = 20 * time.Second
 )
 
+// JobQueue is both ends of the queue for notification deliveries.
+type JobQueue interface {
+	service.JobQueue
+	StartWorkers(deliver func(ctx context.Context, userID uuid.UUID)) (stop func(), err error)
+}
+
 // Options holds what an entry provides.
 type Options struct {
 	Config     config.Config
 	Database   *store.Database
 	Mailer     service.Mailer
+	Jobs       JobQueue
 	Logger     *slog.Logger
 	Now        func() time.Time
 	BcryptCost int
+	// Redis, if set, shares events and rate limits with other servers.
+	Redis *redis.Client
+	// PushGateway, if set, replaces delivery over this deployment's sockets.
+	PushGateway service.PushGateway
 	// Middleware runs before every handler.
 	Middleware []gin.HandlerFunc
 	// IsSocketOriginAllowed admits browsers of another origin. Phones need no exception.
@@ -49,20 +63,35 @@ type App struct {
 	Services *service.Services
 	Router   *gin.Engine
 	hub      *realtime.Hub
-	logger   *slog.Logger
+	// relay is nil without Redis.
+	relay   *realtime.Relay
+	options Options
 }
 
 // New wires the use cases to their adapters.
 func New(options Options) (*App, error) {
 	hub := realtime.NewHub(options.Logger, options.IsSocketOriginAllowed)
-	services := service.New(service.Dependencies{
+	deps := service.Dependencies{
 		Settings:    buildSettings(options),
 		Database:    options.Database,
 		Events:      hub,
 		Mailer:      options.Mailer,
 		RateLimiter: ratelimit.NewMemory(options.Now),
+		Push:        options.PushGateway,
+		Jobs:        options.Jobs,
+		Logger:      options.Logger,
 		Now:         options.Now,
-	})
+	}
+	var relay *realtime.Relay
+	if options.Redis != nil {
+		relay = realtime.NewRelay(hub, options.Redis, options.Config.RedisPrefix+":events")
+		deps.Events = relay
+		deps.RateLimiter = ratelimit.NewRedis(options.Redis, options.Config.RedisPrefix+":", options.Logger)
+	}
+	if deps.Push == nil {
+		deps.Push = push.NewSocketGateway(options.Database, deps.Events)
+	}
+	services := service.New(deps)
 	router, err := httpapi.NewRouter(services, options.Logger, options.Config.TrustedProxies, options.Middleware...)
 	if err != nil {
 		return nil, err
@@ -72,7 +101,7 @@ func New(options Options) (*App, error) {
 		return nil, fmt.Errorf("create Socket.IO handler: %w", err)
 	}
 	router.GET("/socket.io/", gin.WrapH(socketHandler))
-	return &App{Services: services, Router: router, hub: hub, logger: options.Logger}, nil
+	return &App{Services: services, Router: router, hub: hub, relay: relay, options: options}, nil
 }
 
 // Listen opens port on all interfaces.
@@ -87,17 +116,22 @@ func Listen(ctx context.Context, port uint16) (net.Listener, error) {
 // Serve handles connections until ctx ends. It then waits for the running requests and closes the sockets.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer a.hub.Close()
+	stopBackgroundWork, err := a.startBackgroundWork(ctx)
+	if err != nil {
+		return err
+	}
+	defer stopBackgroundWork()
 	server := &http.Server{
 		Handler:           a.Router,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       requestTimeout,
 		WriteTimeout:      requestTimeout,
 		IdleTimeout:       idleTimeout,
-		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
+		ErrorLog:          slog.NewLogLogger(a.options.Logger.Handler(), slog.LevelWarn),
 	}
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
-	a.logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+	a.options.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 
 	select {
 	case err := <-serveErrors:

@@ -19,6 +19,11 @@ type Config struct {
 	Port                   uint16      `env:"PORT" envDefault:"8080"`
 	DatabaseURL            string      `env:"DATABASE_URL,required,notEmpty"`
 	DatabaseMaxConnections PositiveInt `env:"DATABASE_MAX_CONNECTIONS" envDefault:"10"`
+	// RedisURL is required in production. Deployments that share a Redis need different prefixes.
+	RedisURL    string `env:"REDIS_URL"`
+	RedisPrefix string `env:"REDIS_PREFIX" envDefault:"baton"`
+	// ScanIntervalSeconds is the period of background work, and so the usual delay of a reminder.
+	ScanIntervalSeconds PositiveInt `env:"SCAN_INTERVAL_SECONDS" envDefault:"15"`
 	// PublicURL is the address at which phones reach the server. Emailed links start with it.
 	PublicURL string `env:"PUBLIC_URL,required,notEmpty"`
 	// SecretKey keys every HMAC. All servers of one deployment share it.

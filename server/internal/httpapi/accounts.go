@@ -69,3 +69,8 @@ func (h *handler) VerifyEmail(c context.Context, request openapi.VerifyEmailRequ
 	user, err := h.services.Accounts.VerifyEmail(ctx, command, openapi.GetValue(request.Body.Token), openapi.GetValue(request.Body.Code))
 	return openapi.VerifyEmail200JSONResponse(openapi.ConvertProfile(user)), err
 }
+
+func (h *handler) RegisterPushToken(c context.Context, request openapi.RegisterPushTokenRequestObject) (openapi.RegisterPushTokenResponseObject, error) {
+	ctx, command := getCommand(c, request.Params.ClientID)
+	return openapi.RegisterPushToken204Response{}, h.services.Notifications.RegisterPushToken(ctx, command, request.Body.Token, request.Body.Platform)
+}

@@ -25,6 +25,7 @@ const (
 	EventProfileUpdated      EventName = "profile:updated"      // User
 	EventWorkspaceUpdated    EventName = "workspace:updated"    // WorkspaceReference
 	EventWorkspaceRemoved    EventName = "workspace:removed"    // WorkspaceReference
+	EventNotificationNew     EventName = "notification:new"     // Push
 )
 
 // Event is a realtime message for every connected device of its recipients.
@@ -32,8 +33,10 @@ type Event struct {
 	Name         EventName
 	RecipientIDs IDList
 	// RoomID, if set, restricts delivery to the recipients' sockets that joined that conversation.
-	RoomID  *uuid.UUID
-	Payload any
+	RoomID *uuid.UUID
+	// SessionIDs, if set, restricts delivery to the recipients' sockets of those sessions.
+	SessionIDs IDList
+	Payload    any
 }
 
 // ConversationReference identifies the conversation that an event concerns.

@@ -51,6 +51,13 @@ func (m *Message) SetBody(body string, mentionableIDs IDList) {
 	}
 }
 
+// ReplaceMentions returns text with each mention written as "@" and a name.
+func ReplaceMentions(text string, users UsersByID) string {
+	return mentionPattern.ReplaceAllStringFunc(text, func(mention string) string {
+		return "@" + users.GetDisplayName(uuid.MustParse(mentionPattern.FindStringSubmatch(mention)[1]))
+	})
+}
+
 // Erase removes all content and marks the message as deleted.
 func (m *Message) Erase(deletedAt time.Time) {
 	*m = Message{

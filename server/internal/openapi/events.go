@@ -10,6 +10,8 @@ import (
 // MarshalEventPayload returns the JSON that the contract's ServerEvents schema specifies for payload.
 func MarshalEventPayload(payload any) (json.RawMessage, error) {
 	switch payload := payload.(type) {
+	case json.RawMessage:
+		return payload, nil
 	case model.Message:
 		return json.Marshal(ConvertMessage(payload))
 	case model.Task:
@@ -32,6 +34,8 @@ func MarshalEventPayload(payload any) (json.RawMessage, error) {
 		return json.Marshal(ConvertMember(payload))
 	case model.User:
 		return json.Marshal(ConvertProfile(payload))
+	case model.Push:
+		return json.Marshal(Notification{Title: payload.Title, Body: payload.Body, Data: NotificationTarget(payload.Data)})
 	case model.WorkspaceReference:
 		return json.Marshal(WorkspaceReference(payload))
 	}

@@ -18,4 +18,3 @@ output-options:
     - docs
   exclude-operation-ids:
     - listSharedItems
-    - registerPushToken

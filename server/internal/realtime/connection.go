@@ -142,6 +142,11 @@ func parseConversationID(payload any) (uuid.UUID, error) {
 	return conversationID, nil
 }
 
+// isAddressedBy reports whether a recipient's event goes to this one of their sockets.
+func (c *connection) isAddressedBy(event model.Event) bool {
+	return (event.RoomID == nil || c.roomIDs.Has(*event.RoomID)) && (event.SessionIDs == nil || event.SessionIDs.Contains(c.session.ID))
+}
+
 func (c *connection) joinRoom(conversationID uuid.UUID) error {
 	if c.roomIDs.Len() >= maxRoomCount {
 		return model.NewError(model.CodeInvalidRequest, "a socket can join at most %d conversations", maxRoomCount)

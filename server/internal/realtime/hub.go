@@ -58,6 +58,19 @@ func (h *Hub) DisconnectSessions(_ context.Context, sessionIDs model.IDList) {
 	}
 }
 
+// ListSessionIDs returns the session of each connected socket.
+func (h *Hub) ListSessionIDs() model.IDList {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	var sessionIDs model.IDList
+	for _, connections := range h.connectionsByUser {
+		for _, connection := range connections {
+			sessionIDs = append(sessionIDs, connection.session.ID)
+		}
+	}
+	return sessionIDs
+}
+
 // Close closes every socket. Clients reconnect by themselves.
 func (h *Hub) Close() {
 	h.server.Close(nil)
@@ -83,7 +96,7 @@ func (h *Hub) findSocketRooms(event model.Event) []socket.Room {
 	var socketRooms []socket.Room
 	for _, userID := range event.RecipientIDs {
 		for _, connection := range h.connectionsByUser[userID] {
-			if event.RoomID == nil || connection.roomIDs.Has(*event.RoomID) {
+			if connection.isAddressedBy(event) {
 				socketRooms = append(socketRooms, socket.Room(connection.socket.Id()))
 			}
 		}

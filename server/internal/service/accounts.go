@@ -37,6 +37,11 @@ func (s *Accounts) Authenticate(ctx context.Context, token string) (model.Sessio
 	return session, replaceNotFound(err, errUnauthenticated)
 }
 
+// FilterEndedSessions returns those of sessionIDs that have ended.
+func (s *Accounts) FilterEndedSessions(ctx context.Context, sessionIDs model.IDList) (model.IDList, error) {
+	return s.deps.Database.WithContext(ctx).FilterMissingSessionIDs(sessionIDs)
+}
+
 // CheckIPLimit counts one sign-up or sign-in request of clientIP.
 func (s *Accounts) CheckIPLimit(ctx context.Context, clientIP string) error {
 	return s.deps.checkRateLimit(ctx, "ip:"+clientIP, s.deps.IPLimit)

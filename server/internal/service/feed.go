@@ -58,6 +58,7 @@ func (tx *transaction) addFeedItems(conversation *model.Conversation, item model
 		items = append(items, item)
 		tx.publishEvent(model.EventFeedNew, model.IDList{recipientID}, item)
 	}
+	tx.notifyFeedItems(conversation, items)
 	return tx.store.CreateFeedItems(items)
 }
 

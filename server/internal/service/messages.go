@@ -103,6 +103,7 @@ func (tx *transaction) postMessage(conversation *model.Conversation, message mod
 	}
 	tx.postedMessages = append(tx.postedMessages, message)
 	tx.publishEvent(model.EventMessageNew, conversation.ParticipantIDs(), message)
+	tx.notifyMessage(conversation, message)
 	if err := tx.unarchiveConversation(conversation); err != nil {
 		return message, err
 	}

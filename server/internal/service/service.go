@@ -6,7 +6,10 @@ package service
 
 import (
 	"context"
+	"log/slog"
 	"time"
+
+	"github.com/google/uuid"
 
 	"baton/server/internal/model"
 	"baton/server/internal/store"
@@ -23,6 +26,17 @@ type EventPublisher interface {
 // Mailer delivers emails.
 type Mailer interface {
 	SendEmails(ctx context.Context, emails []model.Email) error
+}
+
+// PushGateway delivers notifications to users' installations.
+type PushGateway interface {
+	Register(ctx context.Context, token model.PushToken) error
+	Send(ctx context.Context, pushes []model.Push) error
+}
+
+// JobQueue has one of the servers call Notifications.DeliverDue. It may lose or repeat a job.
+type JobQueue interface {
+	EnqueueDelivery(ctx context.Context, userID uuid.UUID) error
 }
 
 // RateLimiter keeps one token bucket per key.
@@ -51,7 +65,10 @@ type Dependencies struct {
 	Database    *store.Database
 	Events      EventPublisher
 	Mailer      Mailer
+	Push        PushGateway
+	Jobs        JobQueue
 	RateLimiter RateLimiter
+	Logger      *slog.Logger
 	Now         func() time.Time
 }
 
@@ -64,6 +81,7 @@ type Services struct {
 	Tasks         *Tasks
 	Ratings       *Ratings
 	Feed          *Feed
+	Notifications *Notifications
 	Conversations *Conversations
 	Messages      *Messages
 }
@@ -78,9 +96,14 @@ func New(deps Dependencies) *Services {
 		Tasks:         &Tasks{&deps},
 		Ratings:       &Ratings{&deps},
 		Feed:          &Feed{&deps},
+		Notifications: &Notifications{&deps},
 		Conversations: &Conversations{&deps},
 		Messages:      &Messages{&deps},
 	}
+}
+
+func (d *Dependencies) checkWriteLimit(ctx context.Context, userID uuid.UUID) error {
+	return d.checkRateLimit(ctx, "write:"+userID.String(), d.WriteLimit)
 }
 
 func (d *Dependencies) checkRateLimit(ctx context.Context, key string, limit model.RateLimit) error {

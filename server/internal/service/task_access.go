@@ -53,6 +53,7 @@ func (tx *transaction) saveTask(task *lockedTask, events ...model.SystemEvent) e
 // Every creation and change of a task passes through it.
 func (tx *transaction) announceTask(task *lockedTask, events ...model.SystemEvent) error {
 	tx.publishTask(task.Task, task.conversation.ParticipantIDs())
+	tx.notifications = append(tx.notifications, model.PlanReminders(task.Task, tx.now)...)
 	for _, event := range events {
 		message, err := tx.postSystemMessage(task.conversation, model.NewID(), event)
 		if err != nil {

@@ -34,6 +34,9 @@ type transaction struct {
 	events          []model.Event
 	endedSessionIDs model.IDList
 	emails          []model.Email
+	pushes          []pendingPush
+	// notifications are inserted together, just before the commit.
+	notifications []model.Notification
 }
 
 // publishEvent sends an event after the commit. Pass payload by value, in the state to be sent.
@@ -48,9 +51,16 @@ func (d *Dependencies) runTransaction(ctx context.Context, apply func(*transacti
 	defer cancel()
 
 	var tx *transaction
-	err := d.Database.RunTransaction(ctx, func(db *store.Store) error {
+	var pushes []model.Push
+	err := d.Database.RunTransaction(ctx, func(db *store.Store) (err error) {
 		tx = &transaction{store: db, now: model.TruncateTimestamp(d.Now())}
-		return apply(tx)
+		if err := apply(tx); err != nil {
+			return err
+		}
+		if pushes, err = tx.resolvePushes(tx.pushes); err != nil {
+			return err
+		}
+		return db.CreateNotifications(tx.notifications)
 	})
 	if err != nil {
 		return err
@@ -60,6 +70,11 @@ func (d *Dependencies) runTransaction(ctx context.Context, apply func(*transacti
 	}
 	if len(tx.events) > 0 {
 		d.Events.PublishEvents(ctx, tx.events)
+	}
+	if len(pushes) > 0 {
+		if err := d.Push.Send(ctx, pushes); err != nil {
+			d.Logger.ErrorContext(ctx, "send pushes", "count", len(pushes), "error", err)
+		}
 	}
 	if len(tx.emails) > 0 {
 		if err := d.Mailer.SendEmails(ctx, tx.emails); err != nil {
@@ -80,7 +95,7 @@ func runCommand[T any](
 ) (T, error) {
 	var result T
 	userID := command.Session.UserID
-	if err := deps.checkRateLimit(ctx, "write:"+userID.String(), deps.WriteLimit); err != nil {
+	if err := deps.checkWriteLimit(ctx, userID); err != nil {
 		return result, err
 	}
 

@@ -27,13 +27,14 @@ func (s *Store) DeleteMentionItems(message model.Message, userIDs model.IDList) 
 		Delete(&model.FeedItem{}).Error
 }
 
+// GetFeedItem returns a feed item.
+func (s *Store) GetFeedItem(feedItemID uuid.UUID) (model.FeedItem, error) {
+	return takeRow[model.FeedItem](s.queryFeedItems().Where("id = ?", feedItemID))
+}
+
 // ListFeedItems returns a page of a user's feed, newest first.
 func (s *Store) ListFeedItems(workspaceID, userID uuid.UUID, page model.PageRequest) (model.Page[model.FeedItem], error) {
-	query := s.db.
-		Select(`feed_items.*,
-			(SELECT name FROM conversations WHERE id = feed_items.conversation_id) AS title,
-			(SELECT body FROM messages WHERE id = feed_items.message_id AND feed_items.type = 'mentioned') AS message_body`).
-		Where("user_id = ? AND workspace_id = ?", userID, workspaceID)
+	query := s.queryFeedItems().Where("user_id = ? AND workspace_id = ?", userID, workspaceID)
 	return findPage(orderNewestFirst(query, "created_at", "id", page.After), page.Limit, func(item model.FeedItem) model.Cursor {
 		return model.Cursor{Time: item.CreatedAt, ID: item.ID}
 	})
@@ -55,6 +56,12 @@ func (s *Store) MarkFeedItemsRead(userID uuid.UUID, selection model.FeedSelectio
 		itemIDs = itemIDs.Where("created_at <= ?", selection.CreatedUntil)
 	}
 	return s.db.Model(&model.FeedItem{}).Where("id IN (?)", itemIDs).UpdateColumn("read_at", readAt).Error
+}
+
+func (s *Store) queryFeedItems() *gorm.DB {
+	return s.db.Select(`feed_items.*,
+		(SELECT name FROM conversations WHERE id = feed_items.conversation_id) AS title,
+		(SELECT body FROM messages WHERE id = feed_items.message_id AND feed_items.type = 'mentioned') AS message_body`)
 }
 
 func (s *Store) queryUnreadFeedItems(userID uuid.UUID) *gorm.DB {

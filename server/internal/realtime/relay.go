@@ -1,0 +1,130 @@
+package realtime
+
+import (
+	"context"
+	"encoding/json"
+
+	"github.com/google/uuid"
+	"github.com/redis/go-redis/v9"
+
+	"baton/server/internal/model"
+	"baton/server/internal/openapi"
+)
+
+// maxQueuedEnvelopes bounds memory use while Redis is unreachable.
+const maxQueuedEnvelopes = 10_000
+
+// envelope is what one server tells the others.
+type envelope struct {
+	ServerID        uuid.UUID
+	EndedSessionIDs model.IDList
+	Events          []relayedEvent
+}
+
+// relayedEvent is an event whose payload is encoded already.
+type relayedEvent struct {
+	model.Event
+	Payload json.RawMessage
+}
+
+// Relay implements service.EventPublisher for several servers. It delivers to this server's
+// sockets directly and to the others through Redis, for which no write waits.
+type Relay struct {
+	hub         *Hub
+	redisClient *redis.Client
+	channel     string
+	serverID    uuid.UUID
+	outgoing    chan envelope
+}
+
+// NewRelay returns a relay among the servers that share channel.
+func NewRelay(hub *Hub, redisClient *redis.Client, channel string) *Relay {
+	return &Relay{hub: hub, redisClient: redisClient, channel: channel, serverID: uuid.New(), outgoing: make(chan envelope, maxQueuedEnvelopes)}
+}
+
+// PublishEvents implements service.EventPublisher.
+func (r *Relay) PublishEvents(ctx context.Context, events []model.Event) {
+	var message envelope
+	for _, event := range events {
+		payload, err := openapi.MarshalEventPayload(event.Payload)
+		if err != nil {
+			r.hub.logger.ErrorContext(ctx, "encode event", "event", event.Name, "error", err)
+			continue
+		}
+		message.Events = append(message.Events, relayedEvent{Event: event, Payload: payload})
+	}
+	r.broadcastEnvelope(ctx, message)
+}
+
+// DisconnectSessions implements service.EventPublisher.
+func (r *Relay) DisconnectSessions(ctx context.Context, sessionIDs model.IDList) {
+	r.broadcastEnvelope(ctx, envelope{EndedSessionIDs: sessionIDs})
+}
+
+func (r *Relay) broadcastEnvelope(ctx context.Context, message envelope) {
+	r.deliverEnvelope(ctx, message)
+	select {
+	case r.outgoing <- message:
+	default:
+		r.hub.logger.WarnContext(ctx, "relay queue is full", "dropped_events", len(message.Events))
+	}
+}
+
+func (r *Relay) deliverEnvelope(ctx context.Context, message envelope) {
+	if len(message.EndedSessionIDs) > 0 {
+		r.hub.DisconnectSessions(ctx, message.EndedSessionIDs)
+	}
+	events := make([]model.Event, len(message.Events))
+	for index, relayed := range message.Events {
+		events[index] = relayed.Event
+		events[index].Payload = relayed.Payload
+	}
+	r.hub.PublishEvents(ctx, events)
+}
+
+// SendEnvelopes publishes this server's envelopes until ctx ends, merging those that are waiting.
+func (r *Relay) SendEnvelopes(ctx context.Context) {
+	const maxMergedEventCount = 200
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case merged := <-r.outgoing:
+			for len(r.outgoing) > 0 && len(merged.Events) < maxMergedEventCount {
+				next := <-r.outgoing
+				merged.Events = append(merged.Events, next.Events...)
+				merged.EndedSessionIDs = append(merged.EndedSessionIDs, next.EndedSessionIDs...)
+			}
+			if err := r.publishEnvelope(ctx, merged); err != nil && ctx.Err() == nil {
+				r.hub.logger.WarnContext(ctx, "publish to Redis", "dropped_events", len(merged.Events), "error", err)
+			}
+		}
+	}
+}
+
+func (r *Relay) publishEnvelope(ctx context.Context, message envelope) error {
+	message.ServerID = r.serverID
+	content, err := json.Marshal(message)
+	if err != nil {
+		return err
+	}
+	return r.redisClient.Publish(ctx, r.channel, content).Err()
+}
+
+// ReceiveEnvelopes delivers the other servers' envelopes until ctx ends. go-redis resubscribes by itself.
+func (r *Relay) ReceiveEnvelopes(ctx context.Context) {
+	subscription := r.redisClient.Subscribe(ctx, r.channel)
+	context.AfterFunc(ctx, func() {
+		if err := subscription.Close(); err != nil {
+			r.hub.logger.Warn("close Redis subscription", "error", err)
+		}
+	})
+	for published := range subscription.Channel(redis.WithChannelSize(maxQueuedEnvelopes)) {
+		var message envelope
+		if err := json.Unmarshal([]byte(published.Payload), &message); err != nil {
+			r.hub.logger.ErrorContext(ctx, "decode envelope", "error", err)
+		} else if message.ServerID != r.serverID {
+			r.deliverEnvelope(ctx, message)
+		}
+	}
+}
