@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getChatRow, openChatsTab } from './chatList';
+import { waitForStableLayout } from './waitForStableLayout';
+
+export function getMessageList(page: Page) {
+  return page.getByTestId('message-list');
+}
+
+export function getMessage(page: Page, text: string | RegExp) {
+  return getMessageList(page).getByText(text, { exact: true });
+}
+
+export async function openChat(page: Page, title: string) {
+  await openChatsTab(page);
+  await getChatRow(page, title).click();
+  await expect(getMessageList(page)).toBeVisible();
+  await waitForStableLayout(page);
+  return page;
+}
+
+/** Scrolls the message list; a negative distance is towards older messages. */
+export async function scrollMessages(page: Page, distanceDp: number) {
+  await getMessageList(page).evaluate((list, distance) => (list.scrollTop += distance), distanceDp);
+  await waitForStableLayout(page);
+}
