@@ -48,7 +48,7 @@ test('group chat and its sheets', async ({ openApp }) => {
   await selectAction(page, ownText, 'More reactions');
   await expect(page.getByText('😀')).toBeVisible();
   await capture(page, 'conversation-emoji');
-  await page.getByRole('dialog').getByPlaceholder('Search').fill('sandwich');
+  await page.getByRole('searchbox').fill('sandwich');
   await page.getByRole('dialog').getByText('🥪').click();
   await longPressElement(getMessage(page, ownText));
   await captureSheet(page, 'conversation-own-actions');

@@ -13,10 +13,7 @@ interface SheetProps extends SheetVisibilityProps {
   title?: string;
   /** The accessible name of the dialog. */
   label?: string;
-  /**
-   * `content` fits and scrolls its children. `list` is tall, and leaves scrolling to a `List`.
-   * `panel` is dragged only by its handle, for a library's component with its own scroll views.
-   */
+  /** `content` fits and scrolls its children. `list` is tall, and leaves scrolling to a `List`. */
   variant?: SheetVariant;
   /** Adds the screen margin around the children, and a gap between them. */
   isPadded?: boolean;

@@ -33,7 +33,7 @@ export function SheetContent({
     </Text>
   );
 
-  if (variant !== 'content') {
+  if (variant === 'list') {
     return (
       <View style={[styles.fill, { paddingBottom: bottomInset }]}>
         {heading}

@@ -31,7 +31,6 @@ const animationConfig = { duration: durationsMs.slow, easing: Easing.out(Easing.
 const modalPropsByVariant = {
   content: { keyboardBehavior: 'interactive' },
   list: { keyboardBehavior: 'extend', enableDynamicSizing: false, snapPoints: ['92%'] },
-  panel: { enableContentPanningGesture: false, enableDynamicSizing: false, snapPoints: ['75%'] },
 } satisfies Record<string, Partial<BottomSheetModalProps>>;
 
 export type SheetVariant = keyof typeof modalPropsByVariant;
