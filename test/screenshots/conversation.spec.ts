@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { createSocket } from '@/services/device/createSocket';
+
 import {
   addMember,
   createDirectChat,
   createGroup,
+  createTask,
   createTeam,
   createTestUser,
   createWriteQuery,
@@ -127,6 +130,34 @@ test.describe('with a new team', () => {
     });
     await expect(page.getByText('You’re not in this chat')).toBeVisible();
     await capture(page, 'conversation-denied');
+  });
+
+  test('typing in a direct chat and in a task chat', async ({ openApp, apiUrl }) => {
+    const { ada, ben } = await createTeam();
+    const chat = await createDirectChat(ada, ben);
+    const task = await createTask(ada, ben);
+    await sendMessage(ada, chat.id, 'How is the brief going?');
+    const socket = createSocket(apiUrl, ben.session.token);
+    socket.connect();
+    const typingInterval = setInterval(() => {
+      for (const conversationId of [chat.id, task.conversationId]) {
+        socket.emit('conversation:join', { conversationId });
+        socket.emit('typing', { conversationId });
+      }
+    }, 1500);
+
+    try {
+      const page = await openApp({ user: ada, link: `baton://tasks/${task.id}` });
+      await expect(page.getByText('Ben is typing…')).toBeVisible();
+      await capture(page, 'conversation-task-typing');
+      await getButton(page, 'Back').click();
+      await openChat(page, 'Ben Brooks');
+      await expect(getButton(page, 'Ben Brooks')).toContainText('typing…');
+      await capture(page, 'conversation-typing');
+    } finally {
+      clearInterval(typingInterval);
+      socket.disconnect();
+    }
   });
 
   test('empty and read-only', async ({ openApp }) => {

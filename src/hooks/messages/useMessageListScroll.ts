@@ -3,13 +3,14 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
-import { bottomZoneRatio, getNextScrollZone } from '@/utils/messages/scrollZone';
+import { getNextScrollZone } from '@/utils/messages/scrollZone';
 
 import type { MessageNavigation } from './useMessageNavigation';
 
 /** FlashList 2.0.2 reapplies its initial position for 100 ms after the first layout. */
 const initialScrollDurationMs = 120;
-const disabledThreshold = -1;
+/** A row that grows by more than this was expanded by the user, who is reading its start. */
+const maxFollowedGrowthDp = 160;
 
 interface MessageListScroll {
   /** The list has the requested message, and accepts scroll commands. */
@@ -17,17 +18,25 @@ interface MessageListScroll {
   listProps: Partial<FlashListProps<DisplayedMessage>>;
 }
 
-/** Carries out the scroll requests of `navigation`, and reports the scroll zone to it. */
+/**
+ * Carries out the scroll requests of `navigation`, reports the scroll zone to it, and keeps the
+ * end in view in the bottom zone. FlashList's `autoscrollToBottomThreshold` is not used: it stops
+ * following when a message arrives during its animation, and it also follows "Read more".
+ */
 export function useMessageListScroll(
   listRef: RefObject<FlashListRef<DisplayedMessage> | null>,
   messages: DisplayedMessage[],
-  { messageWindow, scrollRequest, setScrollZone }: MessageNavigation,
+  { messageWindow, scrollRequest, scrollZone, setScrollZone }: MessageNavigation,
 ): MessageListScroll {
   const isAnimated = !useReducedMotion();
   const [phase, setPhase] = useState<'measuring' | 'positioning' | 'idle'>('measuring');
   const isReady = phase === 'idle' && !messageWindow.isAnchorLoading;
   const reachesEnd = !messageWindow.newer.hasMore;
   const previousOffsetRef = useRef(0);
+  const previousContentRef = useRef({ widthDp: 0, heightDp: 0, rowCount: 0 });
+  const isJumpingRef = useRef(false);
+  // Scrolling up measures more rows. That resizes the content, and must not pull the user back.
+  const isLeavingEndRef = useRef(false);
 
   function findRequestedIndex(): number | undefined {
     const index = messages.findIndex((message) => message.id === scrollRequest.messageId);
@@ -51,8 +60,15 @@ export function useMessageListScroll(
     const viewportHeightDp = list.getWindowSize().height;
     const contentHeightDp = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
     const distanceToEndDp = contentHeightDp - list.getAbsoluteLastScrollOffset() - viewportHeightDp;
-    const metrics = { distanceToEndDp, viewportHeightDp, isMovingAway };
+    const metrics = { distanceToEndDp, isMovingAway };
     setScrollZone((zone) => (reachesEnd ? getNextScrollZone(zone, metrics) : 'far'));
+  }
+
+  async function jumpToIndex(index: number, viewPosition: number): Promise<void> {
+    isJumpingRef.current = true;
+    await listRef.current?.scrollToIndex({ index, viewPosition, animated: isAnimated });
+    isJumpingRef.current = false;
+    updateScrollZone(true);
   }
 
   const applyScrollRequest = useEffectEvent(() => {
@@ -60,37 +76,53 @@ export function useMessageListScroll(
     if (scrollRequest.kind === 'latest') {
       listRef.current?.scrollToEnd({ animated: isAnimated });
     } else if (scrollRequest.kind !== 'failed' && index !== undefined) {
-      const viewPosition = scrollRequest.kind === 'message' ? 0.5 : 0;
-      void listRef.current
-        ?.scrollToIndex({ index, viewPosition, animated: isAnimated })
-        .then(() => updateScrollZone(true));
+      void jumpToIndex(index, scrollRequest.kind === 'message' ? 0.5 : 0);
     }
   });
 
   useEffect(() => {
     if (isReady) {
-      // FlashList follows new messages in the next frame. This runs after it, and overrides it.
+      // By the next frame, the scroll view has the size of rows that came with the request.
       const frame = requestAnimationFrame(() => applyScrollRequest());
       return () => cancelAnimationFrame(frame);
     }
   }, [isReady, scrollRequest]);
 
+  function handleResize({ canFollow, animated }: { canFollow: boolean; animated: boolean }): void {
+    if (!isReady || isJumpingRef.current) {
+      return;
+    }
+    if (canFollow && scrollZone === 'bottom') {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated });
+    } else {
+      updateScrollZone(true);
+    }
+  }
+
   return {
     isReady,
     listProps: {
       initialScrollIndex,
-      maintainVisibleContentPosition: {
-        startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: reachesEnd ? bottomZoneRatio : disabledThreshold,
-        animateAutoScrollToBottom: isAnimated,
-      },
+      maintainVisibleContentPosition: { startRenderingFromBottom: true },
       onLoad: () => {
         setPhase('positioning');
         updateScrollZone(initialScrollIndex !== undefined);
       },
-      onScroll: ({ nativeEvent: { contentOffset } }) => {
-        updateScrollZone(contentOffset.y < previousOffsetRef.current);
+      onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        const endOffset = Math.floor(contentSize.height - layoutMeasurement.height);
+        isLeavingEndRef.current = contentOffset.y < Math.min(previousOffsetRef.current, endOffset);
+        updateScrollZone(isLeavingEndRef.current);
         previousOffsetRef.current = contentOffset.y;
+      },
+      onLayout: () => handleResize({ canFollow: true, animated: false }),
+      onContentSizeChange: (widthDp, heightDp) => {
+        const previous = previousContentRef.current;
+        previousContentRef.current = { widthDp, heightDp, rowCount: messages.length };
+        const isMinorChange =
+          heightDp - previous.heightDp <= maxFollowedGrowthDp && !isLeavingEndRef.current;
+        const canFollow =
+          messages.length > previous.rowCount || widthDp !== previous.widthDp || isMinorChange;
+        handleResize({ canFollow, animated: isAnimated });
       },
     },
   };

@@ -4,6 +4,7 @@ import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-n
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useHighlightedMessageId } from '@/hooks/messages/useHighlightedMessageId';
+import { useIncomingAnnouncement } from '@/hooks/messages/useIncomingAnnouncement';
 import { useMarkRead } from '@/hooks/messages/useMarkRead';
 import { useMessageListScroll } from '@/hooks/messages/useMessageListScroll';
 import type { MessageNavigation } from '@/hooks/messages/useMessageNavigation';
@@ -53,8 +54,12 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
   const isOldestHidden = older.hasMore && messages[0]?.id !== scrollRequest.messageId;
   const firstIndex = isOldestHidden ? 1 : 0;
   const rows = useMemo(() => messages.slice(firstIndex), [messages, firstIndex]);
-  const lastMessageId = messages.at(-1)?.id;
-  const [initialLastMessageId] = useState(lastMessageId);
+
+  const lastMessage = messages.at(-1);
+  const [initialLastMessageId] = useState(lastMessage?.id);
+  const hasNewMessage = !newer.hasMore && lastMessage?.id !== initialLastMessageId;
+  const newMessage = hasNewMessage ? lastMessage : undefined;
+  useIncomingAnnouncement(newMessage);
 
   const { isReady, listProps } = useMessageListScroll(listRef, rows, navigation);
   const highlightedMessageId = useHighlightedMessageId(scrollRequest, isReady);
@@ -79,7 +84,7 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
         showsSenders={conversation.kind !== 'direct'}
         isReadOnly={isReadOnly(conversation)}
         isHighlighted={message.id === highlightedMessageId}
-        isNew={message.id === lastMessageId && message.id !== initialLastMessageId}
+        isNew={message === newMessage}
       />
     );
   }
@@ -96,6 +101,7 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
         getItemType={(message) => (isNotice(message) ? 'notice' : message.kind)}
         drawDistance={drawDistanceDp}
         ListHeaderComponent={<PagingIndicator paging={older} label="earlier messages" />}
+        ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
           newer.hasMore ? <PagingIndicator paging={newer} label="newer messages" /> : null
         }

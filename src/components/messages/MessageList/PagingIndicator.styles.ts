@@ -1,7 +1,14 @@
 import { buildStyles } from '@/design/buildStyles';
+import { radius } from '@/design/radius';
 import { minTouchTarget } from '@/design/sizes';
+import { spacing } from '@/design/spacing';
 
-export const useStyles = buildStyles(() => ({
-  // FlashList does not compensate for a header that changes its height.
+export const useStyles = buildStyles(({ colors, elevation }) => ({
   indicator: { minHeight: minTouchTarget, alignItems: 'center', justifyContent: 'center' },
+  spinner: {
+    padding: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+    boxShadow: elevation.raised,
+  },
 }));

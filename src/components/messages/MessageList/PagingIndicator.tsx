@@ -18,7 +18,7 @@ export function PagingIndicator({ paging, label }: PagingIndicatorProps): ReactE
   const styles = useStyles();
   return (
     <View style={styles.indicator}>
-      {isLoading && <Spinner aria-label={`Loading ${label}`} />}
+      {isLoading && <Spinner aria-label={`Loading ${label}`} style={styles.spinner} />}
       {hasMore && !isLoading && (
         <Chip
           label={error ? 'Couldn’t load more · Retry' : `Load ${label}`}

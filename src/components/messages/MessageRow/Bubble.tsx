@@ -1,6 +1,7 @@
 import Forward from 'lucide-react-native/icons/forward';
 import type { ReactElement } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -72,6 +73,7 @@ export function Bubble(props: BubbleProps): ReactElement {
       tabIndex={-1}
       unstable_pressDelay={durationsMs.fast}
       delayLongPress={longPressDelayMs}
+      onPress={() => KeyboardController.dismiss()}
       onLongPress={openActions}
       style={[styles.container, !isEmojiOnly && frameStyle]}
     >

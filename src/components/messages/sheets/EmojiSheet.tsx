@@ -44,9 +44,20 @@ function EmojiCatalog({ onSelect }: { onSelect: (emoji: string) => void }): Reac
 
   return (
     <>
-      <SearchField label="Search emoji" value={query} onChangeText={setQuery} style={styles.search} />
+      <SearchField
+        label="Search emoji"
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
       {!isSearching && (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} style={styles.categoryBar} contentContainerStyle={styles.categories}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.categoryBar}
+          contentContainerStyle={styles.categories}
+        >
           {emojisByCategory.map((category) => (
             <Chip
               key={category.title}
@@ -65,7 +76,12 @@ function EmojiCatalog({ onSelect }: { onSelect: (emoji: string) => void }): Reac
           keyExtractor={({ name }) => name}
           contentContainerStyle={styles.grid}
           renderItem={({ item: { emoji, name } }) => (
-            <Pressable aria-label={name} feedback="highlight" onPress={() => onSelect(emoji)} style={styles.cell}>
+            <Pressable
+              aria-label={name}
+              feedback="highlight"
+              onPress={() => onSelect(emoji)}
+              style={styles.cell}
+            >
               <Text allowFontScaling={false} style={styles.emoji}>
                 {emoji}
               </Text>
