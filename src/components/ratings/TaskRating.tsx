@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -14,6 +14,9 @@ import { RateSheet } from './RateSheet';
 import { ScoreLabel } from './ScoreLabel';
 import { StarInput } from './StarInput';
 import { useStyles } from './TaskRating.styles';
+
+/** In a narrower window a row's hint would wrap, and the row's height would change with a tap. */
+const minWidthForRowHint = 360;
 
 interface TaskRatingProps {
   task: Task;
@@ -46,6 +49,8 @@ export function TaskRating(props: TaskRatingProps): ReactElement | null {
 function OneTapRating({ task, variant, onRate }: TaskRatingProps): ReactElement {
   const styles = useStyles();
   const { rateWithUndo } = useRatingCommands(task);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRowHint = width / fontScale >= minWidthForRowHint;
   const value = task.rating?.stars ?? 0;
   const scoreWord = getScoreWord(value);
   const inputProps = {
@@ -78,7 +83,7 @@ function OneTapRating({ task, variant, onRate }: TaskRatingProps): ReactElement 
       return (
         <View style={styles.row}>
           <StarInput size="small" style={styles.rowStars} {...inputProps} />
-          <ScoreHint scoreWord={scoreWord} prompt="Tap to rate" />
+          {hasRowHint && <ScoreHint scoreWord={scoreWord} prompt="Tap to rate" />}
         </View>
       );
   }
