@@ -7,7 +7,7 @@ import { WorkspaceProvider } from '@/components/app/WorkspaceProvider';
 import { LinkStoreContext } from '@/hooks/links/usePendingLink';
 import { UserServicesContext } from '@/hooks/session/useUserServices';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
-import type { Task } from '@/services/api/generated';
+import type { Member, Task } from '@/services/api/generated';
 import { applyServerEvent } from '@/services/cache/applyServerEvent';
 import { DeviceContext } from '@/services/device/DeviceContext';
 import { createLinkStore } from '@/services/links/linkStore';
@@ -27,7 +27,11 @@ afterEach(() => stopFunctions.splice(0).forEach((stopServices) => stopServices()
  */
 export async function renderInWorkspace(
   children: ReactNode,
-  { tasks = [], ...overrides }: Partial<FakeDevice> & { tasks?: Task[] } = {},
+  {
+    tasks = [],
+    members = [{ userId: partnerId, displayName: 'Ben Brooks' }],
+    ...overrides
+  }: Partial<FakeDevice> & { tasks?: Task[]; members?: Partial<Member>[] } = {},
 ) {
   const clock = createFakeClock(getTimestamp(0));
   const device = createFakeDevice({ clock, ...overrides });
@@ -41,7 +45,6 @@ export async function renderInWorkspace(
     { id: workspaceId, name: 'Ops' },
     { id: 'otherWorkspace', name: 'Field team' },
   ];
-  const members = [{ userId: partnerId, displayName: 'Ben Brooks' }];
   services.preferences.setState({ workspaceId });
   applyServerEvent(services, { type: 'workspaces:loaded', payload: { workspaces } });
   applyServerEvent(services, { type: 'members:loaded', payload: { workspaceId, members } });

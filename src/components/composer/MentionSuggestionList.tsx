@@ -17,11 +17,13 @@ import { useStyles } from './MentionSuggestionList.styles';
 
 interface MentionSuggestionListProps {
   suggestions: MentionCandidate[];
+  isCompact: boolean;
   onSelect: (candidate: MentionCandidate) => void;
 }
 
 export function MentionSuggestionList({
   suggestions,
+  isCompact,
   onSelect,
 }: MentionSuggestionListProps): ReactElement | null {
   const styles = useStyles();
@@ -35,7 +37,10 @@ export function MentionSuggestionList({
   }
   return (
     <Animated.View entering={enteringAnimation} style={styles.card}>
-      <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        style={[styles.list, isCompact && styles.compactList]}
+      >
         {suggestions.map((candidate) => (
           <Pressable
             key={candidate.id}

@@ -6,7 +6,7 @@ import { textStyles } from '@/design/textStyles';
 /** The height of the pill with one line of text, and the diameter of the button beside it. */
 export const pillHeight = 48;
 
-const borderWidth = 1.5;
+const borderWidth = 2;
 
 export const inputHeight = pillHeight - 2 * borderWidth;
 export const inputPadding = (inputHeight - textStyles.body.lineHeight) / 2;
@@ -30,7 +30,7 @@ export const useStyles = buildStyles(({ colors, elevation }) => ({
     boxShadow: elevation.card,
   },
   taskPill: { borderColor: colors.accent },
-  error: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  error: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
   input: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.md },
   actionButton: { boxShadow: elevation.card },

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,6 +23,9 @@ import { inputPadding, maxInputHeight, pillHeight, useStyles } from './MessageCo
 import { ModeButton } from './ModeButton';
 import { QuoteBar } from './QuoteBar';
 import { TaskModeBar } from './TaskModeBar';
+
+/** A shorter window has no room for both the suggestions and the task bar above the keyboard. */
+const minTallWindowHeight = 700;
 
 interface MessageComposerProps {
   conversation: Conversation;
@@ -53,6 +56,7 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
     onAssigneeMissing: () => setIsAskingForAssignee(true),
   });
   const { inputRef, focusInput } = useInputFocus(draft);
+  const isTallWindow = useWindowDimensions().height >= minTallWindowHeight;
   useSnackbarOffset(height);
   useBackHandler(useIsFocused() && mode !== 'message', exitMode);
 
@@ -63,6 +67,7 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
     >
       <MentionSuggestionList
         suggestions={suggestions}
+        isCompact={!isTallWindow}
         onSelect={(candidate) => {
           acceptSuggestion(candidate);
           focusInput();
@@ -78,7 +83,7 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
               onCancel={exitMode}
             />
           )}
-          {payload.kind === 'task' && (
+          {payload.kind === 'task' && (isTallWindow || suggestions.length === 0) && (
             <TaskModeBar
               conversationId={conversation.id}
               task={payload.task}

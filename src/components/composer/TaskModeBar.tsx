@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AssigneeLocalTime } from '@/components/taskComposer/AssigneeLocalTime';
@@ -24,6 +24,9 @@ import { formatDeadline } from '@/utils/time/formatDeadline';
 import { DeadlineMenuSheet } from './DeadlineMenuSheet';
 import { enteringAnimation } from './enteringAnimation';
 import { useStyles } from './TaskModeBar.styles';
+
+/** In a narrower window, the icon would push the deadline chip onto a second row. */
+const minWidthForDeadlineIcon = 390;
 
 interface TaskModeBarProps {
   conversationId: string;
@@ -77,7 +80,7 @@ export function TaskModeBar({
             <AssigneeLocalTime assigneeId={task.assigneeId} deadlineUtc={task.deadlineUtc} />
           ) : (
             <Text variant="footnote" color="textSecondary">
-              {task.assigneeId ? 'End with “Friday 5pm”' : 'Type @ to assign'}
+              {task.assigneeId ? 'Try “… by Friday 5pm”' : 'Type @ to assign'}
             </Text>
           )}
         </View>
@@ -128,13 +131,14 @@ function DeadlineChip({ deadlineUtc, onSelect, onDismiss }: DeadlineChipProps): 
   const timeContext = useTimeContext();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const label = deadlineUtc && formatDeadline(deadlineUtc, timeContext);
+  const hasIcon = useWindowDimensions().width >= minWidthForDeadlineIcon;
   useAnnouncement(label && `Deadline: ${label}`);
   return (
     <>
       {label ? (
         <Chip
           variant="tonal"
-          icon={Clock}
+          icon={hasIcon ? Clock : undefined}
           label={label}
           aria-label={`Deadline: ${label}`}
           dismissLabel="Remove deadline"

@@ -38,7 +38,11 @@ export function TaskComposerSheet(): ReactElement | null {
 
   return (
     request && (
-      <Sheet isOpen label={request.kind === 'edit' ? 'Edit task' : 'New task'} onClose={closeSheet}>
+      <Sheet
+        isOpen
+        {...(request.kind === 'edit' ? { title: 'Edit task' } : { label: 'New task' })}
+        onClose={closeSheet}
+      >
         <TaskComposerForm request={request} onSubmit={(task) => submitTask(request, task)} />
       </Sheet>
     )

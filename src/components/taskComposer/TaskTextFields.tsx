@@ -52,7 +52,7 @@ export function TaskTextFields({
         onSubmitEditing={() => descriptionRef.current?.focus()}
       />
       <LengthCounter text={task.title} limit={LIMITS.maxTaskTitleLength} />
-      <FieldError message={errors.title?.message} />
+      <FieldError message={errors.title?.message} style={styles.error} />
       <HighlightedInput
         ref={descriptionRef}
         aria-label="Description"
@@ -64,7 +64,7 @@ export function TaskTextFields({
         style={styles.description}
       />
       <LengthCounter text={task.description} limit={LIMITS.maxTaskDescriptionLength} />
-      <FieldError message={errors.description?.message} />
+      <FieldError message={errors.description?.message} style={styles.error} />
     </View>
   );
 }
