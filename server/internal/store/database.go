@@ -29,7 +29,7 @@ type Database struct {
 
 // Open connects to PostgreSQL and applies the pending migrations.
 func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*Database, error) {
-	pool := stdlib.OpenDB(*config)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configurePlanner))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(connectionIdleTimeout)
@@ -46,6 +46,13 @@ func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*Dat
 		return nil, errors.Join(fmt.Errorf("open database %q: %w", config.Database, err), pool.Close())
 	}
 	return &Database{pool: pool, db: db}, nil
+}
+
+// configurePlanner replaces the default cost, which assumes a rotating disk. With that default,
+// PostgreSQL scans a whole workspace's tasks rather than look up one user's by index.
+func configurePlanner(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, "SET random_page_cost = 1.1")
+	return err
 }
 
 func applyMigrations(ctx context.Context, pool *sql.DB) error {
