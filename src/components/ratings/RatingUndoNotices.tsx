@@ -39,7 +39,7 @@ interface UndoNoticeProps {
 function UndoNotice({ entry, onAddComment }: UndoNoticeProps): null {
   const { clientId, command, notBefore } = entry;
   const { outbox } = useUserServices();
-  const { clock } = useDevice();
+  const { clock, lifecycle } = useDevice();
   const { showSnackbar } = useSnackbar();
   const isInOpenWorkspace = useTask(command.taskId)?.workspaceId === useWorkspaceId();
 
@@ -57,6 +57,17 @@ function UndoNotice({ entry, onAddComment }: UndoNoticeProps): null {
       ],
     });
   }, [clientId, command, notBefore, isInOpenWorkspace, clock, outbox, showSnackbar, onAddComment]);
+
+  // Timers stop in the background, which would delay the rating until the app is opened again.
+  useEffect(
+    () =>
+      lifecycle.subscribe((isForeground) => {
+        if (!isForeground) {
+          outbox.retryEntry(clientId);
+        }
+      }),
+    [lifecycle, outbox, clientId],
+  );
 
   return null;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildTask, partnerId, viewerId } from '../../../test/support/entityFactories';
 import { setOnline, tapControl } from '../../../test/support/interactions';
@@ -101,6 +101,15 @@ it('sends an offline rating on reconnect', async () => {
   await setOnline(device, true);
 
   expect(getSentRatings()).toEqual([{ stars: 3 }]);
+});
+
+it('sends at once when the app leaves the foreground', async () => {
+  const { device, getSentRatings } = await renderTaskRatings([task]);
+  tapStar(4);
+
+  await act(async () => device.lifecycle.setForeground(false));
+
+  expect(getSentRatings()).toEqual([{ stars: 4 }]);
 });
 
 it('offers Undo for 30 seconds under a screen reader', async () => {

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { countCodePoints } from '@/utils/text/codePoints';
+import { limitCodePoints } from '@/utils/text/limitCodePoints';
 import { LIMITS } from '@/utils/text/limits';
 
 import { scores } from './scores';
@@ -16,9 +16,6 @@ export const ratingSchema = Joi.object<RatingValues>({
   comment: Joi.string()
     .trim()
     .allow('')
-    .custom((comment: string, helpers) =>
-      countCodePoints(comment) > LIMITS.maxRatingCommentLength
-        ? helpers.message({ custom: `Use ${LIMITS.maxRatingCommentLength} characters or fewer.` })
-        : comment,
-    ),
+    .custom(limitCodePoints(LIMITS.maxRatingCommentLength))
+    .messages({ 'string.max': `Use ${LIMITS.maxRatingCommentLength} characters or fewer.` }),
 });
