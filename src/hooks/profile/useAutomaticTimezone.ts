@@ -4,7 +4,7 @@ import { useUserServices } from '@/hooks/session/useUserServices';
 import { useWriteMutation } from '@/hooks/session/useWriteMutation';
 import { useDevice } from '@/services/device/DeviceContext';
 
-import { profileScope, updateProfile } from './useProfileWrites';
+import { updateProfile } from './useProfileWrites';
 
 /**
  * Keeps an automatic timezone equal to the device's: on launch, on foreground and, which also
@@ -13,17 +13,14 @@ import { profileScope, updateProfile } from './useProfileWrites';
 export function useAutomaticTimezone(): void {
   const services = useUserServices();
   const { lifecycle, localization } = useDevice();
-  const { mutate: refreshTimezone } = useWriteMutation(
-    async (_, query) => {
-      // The cached profile would miss a manual timezone that another device has set since.
-      const { data: profile } = await services.api.getProfile();
-      const timezone = localization.getTimezone();
-      if (profile.isTimezoneAutomatic && profile.timezone !== timezone) {
-        await updateProfile(services, { timezone }, query);
-      }
-    },
-    { scope: profileScope },
-  );
+  const { mutate: refreshTimezone } = useWriteMutation(async (_, query) => {
+    // The cached profile would miss a manual timezone that another device has set since.
+    const { data: profile } = await services.api.getProfile();
+    const timezone = localization.getTimezone();
+    if (profile.isTimezoneAutomatic && profile.timezone !== timezone) {
+      await updateProfile(services, { timezone }, query);
+    }
+  });
 
   useEffect(() => {
     function refreshIfConnected(): void {

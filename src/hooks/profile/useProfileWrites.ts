@@ -18,8 +18,11 @@ export type TimezoneSetting = Pick<Profile, 'timezone' | 'isTimezoneAutomatic'>;
 /** A setting shows its new value at once. On failure it returns to the saved one, with the reason. */
 type Setting<Value> = [value: Value, setValue: (value: Value) => void];
 
-/** Mutations that share a scope are sent one at a time, in order. */
-export const profileScope = { id: 'profile' };
+/**
+ * Mutations that share a scope are sent one at a time, in order. One that still waits at sign-out
+ * stays pending, and with a finite `gcTime` React Query would restart its timer forever.
+ */
+const serialOptions = { scope: { id: 'profile' }, gcTime: Infinity };
 
 export async function updateProfile(
   cache: CacheContext,
@@ -40,7 +43,7 @@ export function useTimezoneSetting(): Setting<TimezoneSetting> {
   const profile = useProfile();
   const { mutate, isPending, variables } = useWriteMutation(
     (body: TimezoneSetting, query) => updateProfile(services, body, query),
-    { scope: profileScope, onError: useErrorSnackbar() },
+    { ...serialOptions, onError: useErrorSnackbar() },
   );
   return [isPending ? variables : profile, mutate];
 }
@@ -55,7 +58,7 @@ export function useNotificationSetting(name: keyof NotificationSettings): Settin
       const notificationSettings = { ...saved.notificationSettings, [name]: isEnabled };
       return updateProfile(services, { notificationSettings }, query);
     },
-    { scope: profileScope, onError: useErrorSnackbar() },
+    { ...serialOptions, onError: useErrorSnackbar() },
   );
   return [isPending ? variables : profile.notificationSettings[name], mutate];
 }

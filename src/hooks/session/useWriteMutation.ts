@@ -15,7 +15,7 @@ export type Mutation<Variables = void, Result = void> = UseMutationResult<Result
  */
 export function useWriteMutation<Variables = void, Result = void>(
   sendWrite: (variables: Variables, query: { clientId: string }) => Promise<Result>,
-  options?: Pick<UseMutationOptions<Result, Error, Variables>, 'onSuccess' | 'onError' | 'scope'>,
+  options?: Omit<UseMutationOptions<Result, Error, Variables>, 'mutationFn'>,
 ): Mutation<Variables, Result> {
   const { createUuid } = useDevice();
   const unconfirmedWriteRef = useRef<{ key: string; clientId: string }>(undefined);

@@ -58,7 +58,9 @@ export function applyServerEvent(cache: CacheContext, { type, payload }: ServerE
     case 'workspace:updated':
       return applyWorkspaceChange(cache, payload.workspaceId);
     case 'workspace:removed':
-      return applyWorkspaceRemoval(cache, payload.workspaceId);
+      applyWorkspaceRemoval(cache, payload.workspaceId);
+      // A directory that was requested before the removal would bring the workspace back.
+      return applyWorkspaceChange(cache, payload.workspaceId);
     case 'workspace:loaded':
       return storeWorkspace(cache, payload);
     case 'workspaces:loaded':

@@ -49,7 +49,7 @@ export function InviteForm(): ReactElement {
         <TextField
           ref={ref}
           label="Emails to invite"
-          placeholder="One or more emails"
+          placeholder="Email addresses"
           icon={Mail}
           inputMode="email"
           autoCapitalize="none"
@@ -67,7 +67,7 @@ export function InviteForm(): ReactElement {
       </View>
       {fieldState.invalid && invalidEntries.length > 0 && emails.length > 0 && (
         <Button
-          label={`Keep only the ${formatCount(emails.length, 'valid address', 'valid addresses')}`}
+          label={`Keep only ${formatCount(emails.length, 'valid address', 'valid addresses')}`}
           variant="tonal"
           onPress={() => onChange(emails.join(', '))}
         />
