@@ -64,6 +64,16 @@ export async function getEmailedCode(email: string, apiUrl?: string) {
   return /(?<![\w-])\d{6}(?![\w-])/.exec(await getLatestEmailText(email, apiUrl))![0];
 }
 
+/** Returns the URL that the page behind the newest emailed magic link hands to the app. */
+export async function getEmailedLink(email: string) {
+  return `baton://sign-in?${/token=\w+/.exec(await getLatestEmailText(email))![0]}`;
+}
+
+export async function createSignInLink(email: string) {
+  await createApi(process.env.TEST_API_URL!).requestMagicLink({ body: { email } });
+  return getEmailedLink(email);
+}
+
 export async function verifyEmail({ api, email, apiUrl }: TestUser) {
   await api.requestMagicLink({ body: { email } });
   await api.verifyEmail({

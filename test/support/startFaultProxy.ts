@@ -2,11 +2,13 @@ import { once } from 'node:events';
 import { createServer, request as sendRequest } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export type Fault = 'loseRequest' | 'loseResponse';
+export type Fault = 'loseRequest' | 'loseResponse' | 'holdResponse';
 
 /** Starts an HTTP proxy in front of the test server. Each write consumes one entry of `faults`. */
 export async function startFaultProxy() {
   const faults: Fault[] = [];
+  /** One function per `holdResponse` fault whose response has arrived. It delivers the response. */
+  const heldResponses: (() => Promise<unknown>)[] = [];
   const server = createServer((request, response) => {
     const { method, headers, url } = request;
     const fault = method === 'GET' ? undefined : faults.shift();
@@ -18,11 +20,15 @@ export async function startFaultProxy() {
       `${process.env.TEST_API_URL}${url}`,
       { method, headers },
       (answer) => {
+        const forwardResponse = () =>
+          answer.pipe(response.writeHead(answer.statusCode!, answer.headers));
         if (fault === 'loseResponse') {
           answer.resume();
           response.destroy();
+        } else if (fault === 'holdResponse') {
+          heldResponses.push(() => once(forwardResponse(), 'finish'));
         } else {
-          answer.pipe(response.writeHead(answer.statusCode!, answer.headers));
+          forwardResponse();
         }
       },
     );
@@ -32,6 +38,7 @@ export async function startFaultProxy() {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     faults,
+    heldResponses,
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     close: () => server.close().closeAllConnections(),
   };

@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import { expectAccessible } from './expectAccessible';
@@ -41,4 +41,10 @@ export async function capture(page: Page, name: string): Promise<void> {
     }
   }
   await applyVariant(page, defaultVariant);
+}
+
+/** Waits until an element that contains `text` is visible, then captures. */
+export async function captureWithText(page: Page, text: string, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await capture(page, name);
 }
