@@ -24,6 +24,7 @@ import (
 	"baton/server/dev/fakes"
 	"baton/server/internal/app"
 	"baton/server/internal/config"
+	"baton/server/internal/filestore"
 	"baton/server/internal/openapi"
 	"baton/server/internal/store"
 )
@@ -102,15 +103,19 @@ func startTestServer(t *testing.T, overrides ...func(*app.Options)) *testServer 
 		"DATABASE_URL":           databases.DefaultURL,
 		"PUBLIC_URL":             publicURL,
 		"SECRET_KEY":             strings.Repeat("k", 32),
+		"FILE_DIRECTORY":         t.TempDir(),
 		"RATE_LIMIT_WRITE_BURST": "100000",
 		// Tests run each scan themselves.
 		"SCAN_INTERVAL_SECONDS": "3600",
 	})
 	require.NoError(t, err)
+	files, err := filestore.OpenDirectory(settings.FileDirectory)
+	require.NoError(t, err)
 	server.options = app.Options{
 		Config:      settings,
 		Database:    server.openDatabase(),
 		Mailer:      server.mailer,
+		Files:       files,
 		Jobs:        &fakes.JobQueue{},
 		PushGateway: server.pushes,
 		Logger:      slog.New(slog.NewTextHandler(&server.logs, nil)),

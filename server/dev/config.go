@@ -20,10 +20,11 @@ func loadConfig() (config.Config, error) {
 	}
 	environment := env.ToMap(os.Environ())
 	defaults := map[string]string{
-		"DATABASE_URL": databases.DefaultURL,
-		"PUBLIC_URL":   "http://" + net.JoinHostPort(host, cmp.Or(environment["PORT"], "8080")),
-		"SECRET_KEY":   "development-only-key-that-is-not-secret",
-		"LOG_LEVEL":    "warn",
+		"DATABASE_URL":   databases.DefaultURL,
+		"PUBLIC_URL":     "http://" + net.JoinHostPort(host, cmp.Or(environment["PORT"], "8080")),
+		"SECRET_KEY":     "development-only-key-that-is-not-secret",
+		"FILE_DIRECTORY": "data/files",
+		"LOG_LEVEL":      "warn",
 	}
 	for name, value := range defaults {
 		environment[name] = cmp.Or(environment[name], value)

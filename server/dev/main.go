@@ -10,6 +10,7 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
+	"path/filepath"
 	"syscall"
 	"time"
 
@@ -22,6 +23,7 @@ import (
 	"baton/server/dev/fakes"
 	"baton/server/internal/app"
 	"baton/server/internal/config"
+	"baton/server/internal/filestore"
 	"baton/server/internal/store"
 )
 
@@ -30,7 +32,7 @@ const demoUsersPath = "../dev/demo-users.json"
 
 var (
 	hasDemo             = flag.Bool("demo", true, "load the demo workspace into an empty database")
-	isDatabaseTemporary = flag.Bool("temporary-database", false, "create a uniquely named database and drop it at shutdown")
+	isDatabaseTemporary = flag.Bool("temporary-database", false, "create a uniquely named database and file directory, and delete both at shutdown")
 )
 
 func main() {
@@ -57,6 +59,8 @@ func runServer() (err error) {
 	}
 	if *isDatabaseTemporary {
 		connection = databases.DeriveTemporary(connection)
+		settings.FileDirectory = filepath.Join(os.TempDir(), connection.Database)
+		defer func() { err = errors.Join(err, os.RemoveAll(settings.FileDirectory)) }()
 	}
 	if err := databases.CreateIfMissing(ctx, connection); err != nil {
 		return err
@@ -73,6 +77,9 @@ func runServer() (err error) {
 	// The mailer's logger ignores LOG_LEVEL, because links and codes are always needed.
 	mailer := fakes.NewMailer(slog.New(slog.NewTextHandler(os.Stdout, nil)))
 	options := buildOptions(settings, database, mailer)
+	if options.Files, err = filestore.OpenDirectory(settings.FileDirectory); err != nil {
+		return err
+	}
 	if *hasDemo {
 		if err := demo.LoadOnce(setupCtx, options, demoUsersPath); err != nil {
 			return fmt.Errorf("load demo workspace: %w", err)

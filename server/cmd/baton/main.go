@@ -16,6 +16,7 @@ import (
 
 	"baton/server/internal/app"
 	"baton/server/internal/config"
+	"baton/server/internal/filestore"
 	"baton/server/internal/mail"
 	"baton/server/internal/store"
 )
@@ -43,6 +44,10 @@ func runServer() (err error) {
 	if err != nil {
 		return err
 	}
+	files, err := filestore.OpenDirectory(settings.FileDirectory)
+	if err != nil {
+		return err
+	}
 	connection, err := pgx.ParseConfig(settings.DatabaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -57,6 +62,7 @@ func runServer() (err error) {
 		Config:     settings,
 		Database:   database,
 		Mailer:     mailer,
+		Files:      files,
 		Logger:     slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Now:        time.Now,
 		BcryptCost: bcryptCost,

@@ -55,6 +55,8 @@ func (s *script) loadChatWithPriya() {
 	s.setDaysAgo(1, 11, 35)
 	chat := s.createDirectChat(s.priya, s.lena)
 	s.sendText(chat, s.priya, "The vendor came back with 45 days instead of 30.")
+	s.sendPDF(chat, s.priya, "Vendor agreement", "Payment is due 45 days after delivery.")
+	s.sendVoice(chat, s.priya, 12)
 	s.sendText(chat, s.lena, "That’s better than I hoped. Any catch?")
 	terms := s.sendText(chat, s.priya, "A minimum order of 400 units per quarter. We averaged 620 last year.")
 	s.addReactions(terms, "👍", s.lena)
@@ -85,6 +87,7 @@ func (s *script) loadLaunchGroup() {
 
 	s.setDaysAgo(1, 9, 40)
 	s.sendText(group, s.yuki, "The product photos are retouched and ready.")
+	s.sendPhoto(group, s.yuki, "product-photo.jpg")
 	s.sendText(group, s.priya, "Lovely. The resellers will need them in a square format too.")
 	banners := s.createTask(task{
 		title: "Export square photos for the resellers", creator: s.priya, assignee: s.yuki,

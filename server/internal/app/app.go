@@ -16,6 +16,7 @@ import (
 
 	"baton/server/internal/config"
 	"baton/server/internal/httpapi"
+	"baton/server/internal/media"
 	"baton/server/internal/model"
 	"baton/server/internal/push"
 	"baton/server/internal/ratelimit"
@@ -45,6 +46,7 @@ type Options struct {
 	Database   *store.Database
 	Mailer     service.Mailer
 	Jobs       JobQueue
+	Files      service.FileStore
 	Logger     *slog.Logger
 	Now        func() time.Time
 	BcryptCost int
@@ -76,6 +78,8 @@ func New(options Options) (*App, error) {
 		Database:    options.Database,
 		Events:      hub,
 		Mailer:      options.Mailer,
+		Files:       options.Files,
+		Media:       media.Inspector{},
 		RateLimiter: ratelimit.NewMemory(options.Now),
 		Push:        options.PushGateway,
 		Jobs:        options.Jobs,

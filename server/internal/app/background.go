@@ -26,6 +26,9 @@ func (a *App) startBackgroundWork(ctx context.Context) (stop func(), err error) 
 	group.Go(func() {
 		a.runPeriodically(ctx, "enqueue due notifications", a.Services.Notifications.EnqueueDueDeliveries)
 	})
+	group.Go(func() {
+		a.runPeriodically(ctx, "delete abandoned uploads", a.Services.Attachments.DeleteAbandonedUploads)
+	})
 	if a.relay != nil {
 		group.Go(func() { a.relay.SendEnvelopes(ctx) })
 		group.Go(func() { a.relay.ReceiveEnvelopes(ctx) })

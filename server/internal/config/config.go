@@ -28,6 +28,8 @@ type Config struct {
 	PublicURL string `env:"PUBLIC_URL,required,notEmpty"`
 	// SecretKey keys every HMAC. All servers of one deployment share it.
 	SecretKey string `env:"SECRET_KEY,required,notEmpty"`
+	// FileDirectory holds the uploaded files. All servers of one deployment share it.
+	FileDirectory string `env:"FILE_DIRECTORY,required,notEmpty"`
 	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`

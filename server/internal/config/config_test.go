@@ -10,11 +10,12 @@ import (
 
 func buildEnvironment(name, value string) map[string]string {
 	environment := map[string]string{
-		"DATABASE_URL": "dbname=baton",
-		"PUBLIC_URL":   "https://baton.example.com",
-		"SECRET_KEY":   strings.Repeat("k", 32),
-		"SMTP_HOST":    "smtp.example.com",
-		"SMTP_FROM":    "Baton <baton@example.com>",
+		"DATABASE_URL":   "dbname=baton",
+		"PUBLIC_URL":     "https://baton.example.com",
+		"SECRET_KEY":     strings.Repeat("k", 32),
+		"FILE_DIRECTORY": "/var/lib/baton",
+		"SMTP_HOST":      "smtp.example.com",
+		"SMTP_FROM":      "Baton <baton@example.com>",
 	}
 	environment[name] = value
 	return environment

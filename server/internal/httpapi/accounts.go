@@ -46,6 +46,8 @@ func (h *handler) UpdateProfile(c context.Context, request openapi.UpdateProfile
 	ctx, command := getCommand(c, request.Params.ClientID)
 	user, err := h.services.Accounts.UpdateProfile(ctx, command, service.ProfileUpdate{
 		DisplayName:          request.Body.DisplayName,
+		AvatarKey:            request.Body.AvatarKey,
+		RemoveAvatar:         openapi.GetValue(request.Body.RemoveAvatar),
 		Timezone:             request.Body.Timezone,
 		IsTimezoneAutomatic:  request.Body.IsTimezoneAutomatic,
 		NotificationSettings: (*model.NotificationSettings)(request.Body.NotificationSettings),

@@ -23,6 +23,7 @@ func (h *handler) SendMessage(c context.Context, request openapi.SendMessageRequ
 	message, err := h.services.Messages.SendMessage(ctx, command, request.ConversationID, service.MessageInput{
 		ID:               request.Body.ID,
 		Body:             openapi.GetValue(request.Body.Body),
+		AttachmentID:     request.Body.AttachmentID,
 		ReplyToMessageID: request.Body.ReplyToMessageID,
 	})
 	return openapi.SendMessage200JSONResponse(openapi.ConvertMessage(message)), err

@@ -39,6 +39,7 @@ func NewRouter(services *service.Services, logger *slog.Logger, trustedProxies [
 	router.GET(service.SignInPagePath, serveSignInPage)
 
 	api := &handler{services: services}
+	router.GET(service.DownloadPathPrefix+":attachmentId", api.serveDownload)
 	strictHandler := openapi.NewStrictHandlerWithOptions(api, nil, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
 		HandlerErrorFunc:         writeError,

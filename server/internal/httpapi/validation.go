@@ -84,11 +84,8 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 
 func bufferJSONBody(request *http.Request) error {
 	body, err := io.ReadAll(request.Body)
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return model.NewError(model.CodeBodyTooLarge, "request body must have at most %d bytes", maxBodyBytes)
-	}
 	if err != nil {
-		return fmt.Errorf("read request body: %w", err)
+		return convertBodyError(err)
 	}
 	withoutEscapedBackslashes := bytes.ReplaceAll(body, []byte(`\\`), nil)
 	if !utf8.Valid(body) || bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`)) {
@@ -96,6 +93,13 @@ func bufferJSONBody(request *http.Request) error {
 	}
 	request.Body = io.NopCloser(bytes.NewReader(body))
 	return nil
+}
+
+func convertBodyError(err error) error {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return model.NewError(model.CodeBodyTooLarge, "request body must have at most %d bytes", maxBodyBytes)
+	}
+	return fmt.Errorf("read request body: %w", err)
 }
 
 // convertValidationError gives a violated constraint the code for which the app has specific words.

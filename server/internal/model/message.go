@@ -24,7 +24,8 @@ type Message struct {
 	Kind             MessageKind
 	Body             string
 	SearchText       string
-	Mentions         IDList       `gorm:"type:uuid[]"`
+	Mentions         IDList `gorm:"type:uuid[]"`
+	AttachmentID     *uuid.UUID
 	SystemEvent      *SystemEvent `gorm:"serializer:json"`
 	ReplyToMessageID *uuid.UUID
 	IsForwarded      bool
@@ -32,6 +33,7 @@ type Message struct {
 	UpdatedAt        time.Time
 	EditedAt         *time.Time
 	DeletedAt        *time.Time
+	Attachment       *Attachment
 	ReplyToMessage   *Message
 	Reactions        []Reaction
 }
@@ -56,6 +58,14 @@ func ReplaceMentions(text string, users UsersByID) string {
 	return mentionPattern.ReplaceAllStringFunc(text, func(mention string) string {
 		return "@" + users.GetDisplayName(uuid.MustParse(mentionPattern.FindStringSubmatch(mention)[1]))
 	})
+}
+
+// SetAttachment makes the message a voice, video or file message. Search finds a file by its name.
+func (m *Message) SetAttachment(attachment Attachment) {
+	m.Kind, m.AttachmentID, m.Attachment = MessageKind(attachment.Kind), &attachment.ID, &attachment
+	if attachment.Kind == AttachmentFile {
+		m.SearchText = FoldSearchText(attachment.FileName)
+	}
 }
 
 // Erase removes all content and marks the message as deleted.

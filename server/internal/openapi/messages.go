@@ -15,6 +15,7 @@ func ConvertMessage(message model.Message) Message {
 		Kind:           MessageKind(message.Kind),
 		Body:           omitEmptyText(message.Body),
 		Mentions:       convertIDs(message.Mentions),
+		Attachment:     convertOptional(message.Attachment, convertAttachment),
 		SystemEvent:    convertOptional(message.SystemEvent, convertSystemEvent),
 		ReplyTo:        convertOptional(message.ReplyToMessage, convertQuote),
 		Reactions:      groupReactions(message.Reactions),
@@ -48,12 +49,13 @@ func ConvertMessageResultPage(page model.MessageResultPage) MessageResultPage {
 
 func convertQuote(message model.Message) MessageQuote {
 	return MessageQuote{
-		ID:        message.ID,
-		SenderID:  message.SenderID,
-		Kind:      MessageKind(message.Kind),
-		Body:      omitEmptyText(message.Body),
-		UpdatedAt: Timestamp(message.UpdatedAt),
-		DeletedAt: (*Timestamp)(message.DeletedAt),
+		ID:         message.ID,
+		SenderID:   message.SenderID,
+		Kind:       MessageKind(message.Kind),
+		Body:       omitEmptyText(message.Body),
+		Attachment: convertOptional(message.Attachment, convertAttachment),
+		UpdatedAt:  Timestamp(message.UpdatedAt),
+		DeletedAt:  (*Timestamp)(message.DeletedAt),
 	}
 }
 

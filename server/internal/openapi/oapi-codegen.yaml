@@ -14,7 +14,4 @@ output-options:
   # timestamp.go declares it.
   exclude-schemas: [Timestamp]
   exclude-tags:
-    - attachments
     - docs
-  exclude-operation-ids:
-    - listSharedItems

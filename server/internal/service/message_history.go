@@ -97,6 +97,22 @@ func (s *Messages) ListSavedMessages(ctx context.Context, userID, workspaceID uu
 	})
 }
 
+// ListSharedItems returns a page of the messages that hold a conversation's media, files or docs.
+func (s *Messages) ListSharedItems(
+	ctx context.Context, userID, conversationID uuid.UUID, category model.SharedItemCategory, page model.PageRequest,
+) (model.MessageResultPage, error) {
+	return readSnapshot(ctx, s.deps, func(db *store.Store) (results model.MessageResultPage, err error) {
+		if _, err := requireConversation(db, userID, conversationID); err != nil {
+			return results, err
+		}
+		messages, err := db.ListSharedItems(conversationID, category, page)
+		if err != nil {
+			return results, err
+		}
+		return buildMessageResultPage(db, messages)
+	})
+}
+
 func readHistory(db *store.Store, conversationID uuid.UUID, request HistoryRequest) (page model.MessagePage, err error) {
 	anchorID := cmp.Or(request.Before, request.After, request.Around)
 	if anchorID == nil {

@@ -18,6 +18,7 @@ type Messages struct {
 type MessageInput struct {
 	ID               uuid.UUID
 	Body             string
+	AttachmentID     *uuid.UUID
 	ReplyToMessageID *uuid.UUID
 }
 
@@ -29,11 +30,9 @@ func (s *Messages) SendMessage(ctx context.Context, command Command, conversatio
 		if err != nil {
 			return message, err
 		}
-		body, err := model.NormalizeText("body", input.Body)
-		if err != nil {
+		if err := tx.setMessageContent(&message, conversation, input); err != nil {
 			return message, err
 		}
-		message.SetBody(body, conversation.ParticipantIDs())
 		// A reply to a deleted message is accepted, because it may have been queued before the deletion.
 		if input.ReplyToMessageID != nil {
 			quoted, err := tx.store.GetConversationMessage(conversationID, *input.ReplyToMessageID)
@@ -44,6 +43,22 @@ func (s *Messages) SendMessage(ctx context.Context, command Command, conversatio
 		}
 		return tx.postMessage(conversation, message)
 	})
+}
+
+// setMessageContent gives message the one kind of content that input holds.
+func (tx *transaction) setMessageContent(message *model.Message, conversation *model.Conversation, input MessageInput) error {
+	switch {
+	case input.AttachmentID != nil && input.Body != "":
+		return model.NewError(model.CodeInvalidRequest, "at most one of body, attachmentId and doc is allowed")
+	case input.AttachmentID != nil:
+		attachment, err := tx.claimAttachment(*input.AttachmentID, conversation.ID, model.AttachmentVoice, model.AttachmentVideo, model.AttachmentFile)
+		message.SetAttachment(attachment)
+		return err
+	default:
+		body, err := model.NormalizeText("body", input.Body)
+		message.SetBody(body, conversation.ParticipantIDs())
+		return err
+	}
 }
 
 // ForwardMessage copies a message that the actor may open into a conversation of the same workspace.
@@ -60,6 +75,13 @@ func (s *Messages) ForwardMessage(ctx context.Context, command Command, conversa
 		message := model.Message{ID: messageID, Kind: source.Kind, IsForwarded: true}
 		// The actor did not write the mentions in the body, so they notify nobody.
 		message.SetBody(source.Body, nil)
+		if source.AttachmentID != nil {
+			attachment, err := tx.copyAttachment(*source.AttachmentID, conversation.ID)
+			if err != nil {
+				return message, err
+			}
+			message.SetAttachment(attachment)
+		}
 		return tx.postMessage(conversation, message)
 	})
 }

@@ -37,7 +37,22 @@ func describeFeedItem(item model.FeedItem) (phrase string) {
 
 // describeMessage returns the text that stands for a message's content.
 func describeMessage(message model.Message) string {
+	if message.Attachment != nil {
+		return describeAttachment(*message.Attachment)
+	}
 	return message.Body
+}
+
+func describeAttachment(attachment model.Attachment) string {
+	switch {
+	case attachment.Kind == model.AttachmentVoice:
+		return "Voice message"
+	case attachment.Kind == model.AttachmentVideo:
+		return "Video"
+	case attachment.IsPhoto():
+		return "Photo"
+	}
+	return attachment.FileName
 }
 
 // describeTimeLeft rounds, because a reminder is delivered some seconds after it is due.

@@ -12,6 +12,8 @@ import (
 // ProfileUpdate holds the profile fields to change; nil leaves a field as it is.
 type ProfileUpdate struct {
 	DisplayName          *string
+	AvatarKey            *uuid.UUID
+	RemoveAvatar         bool
 	Timezone             *string
 	IsTimezoneAutomatic  *bool
 	NotificationSettings *model.NotificationSettings
@@ -33,10 +35,17 @@ func (s *Accounts) UpdateProfile(ctx context.Context, command Command, update Pr
 		if err != nil {
 			return user, err
 		}
+		isAvatarChanged := update.AvatarKey != nil || update.RemoveAvatar
+		if isAvatarChanged {
+			user.AvatarKey = update.AvatarKey
+			if err := tx.replaceAvatar(previous.AvatarKey, user.AvatarKey); err != nil {
+				return user, err
+			}
+		}
 		if user, err = tx.saveProfile(user); err != nil {
 			return user, err
 		}
-		if user.DisplayName == previous.DisplayName && user.Timezone == previous.Timezone {
+		if user.DisplayName == previous.DisplayName && user.Timezone == previous.Timezone && !isAvatarChanged {
 			return user, nil
 		}
 		return user, tx.publishUserToMembers(user.ID)
@@ -51,6 +60,9 @@ func (s *Accounts) DeleteAccount(ctx context.Context, command Command) error {
 			return err
 		}
 		if err := tx.store.DeleteMagicLinksByEmail(user.Email); err != nil {
+			return err
+		}
+		if err := tx.deleteAttachment(user.AvatarKey); err != nil {
 			return err
 		}
 		user.Erase(tx.now)

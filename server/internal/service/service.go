@@ -69,6 +69,8 @@ type Dependencies struct {
 	Jobs        JobQueue
 	RateLimiter RateLimiter
 	Logger      *slog.Logger
+	Files       FileStore
+	Media       MediaInspector
 	Now         func() time.Time
 }
 
@@ -84,6 +86,7 @@ type Services struct {
 	Notifications *Notifications
 	Conversations *Conversations
 	Messages      *Messages
+	Attachments   *Attachments
 }
 
 // New returns every use case, bound to deps.
@@ -99,6 +102,7 @@ func New(deps Dependencies) *Services {
 		Notifications: &Notifications{&deps},
 		Conversations: &Conversations{&deps},
 		Messages:      &Messages{&deps},
+		Attachments:   &Attachments{&deps},
 	}
 }
 

@@ -24,6 +24,7 @@ type Command struct {
 // Locks are taken in this order: the user, memberships, conversations. A conversation's lock also
 // guards its participants, messages and task. Ending a membership locks all of the member's
 // conversations, so a write needs membership locks only if it grants access or depends on a role.
+// Attachments are locked after the user or the conversation that refers to them.
 type transaction struct {
 	store *store.Store
 	// actorID is uuid.Nil in a write without a session.
@@ -33,6 +34,7 @@ type transaction struct {
 	postedMessages  []model.Message
 	events          []model.Event
 	endedSessionIDs model.IDList
+	releasedFiles   []model.ReleasedFile
 	emails          []model.Email
 	pushes          []pendingPush
 	// notifications are inserted together, just before the commit.
@@ -81,7 +83,7 @@ func (d *Dependencies) runTransaction(ctx context.Context, apply func(*transacti
 			return fmt.Errorf("send emails: count=%d: %w", len(tx.emails), err)
 		}
 	}
-	return nil
+	return d.eraseReleasedFiles(ctx, tx.releasedFiles)
 }
 
 // resourceReader returns the current state of a resource if userID may see it.

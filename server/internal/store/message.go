@@ -92,7 +92,7 @@ func (s *Store) SearchMessages(workspaceID, userID uuid.UUID, conversationID *uu
 
 // queryMessages selects messages with everything that the API shows of them.
 func (s *Store) queryMessages() *gorm.DB {
-	return s.db.Preload("ReplyToMessage").Preload("Reactions", orderReactions)
+	return s.db.Preload("Attachment").Preload("ReplyToMessage.Attachment").Preload("Reactions", orderReactions)
 }
 
 func findMessagePage(query *gorm.DB, page model.PageRequest) (model.Page[model.Message], error) {
