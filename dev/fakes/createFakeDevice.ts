@@ -7,12 +7,13 @@ import { createFakeCrashReporter, type FakeCrashReporter } from './createFakeCra
 import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
 import { createFakeLinks, type FakeLinks } from './createFakeLinks';
 import { createFakeLocalization, type FakeLocalization } from './createFakeLocalization';
+import { createFakeMediaServices, type FakeMediaServices } from './createFakeMediaServices';
 import { createFakeSocket } from './createFakeSocket';
 import { createFakeStorage } from './createFakeStorage';
 import { createFakeTokenStorage } from './createFakeTokenStorage';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 
-export interface FakeDevice extends DeviceServices {
+export interface FakeDevice extends Omit<DeviceServices, 'fileSystem'>, FakeMediaServices {
   connectivity: FakeConnectivity;
   lifecycle: FakeLifecycle;
   localization: FakeLocalization;
@@ -43,6 +44,7 @@ export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevic
     playHaptic: () => undefined,
     setAppearance: () => undefined,
     DateTimePicker: FakeDateTimePicker,
+    ...createFakeMediaServices(overrides.clock ?? systemClock),
     ...overrides,
   };
 }

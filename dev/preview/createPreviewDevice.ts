@@ -12,6 +12,7 @@ import { browserLinks } from './browserLinks';
 import { browserLocalization } from './browserLocalization';
 import { browserStorage, browserTokenStorage } from './browserStorage';
 import { getPreviewApiUrl } from './getPreviewApiUrl';
+import { browserMediaServices } from './media/browserMediaServices';
 
 /** Returns browser implementations of the device services, and fakes for those without one. */
 export function createPreviewDevice(): DeviceServices {
@@ -30,5 +31,6 @@ export function createPreviewDevice(): DeviceServices {
     clipboard,
     links: browserLinks,
     DateTimePicker: BrowserDateTimePicker,
+    ...browserMediaServices,
   };
 }

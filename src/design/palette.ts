@@ -1,4 +1,13 @@
+/** Photos and videos look the same in both themes, and so does what is drawn around or over them. */
+const mediaColors = {
+  mediaBackground: '#000000',
+  mediaScrim: '#111827D9',
+  onMedia: '#FFFFFF',
+  recording: '#EF4444',
+};
+
 export const lightColors = {
+  ...mediaColors,
   background: '#F8FAFC',
   surface: '#FFFFFF',
   surfaceMuted: '#EEF2F6',
@@ -44,6 +53,7 @@ export type ColorName = keyof typeof lightColors;
 export type ThemeColors = Record<ColorName, string>;
 
 export const darkColors: ThemeColors = {
+  ...mediaColors,
   background: '#111827',
   surface: '#1F2937',
   surfaceMuted: '#2B3646',

@@ -1,6 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { durationsMs } from '@/design/motion';
+import { PhotoViewerScreen } from '@/screens/attachments/PhotoViewerScreen';
+import { SharedItemsScreen } from '@/screens/attachments/SharedItemsScreen';
+import { VideoRecorderScreen } from '@/screens/attachments/VideoRecorderScreen';
+import { VideoViewerScreen } from '@/screens/attachments/VideoViewerScreen';
 import { ChatArchiveScreen } from '@/screens/chats/ChatArchiveScreen';
 import { ConversationInfoScreen } from '@/screens/chats/ConversationInfoScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
@@ -53,6 +58,13 @@ export function WorkspaceNavigator(): ReactElement {
       <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
       <Stack.Screen name="ChatArchive" component={ChatArchiveScreen} />
       <Stack.Screen name="SavedMessages" component={SavedMessagesScreen} />
+
+      <Stack.Screen name="SharedItems" component={SharedItemsScreen} />
+      <Stack.Group screenOptions={{ animation: 'fade', animationDuration: durationsMs.normal }}>
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="VideoViewer" component={VideoViewerScreen} />
+        <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

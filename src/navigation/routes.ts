@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { AttachmentMessage } from '@/utils/attachments/attachmentRules';
+
 export type TabRoutes = {
   Feed: undefined;
   Tasks: undefined;
@@ -29,6 +31,11 @@ export type StackRoutes = {
   CreateGroup: undefined;
   ChatArchive: undefined;
   SavedMessages: undefined;
+
+  SharedItems: { conversationId: string };
+  PhotoViewer: { messages: AttachmentMessage[]; initialIndex: number };
+  VideoViewer: { message: AttachmentMessage };
+  VideoRecorder: { conversationId: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

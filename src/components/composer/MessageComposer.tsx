@@ -4,11 +4,16 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { AttachmentButtons } from '@/components/attachments/composer/AttachmentButtons';
+import { RecordingBar } from '@/components/attachments/composer/RecordingBar';
+import { VoiceButton } from '@/components/attachments/composer/VoiceButton';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSnackbarOffset } from '@/components/ui/Snackbar/useSnackbarOffset';
 import { useBackHandler } from '@/components/ui/useBackHandler';
 import { MemberPickerSheet } from '@/components/workspaces/MemberPickerSheet';
+import { useAttachmentQueuedListener } from '@/hooks/attachments/useAttachmentQueuedListener';
+import { useVoiceSession } from '@/hooks/attachments/useVoiceSession';
 import { interpretDraft } from '@/hooks/composer/interpretDraft';
 import { useConversationDraft } from '@/hooks/composer/useConversationDraft';
 import { useDraftContext } from '@/hooks/composer/useDraftContext';
@@ -57,6 +62,10 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
   });
   const { inputRef, focusInput } = useInputFocus(draft);
   const isTallWindow = useWindowDimensions().height >= minTallWindowHeight;
+  const voice = useVoiceSession(conversation.id);
+  const canAttach = mode === 'message' || mode === 'reply';
+  const canRecord = canAttach && content.text === '';
+  useAttachmentQueuedListener(conversation.id, onSend);
   useSnackbarOffset(height);
   useBackHandler(useIsFocused() && mode !== 'message', exitMode);
 
@@ -96,36 +105,50 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
             />
           )}
           <FieldError message={error} style={styles.error} />
-          <View style={styles.inputRow}>
-            <ModeButton
-              mode={mode}
-              onToggle={() => {
-                updateDraft({ isTaskMode: !draft.isTaskMode });
-                focusInput();
-              }}
-            />
-            <HighlightedInput
-              ref={inputRef}
-              aria-label="Message"
-              placeholder={mode === 'task' ? 'New task' : 'Message'}
-              value={content.text}
-              highlights={highlights}
-              paddingVertical={inputPadding}
-              maxHeight={maxInputHeight}
-              style={styles.input}
-              {...inputProps}
-            />
+          <View>
+            <View
+              accessibilityElementsHidden={voice.hasRecording}
+              importantForAccessibility={voice.hasRecording ? 'no-hide-descendants' : 'auto'}
+              style={styles.inputRow}
+            >
+              <ModeButton
+                mode={mode}
+                onToggle={() => {
+                  updateDraft({ isTaskMode: !draft.isTaskMode });
+                  focusInput();
+                }}
+              />
+              <HighlightedInput
+                ref={inputRef}
+                aria-label="Message"
+                placeholder={mode === 'task' ? 'New task' : 'Message'}
+                value={content.text}
+                highlights={highlights}
+                paddingVertical={inputPadding}
+                maxHeight={maxInputHeight}
+                style={styles.input}
+                {...inputProps}
+              />
+              {canAttach && (
+                <AttachmentButtons conversation={conversation} hasVideoButton={canRecord} />
+              )}
+            </View>
+            {voice.hasRecording && <RecordingBar session={voice.session} />}
           </View>
         </View>
-        <IconButton
-          icon={mode === 'edit' ? Check : SendHorizontal}
-          label="Send"
-          variant="primary"
-          size={pillHeight}
-          isDisabled={!canSend}
-          onPress={sendDraft}
-          style={styles.actionButton}
-        />
+        {canRecord || voice.hasRecording ? (
+          <VoiceButton {...voice} />
+        ) : (
+          <IconButton
+            icon={mode === 'edit' ? Check : SendHorizontal}
+            label="Send"
+            variant="primary"
+            size={pillHeight}
+            isDisabled={!canSend}
+            onPress={sendDraft}
+            style={styles.actionButton}
+          />
+        )}
       </View>
       <MemberPickerSheet
         title="Send this task to"

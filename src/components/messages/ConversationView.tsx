@@ -9,6 +9,7 @@ import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Wallpaper } from '@/components/ui/Wallpaper';
+import { useStopPlaybackOnBlur } from '@/hooks/attachments/useStopPlaybackOnBlur';
 import { useConversation, useConversationRequest } from '@/hooks/chats/useConversation';
 import { useTypingLabel } from '@/hooks/chats/useTypingLabel';
 import { useMessageNavigation } from '@/hooks/messages/useMessageNavigation';
@@ -38,6 +39,7 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
   const request = useConversationRequest(conversationId);
   const navigation = useMessageNavigation(conversationId, targetMessageId);
   const isAwayFromBottom = navigation.scrollZone === 'far';
+  useStopPlaybackOnBlur();
 
   useEffect(() => {
     onScrolledChange?.(isAwayFromBottom);

@@ -46,6 +46,9 @@ function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
         {commandLabels[command.type]}
       </Text>
       {typedText !== '' && <Text numberOfLines={4}>{typedText}</Text>}
+      {command.type === 'sendAttachment' && (
+        <Text numberOfLines={2}>{command.attachment.fileName}</Text>
+      )}
       <Text variant="footnote" color="danger">
         {failure && failureMessages[failure.code]}
       </Text>

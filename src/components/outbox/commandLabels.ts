@@ -17,6 +17,7 @@ export const commandLabels: Record<CommandType, string | undefined> = {
   markConversationRead: undefined,
   setPinnedMessage: 'Pinned message',
   sendMessage: 'Message',
+  sendAttachment: 'Message',
   forwardMessage: 'Message',
   editMessage: 'Message edit',
   deleteMessage: 'Message deletion',

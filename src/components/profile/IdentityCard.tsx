@@ -3,22 +3,22 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmEmailSheet } from '@/components/auth/ConfirmEmailSheet';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/session/useProfile';
 
+import { AvatarButton } from './AvatarButton';
 import { useStyles } from './IdentityCard.styles';
 
 export function IdentityCard(): ReactElement {
   const styles = useStyles();
-  const { id, displayName, email, isEmailVerified } = useProfile();
+  const { displayName, email, isEmailVerified } = useProfile();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <Avatar id={id} name={displayName} size={60} />
+        <AvatarButton />
         <View style={styles.labels}>
           <Text variant="title">{displayName}</Text>
           <Text variant="callout" color="textSecondary">

@@ -69,6 +69,7 @@ export function Avatar({
       {source && (
         <Image
           source={source}
+          cachePolicy="memory"
           recyclingKey={id}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}

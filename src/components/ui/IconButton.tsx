@@ -26,6 +26,8 @@ interface IconButtonProps {
   size?: number;
   iconSize?: IconSize;
   color?: ColorName;
+  /** Fills the icon's shape with its color. */
+  isFilled?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -38,6 +40,7 @@ export function IconButton({
   size = minTouchTarget,
   iconSize = size < minTouchTarget ? 'md' : 'lg',
   color = iconColors[variant],
+  isFilled,
   isDisabled,
   style,
 }: IconButtonProps): ReactElement {
@@ -51,7 +54,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, styles[variant], { width: size, height: size }, style]}
     >
-      <Icon icon={icon} size={iconSize} color={color} />
+      <Icon icon={icon} size={iconSize} color={color} fill={isFilled ? color : undefined} />
     </Pressable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { UserAvatar } from '@/components/profile/UserAvatar';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 
 interface MemberAvatarProps {
@@ -9,6 +9,13 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ userId, size }: MemberAvatarProps): ReactElement {
-  const { getDisplayName } = useMembers();
-  return <Avatar id={userId} name={getDisplayName(userId)} size={size} />;
+  const { getDisplayName, getMember } = useMembers();
+  return (
+    <UserAvatar
+      id={userId}
+      name={getDisplayName(userId)}
+      avatarKey={getMember(userId).avatarKey}
+      size={size}
+    />
+  );
 }

@@ -7,11 +7,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
+import Share2 from 'lucide-react-native/icons/share-2';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 
 import type { MenuItem } from '@/components/ui/Sheet/MenuSheet';
+import { useFileActions } from '@/hooks/attachments/useFileActions';
 import { useConversationSummary } from '@/hooks/chats/useConversation';
 import { useComposerActions } from '@/hooks/composer/useComposerActions';
 import { useUserId } from '@/hooks/session/useUserServices';
@@ -38,7 +40,8 @@ export function useMessageMenuItems(
   const { startReply, startEdit } = useComposerActions(conversation.id);
   const { togglePin, setSaved } = useMessageCommands(message);
   const makeTask = useMakeTask(conversation);
-  const { id } = message;
+  const { shareFile } = useFileActions();
+  const { id, attachment } = message;
   const isSaved = useConversationSummary(conversation.id)?.savedMessageIds.includes(id);
   const isPinned = conversation.pinnedMessage?.id === id;
   const allowed = getAllowedActions(message, { userId, isReadOnly: isReadOnly(conversation) });
@@ -55,6 +58,11 @@ export function useMessageMenuItems(
     allowed.edit && { label: 'Edit', icon: Pencil, onPress: () => startEdit(message) },
     allowed.copy && { label: 'Copy', icon: Copy, onPress: () => copyText(text) },
     allowed.forward && { label: 'Forward', icon: Forward, onPress: () => openSheet('forward', id) },
+    attachment !== undefined && {
+      label: 'Share',
+      icon: Share2,
+      onPress: () => shareFile(attachment),
+    },
     allowed.pin && {
       label: isPinned ? 'Unpin' : 'Pin',
       icon: isPinned ? PinOff : Pin,

@@ -44,8 +44,9 @@ export const failureMessages: Record<FailureCode, string> = {
   too_many_reactions: 'This message can’t take more reactions.',
 
   file_too_large: 'Files can be up to 100 MB.',
+  file_missing: 'The file is no longer on this phone. Delete this and attach it again.',
   duration_too_long: 'Voice messages can be up to 5 minutes, and videos up to 2.',
-  invalid_media: 'We can’t read that recording.',
+  invalid_media: 'We can’t read that photo or recording.',
   upload_offset_mismatch: 'The upload was interrupted. Try again.',
   upload_incomplete: 'The upload didn’t finish. Try again.',
   download_link_invalid: 'That download has expired. Open the file again.',

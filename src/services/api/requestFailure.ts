@@ -2,7 +2,7 @@ import { AxiosError, isAxiosError } from 'axios';
 
 import type { Error as ErrorBody, ErrorCode } from './generated';
 
-export type FailureCode = ErrorCode | 'network' | 'timeout';
+export type FailureCode = ErrorCode | 'network' | 'timeout' | 'file_missing';
 
 export interface RequestFailure {
   code: FailureCode;
@@ -11,7 +11,16 @@ export interface RequestFailure {
   field?: string;
 }
 
+export class MissingFileError extends Error {
+  constructor(attachmentId: string) {
+    super(`the file is not on this device: attachmentId=${attachmentId}`);
+  }
+}
+
 export function getFailure(error: unknown): RequestFailure {
+  if (error instanceof MissingFileError) {
+    return { code: 'file_missing' };
+  }
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) {
     return { code: 'internal' };
   }
@@ -25,8 +34,11 @@ export function getFailure(error: unknown): RequestFailure {
 
 const refusalStatuses = [403, 404, 409, 413, 422];
 
-/** A refusal is the server's final answer: repeating the same request cannot succeed. */
+/** A refusal is final: repeating the same request cannot succeed. */
 export function isRefusal(failure: RequestFailure | undefined): boolean {
+  if (failure?.code === 'file_missing') {
+    return true;
+  }
   return failure?.code !== 'internal' && refusalStatuses.includes(failure?.status ?? 0);
 }
 

@@ -1,4 +1,4 @@
-import type { ConversationFilter, TaskFilter } from '@/services/api/generated';
+import type { ConversationFilter, SharedItemCategory, TaskFilter } from '@/services/api/generated';
 
 /** The first element of a key decides how `cacheSnapshot.ts` persists its data. */
 export const queryKeys = {
@@ -46,4 +46,11 @@ export const queryKeys = {
     criteria,
   ],
   savedMessages: (workspaceId: string) => ['transient', 'messageResults', workspaceId, 'saved'],
+  sharedItems: (conversationId: string, category: SharedItemCategory) => [
+    'transient',
+    'messageResults',
+    conversationId,
+    category,
+  ],
+  imageUri: (attachmentId: string) => ['transient', attachmentId, 'imageUri'],
 } as const;

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { MediaServices } from './media/MediaServices';
+
 export type Unsubscribe = () => void;
 
 export type AppearanceName = 'system' | 'light' | 'dark';
@@ -79,7 +81,7 @@ export interface DateTimePickerProps {
 }
 
 /** Everything that the app needs from the device. The entry point passes it to `<App>`. */
-export interface DeviceServices {
+export interface DeviceServices extends MediaServices {
   apiUrl: string;
   tokenStorage: TokenStorage;
   storage: KeyValueStorage;

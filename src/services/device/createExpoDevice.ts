@@ -15,6 +15,7 @@ import { IosDateTimePicker } from './IosDateTimePicker';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { localization } from './localization';
+import { expoMediaServices } from './media/expoMediaServices';
 import { playHaptic } from './playHaptic';
 import { setAppearance } from './setAppearance';
 import { systemClock } from './systemClock';
@@ -41,5 +42,6 @@ export function createExpoDevice(): DeviceServices {
     playHaptic,
     setAppearance,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    ...expoMediaServices,
   };
 }

@@ -19,12 +19,20 @@ import type { Command, OutboxEntry } from './commands';
 import { deleteEntry, saveEntry } from './outboxStorage';
 import { getDueTime, getQueueHeads, getRetryDelayMs } from './scheduling';
 
+/** What a command that takes many requests needs from the outbox. */
+interface Attempt {
+  /** Aborts when the entry is discarded or sending stops. */
+  signal: AbortSignal;
+  /** Stops showing an earlier attempt's failure, once this one advances. */
+  clearFailure: () => void;
+}
+
 interface OutboxDependencies {
   device: Pick<DeviceServices, 'clock' | 'createUuid' | 'crashReporter'>;
   storage: KeyValueStorage;
   connection: ConnectionStore;
   /** Sends the entry's command and applies the response to the cache. */
-  sendEntry: (entry: OutboxEntry) => Promise<void>;
+  sendEntry: (entry: OutboxEntry, attempt: Attempt) => Promise<void>;
 }
 
 type RefusalListener = (failure: RequestFailure) => void;
@@ -33,7 +41,7 @@ type RefusalListener = (failure: RequestFailure) => void;
 export class Outbox {
   readonly store: StoreApi<{ entries: OutboxEntry[] }>;
 
-  private readonly inFlight = new Map<string, OutboxEntry>();
+  private readonly inFlight = new Map<string, OutboxEntry & { abort: () => void }>();
   private readonly refusalListeners = new Set<RefusalListener>();
   private readonly sendTimer: Timer;
   private isRunning = false;
@@ -58,6 +66,7 @@ export class Outbox {
     return () => {
       this.isRunning = false;
       unsubscribe();
+      this.inFlight.forEach(({ abort }) => abort());
       this.sendTimer.cancel();
     };
   }
@@ -113,6 +122,7 @@ export class Outbox {
     if (!entry) {
       return;
     }
+    this.inFlight.get(clientId)?.abort();
     const createdId = getCreatedConversationId(entry.command);
     this.removeEntries(
       (candidate) =>
@@ -150,11 +160,15 @@ export class Outbox {
   private async attemptEntry(entry: OutboxEntry): Promise<void> {
     const { clientId } = entry;
     const attemptCount = entry.attemptCount + 1;
-    this.inFlight.set(clientId, entry);
+    const controller = new AbortController();
+    this.inFlight.set(clientId, { ...entry, abort: () => controller.abort() });
     try {
       await this.updateEntry(clientId, { attemptCount });
       if (this.isRunning) {
-        await this.dependencies.sendEntry(entry);
+        await this.dependencies.sendEntry(entry, {
+          signal: controller.signal,
+          clearFailure: () => this.clearFailure(clientId),
+        });
         this.removeEntries((candidate) => candidate.clientId === clientId);
       }
     } catch (error) {
@@ -169,9 +183,15 @@ export class Outbox {
     this.sendDueEntries();
   }
 
-  /** A refused entry stays only if removing it would lose typed text. */
+  private clearFailure(clientId: string): void {
+    if (this.getEntries().some((entry) => entry.clientId === clientId && entry.failure)) {
+      this.reportRejection(this.updateEntry(clientId, { failure: undefined }));
+    }
+  }
+
+  /** A refused entry stays only if removing it would lose typed text or a file. */
   private recordRefusal(entry: OutboxEntry, failure: RequestFailure): void {
-    if (getTypedText(entry.command)) {
+    if (getTypedText(entry.command) || entry.command.type === 'sendAttachment') {
       this.reportRejection(this.updateEntry(entry.clientId, { failure }));
     } else {
       this.removeEntries(({ clientId }) => clientId === entry.clientId);

@@ -22,6 +22,11 @@ export function getQueueKeys(command: Command): string[] {
     case 'rateTask':
     case 'markConversationRead':
       return [`${command.type}:${command.conversationId}`];
+    // The message's key makes the deletion of a canceled upload wait for its last request.
+    case 'sendAttachment':
+      return ['uploads', command.messageId];
+    case 'deleteMessage':
+      return [command.conversationId, command.messageId];
     default:
       return getConversationIds(command);
   }
@@ -75,6 +80,7 @@ export function getTypedText(command: Command): string {
 export function getCompensation(command: Command): Command | undefined {
   switch (command.type) {
     case 'sendMessage':
+    case 'sendAttachment':
     case 'forwardMessage': {
       const { conversationId, messageId } = command;
       return { type: 'deleteMessage', conversationId, messageId };

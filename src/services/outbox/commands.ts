@@ -1,4 +1,5 @@
 import type {
+  Attachment,
   ConversationSettings,
   FeedReadRequest,
   Message,
@@ -45,6 +46,13 @@ interface CommandPayloads {
   setPinnedMessage: ConversationTarget & { message?: Message };
 
   sendMessage: MessageTarget & { body: string; replyTo?: MessageQuote };
+  /** `AttachmentFiles` holds the content of `attachment` and `poster` under their ids. */
+  sendAttachment: MessageTarget & {
+    kind: 'voice' | 'video' | 'file';
+    attachment: Attachment;
+    poster?: Attachment;
+    replyTo?: MessageQuote;
+  };
   forwardMessage: MessageTarget & { source: Message };
   editMessage: MessageTarget & { body: string };
   deleteMessage: MessageTarget;

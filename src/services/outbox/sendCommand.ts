@@ -122,6 +122,14 @@ const commandSenders: CommandSenders = {
         body: { id: messageId, body, replyToMessageId: replyTo?.id },
       }),
     ),
+  sendAttachment: (api, query, { conversationId, messageId, attachment, replyTo }) =>
+    getMessageEvents(
+      api.sendMessage({
+        query,
+        path: { conversationId },
+        body: { id: messageId, attachmentId: attachment.id, replyToMessageId: replyTo?.id },
+      }),
+    ),
   forwardMessage: (api, query, { conversationId, messageId, source }) =>
     getMessageEvents(
       api.forwardMessage({

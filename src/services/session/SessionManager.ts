@@ -75,6 +75,8 @@ export class SessionManager {
     }
     const keys = await services.storage.getAllKeys();
     await Promise.all(keys.map((key) => services.storage.removeItem(key)));
+    services.files.eraseArea('documents');
+    services.files.eraseArea('cache');
   }
 
   /** Restarts the user's services with an empty cache. The outbox and the drafts are kept. */
@@ -108,6 +110,7 @@ export class SessionManager {
     if (this.getServices() === services) {
       await this.endSession(services, { type: 'expired', email: services.initialProfile.email });
       await services.storage.removeItem(cacheStorageKey);
+      services.files.eraseArea('cache');
     }
   }
 

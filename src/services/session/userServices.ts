@@ -2,6 +2,11 @@ import type { StoreApi } from 'zustand';
 
 import { createApi } from '@/services/api/createApi';
 import type { Profile, Session } from '@/services/api/generated';
+import { AttachmentFiles } from '@/services/attachments/AttachmentFiles';
+import { sendAttachment } from '@/services/attachments/sendAttachment';
+import { startUnsentFileCleanup } from '@/services/attachments/startUnsentFileCleanup';
+import { Transfers } from '@/services/attachments/Transfers';
+import { VoicePlayback } from '@/services/attachments/VoicePlayback';
 import { applyServerEvent } from '@/services/cache/applyServerEvent';
 import type { CacheContext } from '@/services/cache/CacheContext';
 import { restoreCache, startCachePersistence } from '@/services/cache/cachePersistence';
@@ -49,6 +54,9 @@ export interface UserServices extends CacheContext {
   typing: TypingTracker;
   notifications: NotificationStore;
   outbox: Outbox;
+  files: AttachmentFiles;
+  transfers: Transfers;
+  voicePlayback: VoicePlayback;
   drafts: StoreApi<Drafts>;
   preferences: StoreApi<Preferences>;
   stop: () => void;
@@ -73,11 +81,17 @@ export async function startUserServices(
   const socket = device.createSocket(device.apiUrl, sessionToken);
   const connection = createConnectionStore();
   const typing = new TypingTracker(socket, device.clock, profile.id);
+  const files = new AttachmentFiles(device, profile.id);
+  const transfers = new Transfers(device, api, files);
   const outbox = new Outbox(entries, {
     device,
     storage,
     connection,
-    sendEntry: async ({ clientId, command }) => {
+    sendEntry: async ({ clientId, command }, { signal, clearFailure }) => {
+      if (command.type === 'sendAttachment') {
+        const options = { clientId, signal, onChunkStored: clearFailure };
+        return sendAttachment({ ...cache, files, transfers }, command, options);
+      }
       const events = await sendCommand(api, clientId, command);
       events.forEach((event) => applyServerEvent(cache, event));
     },
@@ -87,10 +101,13 @@ export async function startUserServices(
     // A refusal means that the cache is behind the server.
     outbox.subscribeToRefusals(() => void refreshQueries(queryClient)),
     startWorkspaceCleanup({ queryClient, outbox, drafts, preferences }),
+    startUnsentFileCleanup(outbox, files, transfers),
     outbox.startSending(),
     startConnection(connection, socket, cache, device),
     startCachePersistence(queryClient, storage, device),
     storage.close,
+    () => files.close(),
+    () => transfers.cancelAllDownloads(),
     () => queryClient.clear(),
   ];
   return {
@@ -102,6 +119,9 @@ export async function startUserServices(
     typing,
     notifications: createNotificationStore(socket, device),
     outbox,
+    files,
+    transfers,
+    voicePlayback: new VoicePlayback(device, transfers),
     drafts,
     preferences,
     stop: () => stopFunctions.forEach((stopFunction) => stopFunction()),

@@ -5,7 +5,7 @@ const swipeStepCount = 10;
 type Axis = 'x' | 'y';
 
 /** Starts a touch at the center of `target`. Playwright itself can only tap. */
-async function startTouch(target: Locator) {
+export async function startTouch(target: Locator) {
   await target.tap({ trial: true });
   const box = (await target.boundingBox())!;
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };

@@ -2,8 +2,10 @@ import { buildStyles } from '@/design/buildStyles';
 import { radius } from '@/design/radius';
 import { spacing } from '@/design/spacing';
 
+export const maxBubbleWidthPercent = 80;
+
 export const useStyles = buildStyles(({ colors, elevation }) => ({
-  container: { maxWidth: '80%' },
+  container: { maxWidth: `${maxBubbleWidthPercent}%` },
   frame: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs + spacing.xxs,

@@ -57,7 +57,14 @@ export function Bubble(props: BubbleProps): ReactElement {
     onAccessibilityAction: ({ nativeEvent }) =>
       nativeEvent.actionName === replyAction.name ? startReply(message) : openActions(),
   };
-  const contentProps = { message, sendState, accessibilityProps, onLongPress: openActions };
+  const hasHeader = hasSenderName || isForwarded || replyTo !== undefined;
+  const contentProps = {
+    message,
+    sendState,
+    hasHeader,
+    accessibilityProps,
+    onLongPress: openActions,
+  };
   const frameStyle = [
     styles.frame,
     isOutgoing && styles.outgoing,

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AttachmentContent } from '@/components/attachments/bubbles/AttachmentContent';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useMessagePreview } from '@/hooks/messages/useMessagePreview';
 import type { Message } from '@/services/api/generated';
+import { hasAttachment } from '@/utils/attachments/attachmentRules';
 
 import { useStyles } from './BubbleContent.styles';
 import type { BubbleContentProps } from './BubbleContentProps';
@@ -18,6 +20,9 @@ export function BubbleContent(props: BubbleContentProps): ReactElement {
   const styles = useStyles();
   if (message.deletedAt) {
     return <SummaryContent message={message} />;
+  }
+  if (hasAttachment(message)) {
+    return <AttachmentContent {...props} message={message} />;
   }
   switch (message.kind) {
     case 'text':

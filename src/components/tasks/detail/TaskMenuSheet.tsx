@@ -2,6 +2,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Images from 'lucide-react-native/icons/images';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
@@ -66,6 +67,11 @@ export function TaskMenuSheet({
       label: 'Search in chat',
       icon: Search,
       onPress: () => navigation.navigate('ConversationSearch', { conversationId }),
+    },
+    {
+      label: 'Media, files and docs',
+      icon: Images,
+      onPress: () => navigation.navigate('SharedItems', { conversationId }),
     },
     muteItem,
     {

@@ -154,6 +154,7 @@ function applyToSummary(summary: DisplayedSummary, command: Command): DisplayedS
     case 'updateConversationSettings':
       return { ...summary, ...command.settings };
     case 'sendMessage':
+    case 'sendAttachment':
     case 'forwardMessage':
       return { ...summary, isArchived: summary.isArchived && summary.isMuted };
     case 'markConversationRead':

@@ -2,7 +2,7 @@ import { isRefusal } from '@/services/api/requestFailure';
 
 import type { CommandType, OutboxEntry } from '../commands';
 
-const creationTypes: CommandType[] = ['createTask', 'createGroup', 'sendMessage'];
+const creationTypes: CommandType[] = ['createTask', 'createGroup', 'sendMessage', 'sendAttachment'];
 
 /** A refused change is rolled back. A refused creation stays on screen, marked as not sent. */
 export function isDisplayed(entry: OutboxEntry): boolean {

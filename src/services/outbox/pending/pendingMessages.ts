@@ -29,6 +29,10 @@ function createMessages(entry: OutboxEntry, senderId: string): DisplayedMessage[
       const { messageId, conversationId, body, replyTo } = command;
       return [{ ...base, id: messageId, conversationId, kind: 'text', body, replyTo }];
     }
+    case 'sendAttachment': {
+      const { messageId, conversationId, kind, attachment, replyTo } = command;
+      return [{ ...base, id: messageId, conversationId, kind, attachment, replyTo }];
+    }
     case 'forwardMessage': {
       const { messageId, conversationId, source } = command;
       return [

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { DarkScreen } from '@/components/attachments/DarkScreen';
+import { ViewerHeader } from '@/components/attachments/viewer/ViewerHeader';
+import { ZoomablePhoto } from '@/components/attachments/viewer/ZoomablePhoto';
+import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Size } from '@/utils/attachments/mediaLayout';
+
+import { useStyles } from './PhotoViewerScreen.styles';
+
+export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
+  const { messages, initialIndex } = route.params;
+  const styles = useStyles();
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const [viewport, setViewport] = useState<Size>();
+  const message = messages[currentIndex];
+  const positionLabel =
+    messages.length > 1 ? `${currentIndex + 1} of ${messages.length}` : undefined;
+
+  // FlashList would hand one page's zoom to the photo for which it recycles that page.
+  const pager = viewport && (
+    <FlatList
+      key={viewport.width}
+      horizontal
+      pagingEnabled
+      scrollEnabled={!isZoomed}
+      showsHorizontalScrollIndicator={false}
+      tabIndex={0}
+      data={messages}
+      initialScrollIndex={currentIndex}
+      initialNumToRender={1}
+      windowSize={3}
+      getItemLayout={(_, index) => ({
+        index,
+        length: viewport.width,
+        offset: viewport.width * index,
+      })}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        const index = Math.round(contentOffset.x / viewport.width);
+        setCurrentIndex(Math.min(messages.length - 1, Math.max(0, index)));
+      }}
+      renderItem={({ item, index }) => (
+        <View aria-hidden={index !== currentIndex}>
+          <ZoomablePhoto
+            attachment={item.attachment}
+            viewport={viewport}
+            isZoomed={isZoomed}
+            onZoomChange={setIsZoomed}
+            onDismiss={navigation.goBack}
+          />
+        </View>
+      )}
+    />
+  );
+
+  return (
+    <DarkScreen
+      header={message && <ViewerHeader message={message} positionLabel={positionLabel} />}
+    >
+      <ConnectionBanner />
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          setViewport({ width: layout.width, height: layout.height })
+        }
+        style={styles.viewport}
+      >
+        {pager}
+      </View>
+    </DarkScreen>
+  );
+}

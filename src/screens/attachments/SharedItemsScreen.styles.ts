@@ -1,0 +1,12 @@
+import { buildStyles } from '@/design/buildStyles';
+import { spacing } from '@/design/spacing';
+
+export const useStyles = buildStyles(() => ({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+}));

@@ -1,0 +1,5 @@
+import { buildStyles } from '@/design/buildStyles';
+
+export const useStyles = buildStyles(() => ({
+  viewport: { flex: 1 },
+}));

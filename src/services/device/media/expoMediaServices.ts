@@ -1,0 +1,20 @@
+import { createSoundPlayer } from './createSoundPlayer';
+import { fileSystem } from './fileSystem';
+import type { MediaServices } from './MediaServices';
+import { pickers } from './pickers';
+import { requestPermission } from './requestPermission';
+import { sharing } from './sharing';
+import { startVoiceRecording } from './startVoiceRecording';
+import { VideoCamera } from './VideoCamera';
+import { VideoPlayback } from './VideoPlayback';
+
+export const expoMediaServices: MediaServices = {
+  requestPermission,
+  fileSystem,
+  pickers,
+  sharing,
+  startVoiceRecording,
+  createSoundPlayer,
+  VideoCamera,
+  VideoPlayback,
+};

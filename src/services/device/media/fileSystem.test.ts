@@ -1,0 +1,58 @@
+import { File } from 'expo-file-system';
+
+import { fileSystem } from './fileSystem';
+
+jest.mock('expo-file-system', () => {
+  class Entry {
+    exists = true;
+    constructor(...segments) {
+      this.uri = segments.join('/');
+    }
+    static downloadFileAsync = jest.fn();
+  }
+  for (const name of ['create', 'copy', 'move', 'delete', 'open']) {
+    Entry.prototype[name] = jest.fn();
+  }
+  const Paths = { document: 'file:///documents', cache: 'file:///cache' };
+  return { File: Entry, Directory: Entry, FileMode: { ReadOnly: 'r' }, Paths };
+});
+
+afterEach(() => jest.clearAllMocks());
+
+it('moves a file of the app to a fully escaped URI', async () => {
+  await fileSystem.importFile('file:///cache/a', ['documents', 'id'], '[v2] 50%.pdf');
+
+  expect(File.prototype.move.mock.lastCall[0].uri).toBe(
+    'file:///documents/id/%5Bv2%5D%2050%25.pdf',
+  );
+});
+
+it('never moves or deletes the original behind a content URI', async () => {
+  await fileSystem.importFile('content://drive/1', ['documents', 'id'], 'a.pdf');
+  fileSystem.discardFile('content://drive/1');
+
+  expect(File.prototype.copy).toHaveBeenCalledTimes(1);
+  expect(File.prototype.move).not.toHaveBeenCalled();
+  expect(File.prototype.delete).not.toHaveBeenCalled();
+});
+
+it('reads exactly the bytes at an offset and closes the handle', () => {
+  const handle = { close: jest.fn(), readBytes: () => Uint8Array.of(1, 2, 3, 4).subarray(1, 3) };
+  File.prototype.open.mockReturnValue(handle);
+
+  const chunk = fileSystem.readChunk('file:///a', 7, 2);
+
+  expect([...new Uint8Array(chunk)]).toEqual([2, 3]);
+  expect(handle.offset).toBe(7);
+  expect(handle.close).toHaveBeenCalledTimes(1);
+});
+
+it('deletes a partial download', async () => {
+  File.downloadFileAsync.mockRejectedValue(new Error('connection reset'));
+
+  await expect(fileSystem.downloadFile('https://example.com', {})).rejects.toThrow(
+    'connection reset',
+  );
+
+  expect(File.prototype.delete).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,72 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { DirectoryPath, FileSystem } from './MediaServices';
+
+function getDirectory([area, ...segments]: DirectoryPath): Directory {
+  return new Directory(area === 'documents' ? Paths.document : Paths.cache, ...segments);
+}
+
+/** Android's document picker returns the user's original, which a move would delete. */
+function isForeignFile(uri: string): boolean {
+  return uri.startsWith('content://');
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+export const fileSystem: FileSystem = {
+  listDirectory: (path) => {
+    const directory = getDirectory(path);
+    return directory.exists ? directory.list() : [];
+  },
+
+  deleteDirectory: (path) => deleteIfPresent(getDirectory(path)),
+
+  importFile: async (uri, path, fileName) => {
+    const directory = getDirectory(path);
+    directory.create({ intermediates: true, idempotent: true });
+    // The library leaves characters such as "[" unescaped, and Android then rejects the URI.
+    const destination = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
+    const source = new File(uri);
+    await (isForeignFile(uri) ? source.copy(destination) : source.move(destination));
+    return destination.size;
+  },
+
+  discardFile: (uri) => {
+    if (!isForeignFile(uri)) {
+      deleteIfPresent(new File(uri));
+    }
+  },
+
+  readChunk: (uri, offset, length) => {
+    // `File.slice` would load the whole file.
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      const bytes = handle.readBytes(length);
+      return bytes.byteLength === bytes.buffer.byteLength ? bytes.buffer : bytes.slice().buffer;
+    } finally {
+      handle.close();
+    }
+  },
+
+  downloadFile: async (url, { signal, onProgress }) => {
+    const destination = new File(Paths.cache, randomUUID());
+    try {
+      await File.downloadFileAsync(url, destination, {
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+      });
+      return destination.uri;
+    } catch (error) {
+      // Android writes to the destination directly, so a failure leaves a partial file.
+      deleteIfPresent(destination);
+      throw error;
+    }
+  },
+};
