@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { createDirectChat, createGroup, createTeam, sendMessage } from '../support/apiFactories';
 import { getConversationState, listChats } from '../support/chatFactories';
-import { getButton, getChatRow, openChatsTab } from '../support/playwright/chatList';
+import { getButton } from '../support/playwright/locators';
+import { getChatRow, openChatsTab } from '../support/playwright/chatList';
 import { expect, test } from '../support/playwright/fixtures';
 import { swipeElement } from '../support/playwright/gestures';
 

@@ -7,7 +7,7 @@ import {
   listMessages,
   sendMessage,
 } from '../support/apiFactories';
-import { getButton } from '../support/playwright/chatList';
+import { getButton } from '../support/playwright/locators';
 import {
   getMessage,
   getMessageList,

@@ -1,6 +1,7 @@
 import { createTask, createTeam, performTaskAction, sendMessage } from '../support/apiFactories';
 import { expect, test } from '../support/playwright/fixtures';
-import { getButton, getVisibleText, openTask } from '../support/playwright/taskInteractions';
+import { getButton, getVisibleText } from '../support/playwright/locators';
+import { openTask } from '../support/playwright/taskInteractions';
 import { waitForStableLayout } from '../support/playwright/waitForStableLayout';
 
 test.use({ hasDemoContent: false });

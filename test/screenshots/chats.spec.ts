@@ -15,7 +15,8 @@ import {
 } from '../support/apiFactories';
 import { removeParticipant } from '../support/chatFactories';
 import { capture } from '../support/playwright/capture';
-import { getButton, getChatRow, openChatsTab } from '../support/playwright/chatList';
+import { getButton } from '../support/playwright/locators';
+import { getChatRow, openChatsTab } from '../support/playwright/chatList';
 import { expect, test } from '../support/playwright/fixtures';
 import { longPressElement } from '../support/playwright/gestures';
 import { logInDemoUser } from '../support/playwright/logInDemoUser';

@@ -13,7 +13,8 @@ import {
   sendMessage,
 } from '../support/apiFactories';
 import { capture } from '../support/playwright/capture';
-import { getButton, getChatRow, openChatsTab } from '../support/playwright/chatList';
+import { getButton } from '../support/playwright/locators';
+import { getChatRow, openChatsTab } from '../support/playwright/chatList';
 import {
   getMessage,
   getMessageList,

@@ -11,12 +11,8 @@ import {
 } from '../support/apiFactories';
 import { capture } from '../support/playwright/capture';
 import { expect, test } from '../support/playwright/fixtures';
-import {
-  getButton,
-  getTaskRow,
-  getVisibleText,
-  openTask,
-} from '../support/playwright/taskInteractions';
+import { getButton, getVisibleText } from '../support/playwright/locators';
+import { getTaskRow, openTask } from '../support/playwright/taskInteractions';
 
 test('task detail for the assignee', async ({ openApp }) => {
   const page = await openApp({ user: 'lena' });

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { createTeam } from '../support/apiFactories';
 import { capture } from '../support/playwright/capture';
 import { expect, test } from '../support/playwright/fixtures';
-import { getButton, getTaskRow, getVisibleText } from '../support/playwright/taskInteractions';
+import { getButton, getVisibleText } from '../support/playwright/locators';
+import { getTaskRow } from '../support/playwright/taskInteractions';
 
 const filters = ['Sent', 'Received', 'In progress', 'Completed', 'Canceled'];
 

@@ -1,9 +1,5 @@
 import type { Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function getChatRow(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title},`) });
 }

@@ -1,13 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
 export function getTaskRow(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title}.*%`) });
 }
