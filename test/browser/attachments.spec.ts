@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { buildPdf, chooseFiles, holdVoiceButton } from '../support/playwright/attachments';
-import { getButton } from '../support/playwright/chatList';
+import { getButton } from '../support/playwright/locators';
 import { openChat } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 import { swipeElement } from '../support/playwright/gestures';

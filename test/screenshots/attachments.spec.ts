@@ -8,7 +8,7 @@ import {
   imagePath,
 } from '../support/playwright/attachments';
 import { capture } from '../support/playwright/capture';
-import { getButton } from '../support/playwright/chatList';
+import { getButton } from '../support/playwright/locators';
 import { openChat } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 

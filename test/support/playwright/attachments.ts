@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 
-import { getButton } from './chatList';
+import { getButton } from './locators';
 import { startTouch } from './gestures';
 
 export const imagePath = path.resolve(__dirname, '../../../assets/icon.png');
