@@ -59,6 +59,19 @@ export function usePagedQuery<Page extends { nextCursor?: string }>(
     placeholderData: keepsPreviousPages ? keepPreviousData : undefined,
     ...options,
   });
+  const { isRefetching } = query;
+  // A list reports its end again whenever its items change, so a page that failed would be
+  // requested in a loop. It waits for the next refetch.
+  const canLoadMore = query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
+
+  async function loadNextPage(): Promise<void> {
+    // `fetchNextPage` would cancel the refetch and leave the loaded pages outdated.
+    if (isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
     pages: query.data?.pages ?? noPages,
     isLoading: query.isPending || query.isPlaceholderData,
@@ -66,8 +79,8 @@ export function usePagedQuery<Page extends { nextCursor?: string }>(
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage) {
-        void query.fetchNextPage();
+      if (canLoadMore) {
+        void loadNextPage();
       }
     },
     refresh: () => query.refetch(),
