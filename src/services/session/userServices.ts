@@ -75,7 +75,8 @@ export async function startUserServices(
     loadEntries(storage),
     loadPersistedStore(storage, 'drafts', emptyDrafts),
     loadPersistedStore<Preferences>(storage, 'preferences', {}),
-    restoreCache(queryClient, storage),
+    // The server holds everything in the cache, so an unreadable one must not block the start.
+    restoreCache(queryClient, storage).catch(device.crashReporter.recordError),
   ]);
 
   const socket = device.createSocket(device.apiUrl, sessionToken);
