@@ -116,6 +116,16 @@ describe('More options', () => {
     expect(services.drafts.getState().conversations).toEqual({});
   });
 
+  it('keeps task mode and a picked assignee while there is no text', async () => {
+    await typeInTaskMode('');
+    await tapControl('More options');
+    await tapControl('Zoé Marin', 'radio');
+
+    await tapControl('Dismiss');
+
+    expect(screen.getByRole('button', { name: 'Responsible: Zoé' })).toBeOnTheScreen();
+  });
+
   it('returns its changes to task mode when it is closed', async () => {
     const { getTasks } = await typeInTaskMode('Draft brief tomorrow');
     await tapControl('More options');

@@ -126,6 +126,28 @@ describe('an edit', () => {
     expect(getUpdates()).toEqual([]);
   });
 
+  it('keeps the assignee of an unsent task that was reassigned after its draft was stored', async () => {
+    const { actions, services, getCommands } = await renderComposer();
+    const task = buildTask();
+    const request = { id: task.id, title: task.title, assigneeId: task.assigneeId };
+    services.outbox.enqueueCommand({
+      type: 'createTask',
+      workspaceId,
+      conversationId,
+      task: request,
+    });
+    await act(async () => actions.openTaskEditor(task));
+    await typeText('Description', 'Two pages');
+    await tapControl('Dismiss');
+
+    await act(async () => actions.openTaskEditor({ ...task, assigneeId: userIds.zoe }));
+    await submitTaskForm('Save changes');
+
+    expect(getCommands()).toMatchObject([
+      { task: { description: 'Two pages', assigneeId: userIds.zoe } },
+    ]);
+  });
+
   it('closes without a command when nothing changed', async () => {
     const { getUpdates } = await openEditor();
 

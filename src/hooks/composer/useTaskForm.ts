@@ -7,7 +7,6 @@ import type { DraftContext, TaskForm, ValidTask } from '@/utils/taskDraft/TaskDr
 import {
   createFormFromTask,
   createFormFromText,
-  hasFormText,
   removeFormerMembers,
   resolveTaskForm,
 } from '@/utils/taskDraft/taskForm';
@@ -74,6 +73,11 @@ export function useTaskForm({
   }, [showsErrors, form, trigger]);
 
   function getDefaultValues(values = createInitialForm(request, context)): TaskForm {
+    if (request.kind === 'edit' && !isRepair) {
+      // The editor does not show these fields, and a stored form may predate a change of them.
+      const { assigneeId, watcherIds } = request.task;
+      return { ...values, assigneeId, watcherIds };
+    }
     return removeFormerMembers(values, (userId) => areMembersLoading || getMember(userId).isActive);
   }
 
@@ -94,11 +98,7 @@ export function useTaskForm({
 
   function updateForm(changes: Partial<TaskForm>): void {
     setValues(changes);
-    if (hasFormText(getValues())) {
-      saveForm(getValues());
-    } else {
-      deleteForm();
-    }
+    saveForm(getValues());
   }
 
   function discardChanges(): void {

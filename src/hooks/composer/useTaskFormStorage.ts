@@ -7,6 +7,7 @@ import {
   updateConversationDraft,
 } from '@/services/session/drafts';
 import type { TaskForm } from '@/utils/taskDraft/TaskDraft';
+import { hasFormText } from '@/utils/taskDraft/taskForm';
 
 interface TaskFormStorage {
   loadForm: () => TaskForm | undefined;
@@ -45,7 +46,7 @@ export function useTaskFormStorage(request: TaskComposerRequest): TaskFormStorag
       : [workspaceId, request.sourceConversationId, request.assigneeId, request.text].join(':');
   return {
     loadForm: () => drafts.getState().taskForms[key],
-    saveForm: (form) => storeTaskForm(drafts, key, form),
+    saveForm: (form) => storeTaskForm(drafts, key, hasFormText(form) ? form : null),
     deleteForm: () => storeTaskForm(drafts, key, null),
   };
 }
