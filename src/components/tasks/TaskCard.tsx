@@ -17,7 +17,7 @@ import { useStackNavigation } from '@/navigation/routes';
 import type { Task } from '@/services/api/generated';
 import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
 import { formatAssignment, formatCompletion } from '@/utils/tasks/taskLabels';
-import { canPerformAction, isInvolved } from '@/utils/tasks/taskRules';
+import { canPerformAction, canRate, isInvolved } from '@/utils/tasks/taskRules';
 import { getFirstName } from '@/utils/text/names';
 
 import { DeadlineLabel } from './DeadlineLabel';
@@ -39,7 +39,8 @@ export function TaskCard({ message, onLongPress }: TaskCardProps): ReactElement 
   const { taskId = '', userIds: [assigneeId = ''] = [] } = message.systemEvent ?? {};
   const task = useTask(taskId);
   // Catch-up covers the message but not its task, which can change or drop out of the cache.
-  const canChange = task?.status !== 'completed' && task?.status !== 'canceled';
+  const canChange =
+    task?.status === 'completed' ? canRate(task, userId) : task?.status !== 'canceled';
   const mayHaveAccess = task !== undefined || [message.senderId, assigneeId].includes(userId);
   useTaskRequest(taskId, canChange && mayHaveAccess);
 
