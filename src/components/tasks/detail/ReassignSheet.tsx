@@ -22,7 +22,9 @@ export function ReassignSheet({
   const { getDisplayName } = useMembers();
   const [selectedId, setSelectedId] = useState<string>();
   const keepsAccess = task.assigneeId === selectedId || task.assigneeId === task.creatorId;
-  const accessNote = keepsAccess ? '' : ` ${getDisplayName(task.assigneeId)} loses access to it.`;
+  const accessNote = keepsAccess
+    ? ''
+    : ` ${getDisplayName(task.assigneeId)} loses access to it, unless they were a watcher before.`;
 
   return (
     <>
