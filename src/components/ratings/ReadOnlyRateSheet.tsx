@@ -3,14 +3,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
-import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { Text } from '@/components/ui/Text';
 import { useCommentDraft, useSaveCommentDraft } from '@/hooks/ratings/useCommentDraft';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 import type { Rating, Task } from '@/services/api/generated';
-import { useDevice } from '@/services/device/DeviceContext';
 import { formatScore, getScoreWord } from '@/utils/ratings/scores';
 import { getFirstName } from '@/utils/text/names';
 import { formatDateTime } from '@/utils/time/formatDate';
@@ -64,15 +63,9 @@ export function ReadOnlyRateSheet({ task, rating, onClose }: ReadOnlyRateSheetPr
 /** The comment that was being typed when a restart or another device made the rating final. */
 function UnsentComment({ taskId }: { taskId: string }): ReactElement | null {
   const styles = useStyles();
-  const { clipboard } = useDevice();
-  const { showSnackbar } = useSnackbar();
+  const copyText = useCopyText();
   const draft = useCommentDraft(taskId);
   const saveCommentDraft = useSaveCommentDraft(taskId);
-
-  async function copyText(text: string): Promise<void> {
-    await clipboard.setText(text);
-    showSnackbar({ message: 'Copied' });
-  }
 
   if (!draft) {
     return null;

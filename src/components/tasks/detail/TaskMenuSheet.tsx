@@ -12,13 +12,12 @@ import type { ReactElement } from 'react';
 
 import { MenuSheet } from '@/components/ui/Sheet/MenuSheet';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
-import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { useConversationMenuItems } from '@/hooks/chats/useConversationMenuItems';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useRefusedCreation } from '@/hooks/tasks/useTask';
 import { useTaskComposer } from '@/hooks/tasks/useTaskComposer';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useStackNavigation } from '@/navigation/routes';
-import { useDevice } from '@/services/device/DeviceContext';
 import { canEdit, canPerformAction, canRate } from '@/utils/tasks/taskRules';
 
 import type { TaskSectionProps } from './TaskSectionProps';
@@ -31,16 +30,10 @@ export function TaskMenuSheet({
   const { conversationId } = task;
   const navigation = useStackNavigation();
   const userId = useUserId();
-  const { clipboard } = useDevice();
-  const { showSnackbar } = useSnackbar();
+  const copyLink = useCopyText('Link copied. Only people involved can open it.');
   const { openTaskComposer, openTaskEditor } = useTaskComposer();
   const [muteItem] = useConversationMenuItems(conversationId);
   const isRefused = useRefusedCreation(task.id) !== undefined;
-
-  async function copyLink(): Promise<void> {
-    await clipboard.setText(`baton://tasks/${task.id}`);
-    showSnackbar({ message: 'Link copied. Only people involved can open it.' });
-  }
 
   const editItem = { label: 'Edit', icon: Pencil, onPress: () => openTaskEditor(task) };
   const items = [
@@ -62,7 +55,7 @@ export function TaskMenuSheet({
       onPress: () => onOpenSheet('reassign'),
     },
     { label: 'Watchers', icon: Eye, onPress: () => onOpenSheet('watchers') },
-    { label: 'Copy link', icon: Link, onPress: copyLink },
+    { label: 'Copy link', icon: Link, onPress: () => copyLink(`baton://tasks/${task.id}`) },
     {
       label: 'Search in chat',
       icon: Search,
