@@ -148,6 +148,19 @@ it('stops showing a failure once the retry has stored a chunk', async () => {
   expect(getEntries()).toMatchObject([{ attemptCount: 2, failure: undefined }]);
 });
 
+it('recovers by itself when a chunk reaches the server twice', async () => {
+  const { enqueueFile, uploadChunk, waitUntilSent, listReceivedMessages } = await startSender();
+  uploadChunk.mockImplementationOnce(async function sendTwice(request) {
+    await sendChunk.call(this, request);
+    return sendChunk.call(this, request);
+  });
+
+  await enqueueFile(randomBytes(10));
+  await waitUntilSent();
+
+  expect(await listReceivedMessages()).toMatchObject([{ attachment: { sizeBytes: 10 } }]);
+});
+
 it('keeps a sent file only as a cached download', async () => {
   const { device, userId, enqueueFile, waitUntilSent } = await startSender();
 

@@ -163,14 +163,14 @@ func (a *Attachment) SetDuration(duration time.Duration) error {
 	return nil
 }
 
-// IsPhoto reports whether the app shows the file as an image.
-func (a *Attachment) IsPhoto() bool {
+// HasPhotoType reports whether the app shows the file as an image.
+func (a *Attachment) HasPhotoType() bool {
 	return slices.Contains(PhotoMimes, a.Mime)
 }
 
 // GetServedMime returns the Content-Type of a download, which is never one that a browser executes.
 func (a *Attachment) GetServedMime() string {
-	if a.IsPhoto() || slices.Contains(recordingMimes, a.Mime) {
+	if a.HasPhotoType() || slices.Contains(recordingMimes, a.Mime) {
 		return a.Mime
 	}
 	return binaryMime

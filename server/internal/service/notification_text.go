@@ -49,7 +49,7 @@ func describeAttachment(attachment model.Attachment) string {
 		return "Voice message"
 	case attachment.Kind == model.AttachmentVideo:
 		return "Video"
-	case attachment.IsPhoto():
+	case attachment.HasPhotoType():
 		return "Photo"
 	}
 	return attachment.FileName

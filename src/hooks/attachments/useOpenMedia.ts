@@ -2,7 +2,7 @@ import { useStackNavigation } from '@/navigation/routes';
 import type { Message } from '@/services/api/generated';
 import {
   hasAttachment,
-  isPhoto,
+  hasPhotoType,
   type AttachmentMessage,
 } from '@/utils/attachments/attachmentRules';
 
@@ -14,7 +14,9 @@ export function useOpenMedia(): (message: AttachmentMessage, siblings: Message[]
       navigation.navigate('VideoViewer', { message });
       return;
     }
-    const messages = siblings.filter(hasAttachment).filter(({ attachment }) => isPhoto(attachment));
+    const messages = siblings
+      .filter(hasAttachment)
+      .filter(({ attachment }) => hasPhotoType(attachment));
     const initialIndex = messages.findIndex(({ id }) => id === message.id);
     navigation.navigate(
       'PhotoViewer',

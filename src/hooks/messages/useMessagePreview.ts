@@ -13,7 +13,7 @@ import { useUserId } from '@/hooks/session/useUserServices';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 import type { Message, MessageQuote } from '@/services/api/generated';
-import { isPhoto } from '@/utils/attachments/attachmentRules';
+import { hasPhotoType } from '@/utils/attachments/attachmentRules';
 import { convertBodyToPlainText } from '@/utils/mentions/messageBody';
 import { formatSystemEvent, type ViewerContext } from '@/utils/messages/formatSystemEvent';
 import { formatDuration } from '@/utils/time/formatDuration';
@@ -40,7 +40,7 @@ function createPreview(message: Message | MessageQuote, viewer: ViewerContext): 
     case 'video':
       return { text: appendDuration('Video', attachment?.durationSec), icon: Video };
     case 'file':
-      return isPhoto(attachment)
+      return hasPhotoType(attachment)
         ? { text: 'Photo', icon: Image }
         : { text: attachment?.fileName ?? 'File', icon: FileText };
     case 'whiteboard':

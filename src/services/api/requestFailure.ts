@@ -39,7 +39,9 @@ export function isRefusal(failure: RequestFailure | undefined): boolean {
   if (failure?.code === 'file_missing') {
     return true;
   }
-  return failure?.code !== 'internal' && refusalStatuses.includes(failure?.status ?? 0);
+  // The next attempt of an upload asks for the server's offset, which repairs a mismatch.
+  const isRetryable = failure?.code === 'internal' || failure?.code === 'upload_offset_mismatch';
+  return !isRetryable && refusalStatuses.includes(failure?.status ?? 0);
 }
 
 /** Reports whether the requested resource does not exist or is closed to the user. */

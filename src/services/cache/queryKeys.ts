@@ -52,5 +52,6 @@ export const queryKeys = {
     conversationId,
     category,
   ],
-  imageUri: (attachmentId: string) => ['transient', attachmentId, 'imageUri'],
+  imageUris: ['transient', 'imageUri'],
+  imageUri: (attachmentId: string) => ['transient', 'imageUri', attachmentId],
 } as const;

@@ -51,7 +51,18 @@ it('deletes the unsent items of a lost workspace, and keeps those of the others'
   expect(services.preferences.getState().formerWorkspaceName).toBe('Ops');
 });
 
-it('deletes them after a restart without a cache', async () => {
+it('erases downloaded files when a workspace is lost', async () => {
+  const { device, services } = await startWithUnsentItems();
+  const uri = device.fileSystem.createTemporaryFile(new Uint8Array(1));
+  await services.files.storeDownload(uri, { id: 'attachment', fileName: 'report.pdf' });
+
+  loadDirectory(services, ['Studio']);
+
+  services.stop();
+  expect(device.fileSystem.listPaths()).toEqual([]);
+});
+
+it('deletes unsent items after a restart without a cache', async () => {
   const { device, services } = await startWithUnsentItems();
   services.stop();
   const restartedServices = await startUserServices(device, session, jest.fn());

@@ -5,7 +5,10 @@ import type { Unsubscribe } from '@/services/device/DeviceServices';
 import { deleteDrafts, listDraftKeys } from './drafts';
 import type { UserServices } from './userServices';
 
-type LocalStores = Pick<UserServices, 'queryClient' | 'outbox' | 'drafts' | 'preferences'>;
+type LocalStores = Pick<
+  UserServices,
+  'queryClient' | 'outbox' | 'drafts' | 'preferences' | 'files'
+>;
 
 /** Records the open workspace for each new draft and outbox entry. */
 function indexUnsentItems({ outbox, drafts, preferences }: LocalStores): void {
@@ -41,7 +44,7 @@ function deleteUnsentItems(stores: LocalStores, keptWorkspaceIds: Set<string>): 
  * conversations any more.
  */
 export function startWorkspaceCleanup(stores: LocalStores): Unsubscribe {
-  const { queryClient, outbox, drafts, preferences } = stores;
+  const { queryClient, outbox, drafts, preferences, files } = stores;
   let previousDirectory = queryClient.getQueryData<WorkspaceDirectory>(queryKeys.workspaces);
 
   function handleCacheChange(): void {
@@ -55,6 +58,9 @@ export function startWorkspaceCleanup(stores: LocalStores): Unsubscribe {
     deleteUnsentItems(stores, workspaceIds);
     if (lostWorkspace) {
       preferences.setState({ formerWorkspaceName: lostWorkspace.name });
+      // Downloads are not stored by workspace. Those of the others are fetched again when needed.
+      files.eraseArea('cache');
+      void queryClient.invalidateQueries({ queryKey: queryKeys.imageUris });
     }
   }
 

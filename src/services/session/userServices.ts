@@ -101,7 +101,7 @@ export async function startUserServices(
   const stopFunctions = [
     // A refusal means that the cache is behind the server.
     outbox.subscribeToRefusals(() => void refreshQueries(queryClient)),
-    startWorkspaceCleanup({ queryClient, outbox, drafts, preferences }),
+    startWorkspaceCleanup({ queryClient, outbox, drafts, preferences, files }),
     startUnsentFileCleanup(outbox, files, transfers),
     outbox.startSending(),
     startConnection(connection, socket, cache, device),

@@ -12,7 +12,7 @@ export function hasAttachment(message: Message): message is AttachmentMessage {
 }
 
 /** The server lists the same types as media. Any other image, such as an SVG, is a file. */
-export function isPhoto(attachment: Pick<Attachment, 'mime'> | undefined): boolean {
+export function hasPhotoType(attachment: Pick<Attachment, 'mime'> | undefined): boolean {
   return /^image\/(jpeg|png|gif|webp|heic|heif|avif)$/i.test(attachment?.mime ?? '');
 }
 

@@ -12,7 +12,8 @@ import type { MessageHistory } from '@/services/cache/messageHistory';
 import { queryKeys } from '@/services/cache/queryKeys';
 import { getThumbnailSize } from '@/utils/attachments/mediaLayout';
 
-import { MediaThumbnail } from '../MediaThumbnail';
+import { AttachmentCover } from '../AttachmentCover';
+import { DownloadSwitch } from '../DownloadSwitch';
 import type { AttachmentContentProps } from './AttachmentContentProps';
 import { CancelTransferButton } from './CancelTransferButton';
 import { horizontalOverhang, useStyles } from './MediaContent.styles';
@@ -47,17 +48,20 @@ export function MediaContent(props: AttachmentContentProps): ReactElement {
         onLongPress={onLongPress}
         style={StyleSheet.absoluteFill}
       >
-        <MediaThumbnail message={message} />
+        <AttachmentCover message={message} />
       </Pressable>
-      {onCancelUpload && (
-        <CancelTransferButton attachmentId={message.attachment.id} onPress={onCancelUpload} />
-      )}
-      {isVideo && !onCancelUpload && (
-        <View style={styles.playBadge}>
-          <Icon icon={Play} size="lg" color="onMedia" fill="onMedia" />
-        </View>
-      )}
       <ThemeContext value={darkTheme}>
+        {onCancelUpload && (
+          <CancelTransferButton attachmentId={message.attachment.id} onPress={onCancelUpload} />
+        )}
+        {isVideo && !onCancelUpload && (
+          <DownloadSwitch message={message}>
+            {' '}
+            <View style={styles.playBadge}>
+              <Icon icon={Play} size="lg" color="onMedia" fill="onMedia" />
+            </View>
+          </DownloadSwitch>
+        )}
         <Timestamp {...props} style={styles.timestamp} />
       </ThemeContext>
     </View>

@@ -12,7 +12,7 @@ import type { Message } from '@/services/api/generated';
 import { hasAttachment } from '@/utils/attachments/attachmentRules';
 import { formatDate } from '@/utils/time/formatDate';
 
-import { MediaThumbnail } from '../MediaThumbnail';
+import { AttachmentCover } from '../AttachmentCover';
 import { columnCount, useStyles } from './MediaGrid.styles';
 
 export function MediaGrid({ list }: { list: PagedList<Message> }): ReactElement {
@@ -32,7 +32,7 @@ export function MediaGrid({ list }: { list: PagedList<Message> }): ReactElement 
             onPress={() => openMedia(item, list.items)}
             style={styles.tile}
           >
-            <MediaThumbnail message={item} />
+            <AttachmentCover message={item} />
           </Pressable>
         </View>
       )}

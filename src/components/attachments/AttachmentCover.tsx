@@ -13,13 +13,13 @@ import type { AttachmentReference } from '@/services/attachments/Transfers';
 import type { AttachmentMessage } from '@/utils/attachments/attachmentRules';
 import { formatDuration } from '@/utils/time/formatDuration';
 
-import { useStyles } from './MediaThumbnail.styles';
+import { useStyles } from './AttachmentCover.styles';
 
 /** A larger photo is downloaded only when the user opens it. */
 const maxAutomaticDownloadBytes = 10 * 1024 * 1024;
 
 /** Fills its parent with a photo, or with a video's poster and duration. */
-export function MediaThumbnail({ message }: { message: AttachmentMessage }): ReactElement {
+export function AttachmentCover({ message }: { message: AttachmentMessage }): ReactElement {
   const styles = useStyles();
   const { attachment } = message;
   const { posterAttachmentId, sizeBytes, durationSec = 0 } = attachment;
