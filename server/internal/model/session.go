@@ -17,6 +17,7 @@ type SignInMethod string
 
 // The sign-in methods.
 const (
+	SignInSignUp    SignInMethod = "sign_up"
 	SignInPassword  SignInMethod = "password"
 	SignInMagicLink SignInMethod = "magic_link"
 )

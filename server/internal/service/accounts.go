@@ -74,7 +74,7 @@ func (s *Accounts) SignUp(ctx context.Context, input SignUpInput) (signIn model.
 		if !isCreated {
 			return model.NewFieldError(model.CodeEmailTaken, "email", "email already has an account")
 		}
-		signIn, err = tx.createSession(user, model.SignInPassword)
+		signIn, err = tx.createSession(user, model.SignInSignUp)
 		return err
 	})
 	return signIn, err

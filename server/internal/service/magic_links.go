@@ -80,8 +80,11 @@ func (s *Accounts) VerifyMagicLink(ctx context.Context, proof MagicLinkProof, ti
 		if err != nil {
 			return err
 		}
-		user, err := tx.claimAccount(link.Email)
+		user, err := tx.store.LockUserByEmail(link.Email)
 		if err != nil {
+			return err
+		}
+		if user, err = tx.markVerified(user, model.Session{}); err != nil {
 			return err
 		}
 		if err := tx.consumeMagicLink(link.ID); err != nil {
@@ -115,22 +118,24 @@ func (s *Accounts) VerifyEmail(ctx context.Context, command Command, token, code
 		if err := tx.consumeMagicLink(link.ID); err != nil {
 			return user, err
 		}
-		user.EmailVerifiedAt = new(tx.now)
-		return tx.saveProfile(user)
+		return tx.markVerified(user, command.Session)
 	})
 }
 
-// claimAccount returns the verified account of a proven address. Anyone could have registered an
-// unverified account, so its password and sessions are revoked.
-func (tx *transaction) claimAccount(email string) (model.User, error) {
-	user, err := tx.store.LockUserByEmail(email)
-	if err != nil || user.EmailVerifiedAt != nil {
-		return user, err
+// markVerified records that a locked user's address was proven in session, which is the zero value
+// during a sign-in. Anyone could have registered an unverified account, so unless session did,
+// the password and the other sessions are revoked.
+func (tx *transaction) markVerified(user model.User, session model.Session) (model.User, error) {
+	if user.EmailVerifiedAt != nil {
+		return user, nil
 	}
-	if err := tx.endUserSessions(user.ID); err != nil {
-		return user, err
+	if session.Method != model.SignInSignUp {
+		user.PasswordHash = ""
+		if err := tx.endUserSessions(user.ID, session.ID); err != nil {
+			return user, err
+		}
 	}
-	user.PasswordHash, user.EmailVerifiedAt = "", new(tx.now)
+	user.EmailVerifiedAt = new(tx.now)
 	return tx.saveProfile(user)
 }
 
