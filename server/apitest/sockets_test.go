@@ -95,9 +95,9 @@ func TestClientThatStopsReadingIsDisconnected(t *testing.T) {
 		_, _, err := connection.ReadMessage()
 		require.NoError(t, err, packetName)
 	}
-	event := model.Event{Name: model.EventMessageNew, RecipientIDs: model.IDList{ana.id}, Payload: model.Message{Body: strings.Repeat("a", 4000)}}
+	event := model.Event{Name: model.EventMessageNew, RecipientIDs: model.IDList{ana.id}, Payload: model.Message{Body: strings.Repeat("a", 500_000)}}
 
-	hub.PublishEvents(t.Context(), slices.Repeat([]model.Event{event}, 15_000))
+	hub.PublishEvents(t.Context(), slices.Repeat([]model.Event{event}, 120))
 
 	_, err = io.Copy(io.Discard, connection.NetConn())
 	require.NoError(t, err, "the stream must end before the read deadline")

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/zishang520/socket.io/parsers/engine/v3/packet"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
@@ -17,9 +18,10 @@ import (
 )
 
 const (
-	queryTimeout      = 10 * time.Second
-	maxRoomCount      = 1000
-	maxPendingPackets = 5000
+	queryTimeout = 10 * time.Second
+	maxRoomCount = 1000
+	// maxPendingBytes bounds a socket's unsent events. One that holds a doc can exceed a megabyte.
+	maxPendingBytes = 16 << 20
 )
 
 // connection is one authenticated socket.
@@ -85,7 +87,7 @@ func (h *Hub) openConnection(services *service.Services, client *socket.Socket) 
 		client.On("conversation:join", h.buildListener(opened.joinRoom)),
 		client.On("conversation:leave", h.buildListener(opened.leaveRoom)),
 		client.On("typing", h.buildListener(sendTyping)),
-		limitPendingPackets(client),
+		limitPendingBytes(client),
 	)
 	if err != nil || transport.ReadyState() != "open" {
 		removeConnection()
@@ -93,14 +95,15 @@ func (h *Hub) openConnection(services *service.Services, client *socket.Socket) 
 	return err
 }
 
-// limitPendingPackets closes a client that stops reading, whose send buffer would otherwise grow without bound.
-func limitPendingPackets(client *socket.Socket) error {
+// limitPendingBytes closes a client that stops reading, whose send buffer would otherwise grow without bound.
+func limitPendingBytes(client *socket.Socket) error {
 	transport := client.Conn()
-	var pendingCount atomic.Int32
+	var pendingBytes atomic.Int64
 	return errors.Join(
-		transport.On("flush", func(...any) { pendingCount.Store(0) }),
-		transport.On("packetCreate", func(...any) {
-			if pendingCount.Add(1) == maxPendingPackets {
+		transport.On("flush", func(...any) { pendingBytes.Store(0) }),
+		transport.On("packetCreate", func(args ...any) {
+			content, hasContent := args[0].(*packet.Packet).Data.(types.BufferInterface)
+			if hasContent && pendingBytes.Add(int64(content.Len())) > maxPendingBytes {
 				go transport.Close(true)
 			}
 		}),
