@@ -41,10 +41,30 @@ func (d *Directory) WriteChunk(objectKey uuid.UUID, offset int64, chunk []byte) 
 		return err
 	}
 	defer func() { err = errors.Join(err, file.Close()) }()
+	info, err := file.Stat()
+	if err != nil {
+		return err
+	}
+	// WriteAt would fill the gap with zeros, and the upload would complete with wrong content.
+	if info.Size() < offset {
+		return fmt.Errorf("FILE_DIRECTORY lacks earlier chunks: objectKey=%s offset=%d storedBytes=%d", objectKey, offset, info.Size())
+	}
 	if _, err := file.WriteAt(chunk, offset); err != nil {
 		return errors.Join(err, file.Truncate(offset))
 	}
-	return file.Sync()
+	if err := file.Sync(); err != nil || offset > 0 {
+		return err
+	}
+	return errors.Join(syncDirectory(filepath.Dir(path)), syncDirectory(d.path))
+}
+
+// syncDirectory makes a new entry durable, which syncing the file itself does not guarantee.
+func syncDirectory(path string) error {
+	directory, err := os.Open(path) //nolint:gosec // The path is FILE_DIRECTORY or one of its subdirectories.
+	if err != nil {
+		return err
+	}
+	return errors.Join(directory.Sync(), directory.Close())
 }
 
 // OpenFile opens a stored file for reading.
