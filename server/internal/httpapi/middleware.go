@@ -44,6 +44,8 @@ func recoverPanics() gin.HandlerFunc {
 // checkRequests authenticates each request and then validates it against its operation in the contract.
 func (h *handler) checkRequests(routes contractRoutes) gin.HandlerFunc {
 	return func(c *gin.Context) {
+		// A phone's HTTP cache would keep responses on disk after a sign-out.
+		c.Header("Cache-Control", "no-store")
 		route := routes[routeKey{method: c.Request.Method, path: c.FullPath()}]
 		if err := h.authenticate(c, route); err != nil {
 			writeError(c, err)

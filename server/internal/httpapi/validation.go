@@ -3,6 +3,7 @@ package httpapi
 import (
 	"bytes"
 	"cmp"
+	"context"
 	"errors"
 	"fmt"
 	"io"
@@ -10,6 +11,7 @@ import (
 	"net/url"
 	"strings"
 	"sync"
+	"syscall"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -98,6 +100,10 @@ func bufferJSONBody(request *http.Request) error {
 func convertBodyError(err error) error {
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return model.NewError(model.CodeBodyTooLarge, "request body must have at most %d bytes", maxBodyBytes)
+	}
+	if errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, syscall.ECONNRESET) {
+		// The client closed the connection, which is not a failure of the server.
+		return context.Canceled
 	}
 	return fmt.Errorf("read request body: %w", err)
 }

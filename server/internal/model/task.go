@@ -10,9 +10,6 @@ import (
 // maxWatcherCount bounds the watchers of one task.
 const maxWatcherCount = 50
 
-// maxDeadlineYear is the last year that an RFC 3339 timestamp can represent.
-const maxDeadlineYear = 9999
-
 // TaskStatus is the state of a task's life cycle.
 type TaskStatus string
 
@@ -95,9 +92,6 @@ func (t *Task) SetDeadline(deadline Deadline, now time.Time) error {
 		return err
 	}
 	instant := TruncateTimestamp(deadline.UTC)
-	if instant.Year() > maxDeadlineYear {
-		return NewFieldError(CodeInvalidRequest, "deadline", "deadline year must be at most %d: year=%d", maxDeadlineYear, instant.Year())
-	}
 	if instant.Before(now) && !t.hasDeadline(&instant) {
 		return NewFieldError(CodeDeadlineInPast, "deadline", "deadline must not be in the past: utc=%s", instant.Format(time.RFC3339))
 	}
