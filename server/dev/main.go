@@ -96,7 +96,7 @@ func runServer() (err error) {
 		return err
 	}
 	server.Router.GET("/dev/emails", requireLoopback, func(c *gin.Context) { c.JSON(http.StatusOK, mailer.ListEmails(c.Query("to"))) })
-	listener, err := app.Listen(ctx, settings.Port)
+	listener, err := app.Listen(ctx, settings)
 	if err != nil {
 		return err
 	}

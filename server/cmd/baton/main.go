@@ -75,7 +75,7 @@ func runServer() (err error) {
 	if err != nil {
 		return err
 	}
-	listener, err := app.Listen(ctx, settings.Port)
+	listener, err := app.Listen(ctx, settings)
 	if err != nil {
 		return err
 	}

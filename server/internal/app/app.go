@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"strconv"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -108,11 +109,12 @@ func New(options Options) (*App, error) {
 	return &App{Services: services, Router: router, hub: hub, relay: relay, options: options}, nil
 }
 
-// Listen opens port on all interfaces.
-func Listen(ctx context.Context, port uint16) (net.Listener, error) {
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", fmt.Sprintf(":%d", port))
+// Listen opens the configured port.
+func Listen(ctx context.Context, settings config.Config) (net.Listener, error) {
+	address := net.JoinHostPort(settings.ListenHost, strconv.Itoa(int(settings.Port)))
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
-		return nil, fmt.Errorf("listen on PORT=%d: %w", port, err)
+		return nil, fmt.Errorf("listen on LISTEN_HOST=%q PORT=%d: %w", settings.ListenHost, settings.Port, err)
 	}
 	return listener, nil
 }

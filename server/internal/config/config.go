@@ -16,6 +16,8 @@ const minSecretKeyLength = 32
 
 // Config holds the settings that the production and the dev entry share.
 type Config struct {
+	// ListenHost is empty for all interfaces.
+	ListenHost             string      `env:"LISTEN_HOST"`
 	Port                   uint16      `env:"PORT" envDefault:"8080"`
 	DatabaseURL            string      `env:"DATABASE_URL,required,notEmpty"`
 	DatabaseMaxConnections PositiveInt `env:"DATABASE_MAX_CONNECTIONS" envDefault:"10"`
