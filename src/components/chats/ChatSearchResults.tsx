@@ -1,11 +1,11 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { List } from '@/components/ui/List';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useScrollResetRef } from '@/components/ui/useScrollResetRef';
 import { MemberRow } from '@/components/workspaces/MemberRow';
 import { useChatMatches } from '@/hooks/chats/useChatMatches';
 import { useMessageSearch } from '@/hooks/chats/useMessageSearch';
@@ -73,11 +73,10 @@ function SearchRowView({ row, query, onExpand }: SearchRowViewProps): ReactEleme
 
 /** The chats, people and messages of the workspace that match `query`. */
 export function ChatSearchResults({ query }: { query: string }): ReactElement {
-  const listRef = useRef<FlashListRef<SearchRow>>(null);
+  const listRef = useScrollResetRef<SearchRow>(query);
   const search = useMessageSearch(query);
   const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
   const rows = buildSearchRows(useChatMatches(query), search.items, expandedTitles);
-  useEffect(() => listRef.current?.scrollToTop(), [query]);
 
   if (rows.length === 0) {
     return <MessageSearchEmptyState search={search} />;

@@ -1,7 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { List } from '@/components/ui/List';
+import { useScrollResetRef } from '@/components/ui/useScrollResetRef';
 import { useMessageSearch } from '@/hooks/chats/useMessageSearch';
 import type { MessageResult } from '@/utils/chats/messageResults';
 
@@ -18,9 +18,8 @@ export function ConversationSearchResults({
   conversationId,
   query,
 }: ConversationSearchResultsProps): ReactElement {
-  const listRef = useRef<FlashListRef<MessageResult>>(null);
+  const listRef = useScrollResetRef<MessageResult>(query);
   const search = useMessageSearch(query, conversationId);
-  useEffect(() => listRef.current?.scrollToTop(), [query]);
 
   if (search.items.length === 0) {
     return <MessageSearchEmptyState search={search} />;

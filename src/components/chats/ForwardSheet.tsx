@@ -12,6 +12,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
 import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { Text } from '@/components/ui/Text';
+import { useScrollResetRef } from '@/components/ui/useScrollResetRef';
 import { MemberRow } from '@/components/workspaces/MemberRow';
 import { useChatMatches } from '@/hooks/chats/useChatMatches';
 import { useForwardMessage } from '@/hooks/chats/useForwardMessage';
@@ -61,6 +62,7 @@ function ForwardForm({ message, onClose }: ForwardFormProps): ReactElement {
   const forwardMessage = useForwardMessage();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [query, setQuery] = useState('');
+  const listRef = useScrollResetRef<ForwardTarget>(query);
   const [selectedTargets, setSelectedTargets] = useState<ForwardTarget[]>([]);
   const targets = getForwardTargets(useChatMatches(query), useUserId());
   const selectedIds = new Set(selectedTargets.map((target) => target.id));
@@ -96,6 +98,7 @@ function ForwardForm({ message, onClose }: ForwardFormProps): ReactElement {
       </View>
       {targets.length > 0 ? (
         <List
+          ref={listRef}
           data={targets}
           keyExtractor={(target) => target.id}
           getItemType={(target) => target.kind}

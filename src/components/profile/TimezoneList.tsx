@@ -7,6 +7,7 @@ import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { useScrollResetRef } from '@/components/ui/useScrollResetRef';
 import type { TimezoneSetting } from '@/hooks/profile/useProfileWrites';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -14,7 +15,7 @@ import { findMatchRanges } from '@/utils/text/search';
 import { formatTime } from '@/utils/time/formatTime';
 import { formatUtcOffset } from '@/utils/time/formatUtcOffset';
 import { getTimezoneCity } from '@/utils/time/getTimezoneCity';
-import { searchTimezones } from '@/utils/time/searchTimezones';
+import { searchTimezones, type TimezoneOption } from '@/utils/time/searchTimezones';
 import { toTimestamp } from '@/utils/time/wallClock';
 
 import { useStyles } from './TimezoneList.styles';
@@ -29,6 +30,7 @@ export function TimezoneList({ setting, onSelect }: TimezoneListProps): ReactEle
   const styles = useStyles();
   const deviceTimezone = useDevice().localization.getTimezone();
   const [query, setQuery] = useState('');
+  const listRef = useScrollResetRef<TimezoneOption>(query);
   const selectedTimezone = setting.isTimezoneAutomatic ? undefined : setting.timezone;
   const matches = searchTimezones(query);
   const options = [
@@ -66,6 +68,7 @@ export function TimezoneList({ setting, onSelect }: TimezoneListProps): ReactEle
         />
       ) : (
         <List
+          ref={listRef}
           data={options}
           keyExtractor={({ timezone }) => timezone}
           ListHeaderComponent={query === '' ? automaticRow : undefined}

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { ErrorState } from '@/components/app/ErrorState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useScrollResetRef } from '@/components/ui/useScrollResetRef';
 import { useMembers } from '@/hooks/workspaces/useMembers';
+import type { Member } from '@/services/api/generated';
 import { matchesMember } from '@/utils/chats/findChatMatches';
 import { findMatchRanges } from '@/utils/text/search';
 
@@ -31,7 +34,8 @@ export function MemberSearchList({
 }: MemberSearchListProps): ReactElement {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const { activeMembers, isLoading } = useMembers();
+  const listRef = useScrollResetRef<Member>(query);
+  const { activeMembers, isLoading, error, retry } = useMembers();
   const candidates = activeMembers.filter(({ userId }) => !excludedIds?.includes(userId));
   const matches = candidates.filter((member) => matchesMember(member, query));
 
@@ -43,9 +47,11 @@ export function MemberSearchList({
         onChangeText={setQuery}
         style={styles.search}
       />
-      {isLoading && <SkeletonList avatarSize={40} />}
+      {error && <ErrorState error={error} onRetry={retry} />}
+      {isLoading && !error && <SkeletonList avatarSize={40} />}
       {matches.length > 0 && (
         <List
+          ref={listRef}
           data={matches}
           keyExtractor={({ userId }) => userId}
           renderItem={({ item: { userId, displayName } }) => (

@@ -24,7 +24,10 @@ async function fetchMembers(
   return cache.queryClient.getQueryData(queryKeys.members(workspaceId)) ?? {};
 }
 
-function createDirectory(workspaceId: string, loadedMembers?: MembersById): MemberDirectory {
+function createDirectory(
+  workspaceId: string,
+  loadedMembers?: MembersById,
+): Omit<MemberDirectory, 'error' | 'retry'> {
   const members = Object.values(loadedMembers ?? {}).map((member) =>
     member.displayName ? member : { ...member, displayName: 'Deleted user' },
   );
@@ -58,9 +61,19 @@ function createDirectory(workspaceId: string, loadedMembers?: MembersById): Memb
 /** Loads every member of a workspace. Components read the result through `useMembers`. */
 export function useMemberDirectoryQuery(workspaceId: string): MemberDirectory {
   const services = useUserServices();
-  const { data } = useQuery({
+  const {
+    data,
+    error: requestError,
+    refetch,
+  } = useQuery({
     queryKey: queryKeys.members(workspaceId),
     queryFn: ({ signal }) => fetchMembers(services, workspaceId, signal),
+    // An event for a workspace that is not open clears the invalidation that catch-up has set.
+    refetchOnMount: 'always',
   });
-  return useMemo(() => createDirectory(workspaceId, data), [workspaceId, data]);
+  const error = data ? null : requestError;
+  return useMemo(
+    () => ({ ...createDirectory(workspaceId, data), error, retry: () => void refetch() }),
+    [workspaceId, data, error, refetch],
+  );
 }

@@ -9,7 +9,11 @@ export interface MemberDirectory {
   /** Also covers removed members. A deleted or unknown user gets a name that can be shown. */
   getMember: (userId: string) => Member;
   getDisplayName: (userId: string) => string;
+  /** The members are not loaded yet, which is also the case after `error`. */
   isLoading: boolean;
+  /** Why the first load failed. */
+  error: Error | null;
+  retry: () => void;
 }
 
 export const MemberDirectoryContext = createContext<MemberDirectory | null>(null);

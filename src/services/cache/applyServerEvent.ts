@@ -12,6 +12,7 @@ import { applyMessageChange, storeMessages } from './updates/messages';
 import { applyConversationRemoval, applyWorkspaceRemoval } from './updates/removals';
 import { applyTaskChange, storeTasks } from './updates/tasks';
 import {
+  applyMemberChange,
   applyWorkspaceChange,
   storeMembers,
   storeProfile,
@@ -50,7 +51,7 @@ export function applyServerEvent(cache: CacheContext, { type, payload }: ServerE
     case 'summaries:loaded':
       return storeSummaries(cache, payload);
     case 'member:updated':
-      return storeMembers(cache, payload.workspaceId, [payload]);
+      return applyMemberChange(cache, payload);
     case 'members:loaded':
       return storeMembers(cache, payload.workspaceId, payload.members);
     case 'profile:updated':

@@ -18,6 +18,16 @@ export function storeMembers(cache: CacheContext, workspaceId: string, members: 
   });
 }
 
+/** One member must not start a directory, which would then count as completely loaded. */
+export function applyMemberChange(cache: CacheContext, member: Member): void {
+  const queryKey = queryKeys.members(member.workspaceId);
+  if (cache.queryClient.getQueryData(queryKey)) {
+    storeMembers(cache, member.workspaceId, [member]);
+  } else {
+    void refreshQueries(cache.queryClient, queryKey);
+  }
+}
+
 export function storeProfile({ queryClient }: CacheContext, profile: Profile): void {
   queryClient.setQueryData<Profile>(queryKeys.profile, (current) =>
     selectNewerVersion(current, profile),
