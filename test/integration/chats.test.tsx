@@ -227,19 +227,32 @@ it('forwards a message to a group and to a member without a chat', async () => {
   );
 });
 
-it('restores a removed saved message with Undo, and opens it in its chat', async () => {
-  const { ada, ben } = await createTeam();
-  const message = await sendMessage(ben, (await createDirectChat(ben, ada)).id, 'Door code 4711');
-  await saveMessage(ada, message.id);
-  await renderApp(ada);
-  await openTab('Chats');
-  await tapControl('Chats menu');
-  await tapControl('Saved messages');
+describe('saved messages', () => {
+  async function openSavedMessages() {
+    const { ada, ben } = await createTeam();
+    const message = await sendMessage(ben, (await createDirectChat(ben, ada)).id, 'Door code 4711');
+    await saveMessage(ada, message.id);
+    await renderApp(ada);
+    await openTab('Chats');
+    await tapControl('Chats menu');
+    await tapControl('Saved messages');
+  }
 
-  await tapControl('Remove from saved');
-  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
-  await tapControl('Undo');
-  await tapControl('Door code 4711');
+  it('opens a message in its chat', async () => {
+    await openSavedMessages();
 
-  expect(await screen.findByTestId('highlighted-message')).toHaveTextContent(/Door code 4711/);
+    await tapControl('Door code 4711');
+
+    expect(await screen.findByTestId('highlighted-message')).toHaveTextContent(/Door code 4711/);
+  });
+
+  it('restores a removed message with Undo', async () => {
+    await openSavedMessages();
+    await tapControl('Remove from saved');
+    await screen.findByText('Nothing saved yet');
+
+    await tapControl('Undo');
+
+    expect(await screen.findByText('Door code 4711')).toBeOnTheScreen();
+  });
 });

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { useConversationTitle } from '@/hooks/chats/useConversationTitle';
 import { useOpenMessage } from '@/hooks/chats/useOpenMessage';
-import { useUnsaveMessage } from '@/hooks/chats/useUnsaveMessage';
+import { useMessageCommands } from '@/hooks/messages/useMessageCommands';
 import { useMessagePreview } from '@/hooks/messages/useMessagePreview';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
@@ -25,7 +25,7 @@ export function SavedMessageCard({ result }: { result: MessageResult }): ReactEl
   const styles = useStyles();
   const { getDisplayName } = useMembers();
   const openMessage = useOpenMessage();
-  const unsaveMessage = useUnsaveMessage();
+  const { setSaved } = useMessageCommands(message);
   const senderName = useUserId() === message.senderId ? 'You' : getDisplayName(message.senderId);
   const title = useConversationTitle()(conversation);
   const source = conversation.kind === 'direct' ? `Chat with ${getFirstName(title)}` : title;
@@ -57,7 +57,7 @@ export function SavedMessageCard({ result }: { result: MessageResult }): ReactEl
         label="Remove from saved"
         iconSize="md"
         color="primaryText"
-        onPress={() => unsaveMessage(message)}
+        onPress={() => setSaved(false)}
         style={styles.removeButton}
       />
     </View>

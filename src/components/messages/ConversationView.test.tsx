@@ -120,6 +120,35 @@ describe('acting on a message', () => {
     expect(await screen.findByRole('checkbox', { name: '👍 1 reaction' })).not.toBeChecked();
   });
 
+  it('adds a quick reaction', async () => {
+    await renderConversation({ messages: [question] });
+    await openActions(question.body);
+    await tapControl('React with 🎉', 'checkbox');
+    expect(await screen.findByRole('checkbox', { name: '🎉 1 reaction' })).toBeChecked();
+  });
+
+  it('reverts Save on Undo', async () => {
+    const { getCommands } = await renderConversation({ messages: [question] });
+    await openActions(question.body);
+    await tapControl('Save');
+    await tapControl('Undo');
+    const command = { type: 'setMessageSaved', conversationId, messageId: question.id };
+    expect(getCommands()).toEqual([
+      { ...command, isSaved: true },
+      { ...command, isSaved: false },
+    ]);
+  });
+
+  it('deletes a sent message after the confirmation', async () => {
+    const { getCommands } = await renderConversation({ messages: [answer] });
+    await openActions(answer.body);
+    await tapControl('Delete');
+    await tapControl('Delete message');
+    expect(getCommands()).toEqual([
+      { type: 'deleteMessage', conversationId, messageId: answer.id },
+    ]);
+  });
+
   it('restores the previous pin on Undo', async () => {
     await renderConversation({
       messages: [question, answer],

@@ -23,6 +23,10 @@ export function useMessageCommands(message: DisplayedMessage): MessageCommands {
     outbox.enqueueCommand({ type: 'setPinnedMessage', conversationId, message: pinnedMessage });
   }
 
+  function enqueueSavedState(isSaved: boolean): void {
+    outbox.enqueueCommand({ type: 'setMessageSaved', conversationId, messageId, isSaved });
+  }
+
   function discardUnsentMessage(clientId: string): void {
     const editEntries = outbox.store
       .getState()
@@ -48,9 +52,10 @@ export function useMessageCommands(message: DisplayedMessage): MessageCommands {
       });
     },
     setSaved: (isSaved) => {
-      outbox.enqueueCommand({ type: 'setMessageSaved', conversationId, messageId, isSaved });
+      enqueueSavedState(isSaved);
       showSnackbar({
         message: isSaved ? 'Added to Saved messages' : 'Removed from Saved messages',
+        actions: [{ label: 'Undo', onPress: () => enqueueSavedState(!isSaved) }],
       });
     },
     deleteMessage: () => {

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
 import type { Conversation, Member } from '@/services/api/generated';
-import { countCodePoints } from '@/utils/text/codePoints';
+import { limitCodePoints } from '@/utils/text/limitCodePoints';
 import { LIMITS } from '@/utils/text/limits';
 
 export interface GroupFields {
@@ -15,9 +15,7 @@ export const groupLimitMessage = `A group can have up to ${LIMITS.maxGroupSize} 
 export const groupSchema = Joi.object<GroupFields>({
   name: Joi.string()
     .trim()
-    .custom((name: string, helpers) =>
-      countCodePoints(name) > LIMITS.maxGroupNameLength ? helpers.error('string.max') : name,
-    )
+    .custom(limitCodePoints(LIMITS.maxGroupNameLength))
     .messages({
       'string.empty': 'Give the group a name.',
       'string.max': `Use ${LIMITS.maxGroupNameLength} characters or fewer.`,

@@ -16,8 +16,8 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
   const styles = useStyles();
   const { id, workspaceName, inviterName } = invitation;
   const acceptance = useAcceptInvitation(id);
-  const refusal = useDeclineInvitation(id);
-  const { error } = acceptance.submittedAt > refusal.submittedAt ? acceptance : refusal;
+  const declining = useDeclineInvitation(id);
+  const { error } = acceptance.submittedAt > declining.submittedAt ? acceptance : declining;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -35,16 +35,16 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           label="Decline"
           aria-label={`Decline ${workspaceName}`}
           variant="secondary"
-          isLoading={refusal.isPending}
+          isLoading={declining.isPending}
           isDisabled={acceptance.isPending}
-          onPress={refusal.mutate}
+          onPress={declining.mutate}
           style={styles.fill}
         />
         <Button
           label="Join"
           aria-label={`Join ${workspaceName}`}
           isLoading={acceptance.isPending}
-          isDisabled={refusal.isPending}
+          isDisabled={declining.isPending}
           onPress={acceptance.mutate}
           style={styles.fill}
         />
