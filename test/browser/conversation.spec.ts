@@ -52,9 +52,9 @@ async function expectCentered(page: Page, position: number) {
   await expect(page.getByTestId('highlighted-message')).toContainText(formatBody(position));
   await expect(page.getByTestId('highlighted-message')).toBeHidden();
   const list = (await getMessageList(page).boundingBox())!;
-  expect(Math.abs((await getMessageTop(page, position)) - list.y - list.height / 2)).toBeLessThan(
-    30,
-  );
+  await expect
+    .poll(async () => Math.abs((await getMessageTop(page, position)) - list.y - list.height / 2))
+    .toBeLessThan(30);
 }
 
 test('a swipe to the right replies, unless it is short', async ({ openApp }) => {
@@ -115,6 +115,33 @@ test('a search result opens at its old message, also a second time', async ({ op
     await expect(getMessage(page, 'Note 200')).toBeInViewport();
     await expect(getButton(page, 'Jump to latest')).toBeHidden();
   }
+});
+
+test('a search result near the start of the loaded page is centered', async ({ openApp }) => {
+  const { ada } = await createHistory(110);
+  const page = await openChat(await openApp({ user: ada }), 'Ben Brooks');
+
+  await getButton(page, 'Search this chat').click();
+  await page.getByRole('searchbox').fill('Note 64');
+  await page.getByRole('button', { name: /Note 64$/ }).click();
+
+  await expectCentered(page, 64);
+});
+
+test('the failure of an older page covers no message', async ({ openApp }) => {
+  const { ada } = await createHistory(60);
+  const page = await openApp({ user: ada });
+  await page.route(/\/messages\?before=/, (route) => route.abort());
+  await openChat(page, 'Ben Brooks');
+  const retryButton = getButton(page, 'Couldn’t load more · Retry');
+
+  await expect(async () => {
+    await scrollMessages(page, -1000);
+    await expect(retryButton).toBeInViewport({ ratio: 1, timeout: 100 });
+  }).toPass({ intervals: [0] });
+
+  const { y, height } = (await retryButton.boundingBox())!;
+  expect(await getMessageTop(page, 12)).toBeGreaterThan(y + height);
 });
 
 test('the list follows new messages only while it is at the bottom', async ({ openApp }) => {

@@ -52,9 +52,12 @@ export function MessageInteractionsProvider(props: MessageInteractionsProviderPr
     [showMessage, startReply],
   );
 
-  // An open sheet follows the changes to its message, and closes if the message is deleted.
+  // An open sheet follows the changes to its message, and closes for good when the message is gone.
   const message =
     sheet && messages.find(({ id, deletedAt }) => id === sheet.messageId && !deletedAt);
+  if (sheet && !message) {
+    setSheet(undefined);
+  }
   const MessageSheet = sheet && sheetComponents[sheet.name];
 
   return (

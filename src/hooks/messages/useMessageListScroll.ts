@@ -1,11 +1,12 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
 import { getNextScrollZone } from '@/utils/messages/scrollZone';
 
 import type { MessageNavigation } from './useMessageNavigation';
+import { useScrollRequest } from './useScrollRequest';
 
 /** FlashList 2.0.2 reapplies its initial position for 100 ms after the first layout. */
 const initialScrollDurationMs = 120;
@@ -34,15 +35,12 @@ export function useMessageListScroll(
   const reachesEnd = !messageWindow.newer.hasMore;
   const previousOffsetRef = useRef(0);
   const previousContentRef = useRef({ widthDp: 0, heightDp: 0, rowCount: 0 });
-  const isJumpingRef = useRef(false);
   // Scrolling up measures more rows. That resizes the content, and must not pull the user back.
   const isLeavingEndRef = useRef(false);
 
-  function findRequestedIndex(): number | undefined {
-    const index = messages.findIndex((message) => message.id === scrollRequest.messageId);
-    return index >= 0 ? index : undefined;
-  }
-  const [initialScrollIndex] = useState(findRequestedIndex);
+  const foundIndex = messages.findIndex((message) => message.id === scrollRequest.messageId);
+  const requestedIndex = foundIndex >= 0 ? foundIndex : undefined;
+  const [initialScrollIndex] = useState(requestedIndex);
 
   useEffect(() => {
     if (phase === 'positioning') {
@@ -64,29 +62,13 @@ export function useMessageListScroll(
     setScrollZone((zone) => (reachesEnd ? getNextScrollZone(zone, metrics) : 'far'));
   }
 
-  async function jumpToIndex(index: number, viewPosition: number): Promise<void> {
-    isJumpingRef.current = true;
-    await listRef.current?.scrollToIndex({ index, viewPosition, animated: isAnimated });
-    isJumpingRef.current = false;
-    updateScrollZone(true);
-  }
-
-  const applyScrollRequest = useEffectEvent(() => {
-    const index = findRequestedIndex();
-    if (scrollRequest.kind === 'latest') {
-      listRef.current?.scrollToEnd({ animated: isAnimated });
-    } else if (scrollRequest.kind !== 'failed' && index !== undefined) {
-      void jumpToIndex(index, scrollRequest.kind === 'message' ? 0.5 : 0);
-    }
+  const isJumpingRef = useScrollRequest(listRef, {
+    scrollRequest,
+    requestedIndex,
+    isReady,
+    offsetRef: previousOffsetRef,
+    onJumpEnd: () => updateScrollZone(true),
   });
-
-  useEffect(() => {
-    if (isReady) {
-      // By the next frame, the scroll view has the size of rows that came with the request.
-      const frame = requestAnimationFrame(() => applyScrollRequest());
-      return () => cancelAnimationFrame(frame);
-    }
-  }, [isReady, scrollRequest]);
 
   function handleResize({ canFollow, animated }: { canFollow: boolean; animated: boolean }): void {
     if (!isReady || isJumpingRef.current) {

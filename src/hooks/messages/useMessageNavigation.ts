@@ -22,6 +22,10 @@ export interface MessageNavigation {
   messageWindow: MessageWindow;
   unreadMarker: UnreadMarker | undefined;
   scrollRequest: ScrollRequest;
+  /** The message of a `message` request, until `endHighlight` is called. */
+  highlightedMessageId: string | undefined;
+  /** Each request has its own function. */
+  endHighlight: () => void;
   scrollZone: ScrollZone;
   setScrollZone: Dispatch<SetStateAction<ScrollZone>>;
   showMessage: (messageId: string) => void;
@@ -46,11 +50,16 @@ export function useMessageNavigation(
     setScrollRequest({ kind: 'failed', messageId, error: anchorError });
   }
 
+  const [expiredRequest, setExpiredRequest] = useState<ScrollRequest>();
+  const isHighlighting = scrollRequest.kind === 'message' && scrollRequest !== expiredRequest;
+  const endHighlight = useCallback(() => setExpiredRequest(scrollRequest), [scrollRequest]);
+
+  // Each missed message replaces the marker, so that following them stops at the divider.
   const unreadMarker = useUnreadMarker(conversationId);
-  const [handledUnreadId, setHandledUnreadId] = useState<string>();
-  if (unreadMarker && unreadMarker.messageId !== handledUnreadId) {
-    setHandledUnreadId(unreadMarker.messageId);
-    if (scrollZone === 'bottom' && scrollRequest.kind !== 'message') {
+  const [handledMarker, setHandledMarker] = useState<UnreadMarker>();
+  if (unreadMarker && unreadMarker !== handledMarker) {
+    setHandledMarker(unreadMarker);
+    if (scrollZone === 'bottom' && !isHighlighting) {
       setScrollRequest({ kind: 'unread', messageId: unreadMarker.messageId });
     }
   }
@@ -79,6 +88,8 @@ export function useMessageNavigation(
     messageWindow,
     unreadMarker,
     scrollRequest,
+    highlightedMessageId: isHighlighting ? scrollRequest.messageId : undefined,
+    endHighlight,
     scrollZone,
     setScrollZone,
     showMessage,

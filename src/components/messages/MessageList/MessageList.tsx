@@ -3,7 +3,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { useHighlightedMessageId } from '@/hooks/messages/useHighlightedMessageId';
+import { useHighlightTimeout } from '@/hooks/messages/useHighlightTimeout';
 import { useIncomingAnnouncement } from '@/hooks/messages/useIncomingAnnouncement';
 import { useMarkRead } from '@/hooks/messages/useMarkRead';
 import { useMessageListScroll } from '@/hooks/messages/useMessageListScroll';
@@ -62,7 +62,7 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
   useIncomingAnnouncement(newMessage);
 
   const { isReady, listProps } = useMessageListScroll(listRef, rows, navigation);
-  const highlightedMessageId = useHighlightedMessageId(scrollRequest, isReady);
+  useHighlightTimeout(navigation, isReady);
   const [displayedUntil, setDisplayedUntil] = useState<string>();
   useMarkRead(conversation.id, isReady ? displayedUntil : undefined);
   const readByAllAt = getReadByAllAt(conversation, userId);
@@ -83,7 +83,7 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
         unreadCount={isFirstUnread ? unreadMarker.count : undefined}
         showsSenders={conversation.kind !== 'direct'}
         isReadOnly={isReadOnly(conversation)}
-        isHighlighted={message.id === highlightedMessageId}
+        isHighlighted={message.id === navigation.highlightedMessageId}
         isNew={message === newMessage}
       />
     );
@@ -101,7 +101,7 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
         getItemType={(message) => (isNotice(message) ? 'notice' : message.kind)}
         drawDistance={drawDistanceDp}
         ListHeaderComponent={<PagingIndicator paging={older} label="earlier messages" />}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponentStyle={older.error ? undefined : styles.overlayHeader}
         ListFooterComponent={
           newer.hasMore ? <PagingIndicator paging={newer} label="newer messages" /> : null
         }
