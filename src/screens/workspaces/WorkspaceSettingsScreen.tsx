@@ -6,7 +6,7 @@ import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { KeyboardAvoidingScreen } from '@/components/ui/KeyboardAvoidingScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { PeopleList } from '@/components/workspaces/settings/PeopleList';
 import { WorkspaceNameSheet } from '@/components/workspaces/WorkspaceNameSheet';
@@ -41,7 +41,7 @@ export function WorkspaceSettingsScreen({
   );
 
   return (
-    <Screen header={header}>
+    <KeyboardAvoidingScreen header={header}>
       <ConnectionBanner />
       {isAdmin ? (
         <PeopleList />
@@ -62,6 +62,6 @@ export function WorkspaceSettingsScreen({
         isOpen={isRenaming}
         onClose={() => setIsRenaming(false)}
       />
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }
