@@ -167,6 +167,24 @@ test('the list follows new messages only while it is at the bottom', async ({ op
   await expect(getMessage(page, 'Second arrival')).toBeInViewport({ ratio: 1 });
 });
 
+test('the list stops at the divider of messages that arrive in the background', async ({
+  openApp,
+}) => {
+  const { ada, ben, conversationId } = await createHistory(20);
+  const page = await openChat(await openApp({ user: ada }), 'Ben Brooks');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'hidden', { value: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  });
+
+  for (let position = 21; position <= 50; position += 1) {
+    await sendMessage(ben, conversationId, formatBody(position));
+  }
+
+  await expect(getButton(page, 'Jump to latest, 30 unread')).toBeVisible();
+  await expect(page.getByText('30 unread messages')).toBeInViewport();
+});
+
 test('"Read more" keeps the start of the text in view', async ({ openApp }) => {
   const { ada, ben, conversationId } = await createHistory(10);
   await sendMessage(ben, conversationId, 'Line\n'.repeat(60));

@@ -62,7 +62,7 @@ export function useMessageListScroll(
     setScrollZone((zone) => (reachesEnd ? getNextScrollZone(zone, metrics) : 'far'));
   }
 
-  const isJumpingRef = useScrollRequest(listRef, {
+  const jumpCountRef = useScrollRequest(listRef, {
     scrollRequest,
     requestedIndex,
     isReady,
@@ -71,7 +71,7 @@ export function useMessageListScroll(
   });
 
   function handleResize({ canFollow, animated }: { canFollow: boolean; animated: boolean }): void {
-    if (!isReady || isJumpingRef.current) {
+    if (!isReady || jumpCountRef.current > 0) {
       return;
     }
     if (canFollow && scrollZone === 'bottom') {

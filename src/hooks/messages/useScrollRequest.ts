@@ -17,7 +17,7 @@ interface ScrollRequestOptions {
 }
 
 /**
- * Scrolls the list for each request, and returns a ref that is true during a jump to a message.
+ * Scrolls the list for each request, and returns a ref to the number of running jumps.
  *
  * A jump near the start of the list also loads the older page, and is repeated when that arrives
  * in two cases: FlashList does not hold the position while it jumps, and a message with too few
@@ -26,10 +26,10 @@ interface ScrollRequestOptions {
 export function useScrollRequest(
   listRef: RefObject<FlashListRef<DisplayedMessage> | null>,
   { scrollRequest, requestedIndex, isReady, offsetRef, onJumpEnd }: ScrollRequestOptions,
-): RefObject<boolean> {
+): RefObject<number> {
   const isMotionReduced = useReducedMotion();
   const appliedRequestRef = useRef<ScrollRequest>(undefined);
-  const isJumpingRef = useRef(false);
+  const jumpCountRef = useRef(0);
   const isClampedRef = useRef(false);
 
   async function jumpToIndex(
@@ -41,9 +41,9 @@ export function useScrollRequest(
     if (!list) {
       return;
     }
-    isJumpingRef.current = true;
+    jumpCountRef.current += 1;
     await list.scrollToIndex({ index, viewPosition, animated });
-    isJumpingRef.current = false;
+    jumpCountRef.current -= 1;
     const { y = 0, height = 0 } = list.getLayout(index) ?? {};
     isClampedRef.current = y < (list.getWindowSize().height - height) * viewPosition;
     onJumpEnd();
@@ -62,12 +62,12 @@ export function useScrollRequest(
   useEffect(() => {
     const isNewRequest = scrollRequest !== appliedRequestRef.current;
     const isStillClamped = isClampedRef.current && offsetRef.current <= 0;
-    if (isReady && (isNewRequest || isJumpingRef.current || isStillClamped)) {
+    if (isReady && (isNewRequest || jumpCountRef.current > 0 || isStillClamped)) {
       // By the next frame, the scroll view has the size of the rows that were just added.
       const frame = requestAnimationFrame(() => applyScrollRequest());
       return () => cancelAnimationFrame(frame);
     }
   }, [isReady, scrollRequest, requestedIndex, offsetRef]);
 
-  return isJumpingRef;
+  return jumpCountRef;
 }
