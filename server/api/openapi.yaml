@@ -1326,6 +1326,7 @@ components:
         - already_rated
         - conversation_read_only
         - message_deleted
+        - doc_changed
         - upload_offset_mismatch
         - upload_incomplete
         # 413
@@ -2162,14 +2163,17 @@ components:
         title: { type: string }
     Doc:
       type: object
-      required: [id, conversationId, kind, title, content, updatedBy, updatedAt]
+      description: updatedBy and editedAt describe the last change of the content. A rename advances only updatedAt.
+      required: [id, conversationId, messageId, kind, title, content, updatedBy, editedAt, updatedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         conversationId: { $ref: '#/components/schemas/Id' }
+        messageId: { $ref: '#/components/schemas/Id' }
         kind: { $ref: '#/components/schemas/DocKind' }
         title: { type: string }
         content: { $ref: '#/components/schemas/DocContent' }
         updatedBy: { $ref: '#/components/schemas/Id' }
+        editedAt: { $ref: '#/components/schemas/Timestamp' }
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
     DocRequest:
       type: object
@@ -2184,6 +2188,9 @@ components:
       properties:
         title: { type: string, minLength: 1, maxLength: 60 }
         content: { $ref: '#/components/schemas/DocContent' }
+        baseEditedAt:
+          description: The editedAt of the version to replace. The update is refused if the current content is a later one of another user.
+          allOf: [{ $ref: '#/components/schemas/Timestamp' }]
 
     # Socket.IO
     ServerEvents:

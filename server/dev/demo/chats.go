@@ -37,6 +37,8 @@ func (s *script) loadChatWithMarcus() {
 	})
 	s.markRead(chat, s.lena)
 	s.sendText(chat, s.marcus, "Got it. I’ll finish the forecast first.")
+	s.setMinutesAgo(3)
+	s.sendSheet(forecast.conversationID, s.marcus, "Q1 forecast", forecastRows)
 	s.setMinutesAgo(2)
 	s.completeTask(forecast)
 }
@@ -84,6 +86,7 @@ func (s *script) loadLaunchGroup() {
 	s.recordOutcome(s.services.Conversations.SetPinnedMessage(s.ctx, s.lena.newCommand(), group, &announcement))
 	s.addReactions(announcement, "🚀", s.marcus, s.priya, s.tom, s.yuki)
 	s.sendText(group, s.marcus, "That’s 4 a.m. for me. I’ll bring the coffee.")
+	s.sendWhiteboard(group, s.yuki, "Launch flow", launchFlowStrokes)
 
 	s.setDaysAgo(1, 9, 40)
 	s.sendText(group, s.yuki, "The product photos are retouched and ready.")

@@ -98,6 +98,7 @@ func (s *script) loadWatchedTasks() {
 	})
 	s.setDaysAgo(3, 11, 30)
 	s.setProgress(checklist, 50)
+	s.sendSheet(checklist.conversationID, s.tom, "Budget", budgetRows)
 	s.sendText(checklist.conversationID, s.tom, "Everything from the kickoff is on the list now.")
 	s.markRead(checklist.conversationID, s.lena, s.marcus, s.yuki)
 	s.setMinutesAgo(65)

@@ -36,6 +36,7 @@ var statusByCode = map[model.ErrorCode]int{
 	model.CodeAlreadyRated:         http.StatusConflict,
 	model.CodeConversationReadOnly: http.StatusConflict,
 	model.CodeMessageDeleted:       http.StatusConflict,
+	model.CodeDocChanged:           http.StatusConflict,
 	model.CodeUploadOffsetMismatch: http.StatusConflict,
 	model.CodeUploadIncomplete:     http.StatusConflict,
 

@@ -24,6 +24,7 @@ func (h *handler) SendMessage(c context.Context, request openapi.SendMessageRequ
 		ID:               request.Body.ID,
 		Body:             openapi.GetValue(request.Body.Body),
 		AttachmentID:     request.Body.AttachmentID,
+		Doc:              request.Body.Doc.ToModel(),
 		ReplyToMessageID: request.Body.ReplyToMessageID,
 	})
 	return openapi.SendMessage200JSONResponse(openapi.ConvertMessage(message)), err

@@ -164,6 +164,7 @@ type ConversationChanges struct {
 	State    ConversationState
 	Messages []Message
 	Tasks    []Task
+	Docs     []Doc
 	SyncedAt time.Time
 	HasMore  bool
 }

@@ -32,6 +32,7 @@ const (
 	CodeAlreadyRated         ErrorCode = "already_rated"
 	CodeConversationReadOnly ErrorCode = "conversation_read_only"
 	CodeMessageDeleted       ErrorCode = "message_deleted"
+	CodeDocChanged           ErrorCode = "doc_changed"
 	CodeUploadOffsetMismatch ErrorCode = "upload_offset_mismatch"
 	CodeUploadIncomplete     ErrorCode = "upload_incomplete"
 

@@ -16,6 +16,7 @@ const (
 	EventTaskUpdated         EventName = "task:updated"         // Task
 	EventFeedNew             EventName = "feed:new"             // FeedItem
 	EventFeedRead            EventName = "feed:read"            // FeedRead
+	EventDocUpdated          EventName = "doc:updated"          // Doc
 	EventTyping              EventName = "typing"               // Typing
 	EventConversationUpdated EventName = "conversation:updated" // Conversation
 	EventConversationRemoved EventName = "conversation:removed" // ConversationReference

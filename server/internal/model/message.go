@@ -26,6 +26,8 @@ type Message struct {
 	SearchText       string
 	Mentions         IDList `gorm:"type:uuid[]"`
 	AttachmentID     *uuid.UUID
+	DocID            *uuid.UUID
+	DocTitle         string
 	SystemEvent      *SystemEvent `gorm:"serializer:json"`
 	ReplyToMessageID *uuid.UUID
 	IsForwarded      bool

@@ -45,7 +45,7 @@ func ConvertChanges(changes model.ConversationChanges) ConversationChanges {
 		State:    ConvertConversationState(changes.State),
 		Messages: convertList(changes.Messages, ConvertMessage),
 		Tasks:    convertList(changes.Tasks, ConvertTask),
-		Docs:     []Doc{},
+		Docs:     convertList(changes.Docs, ConvertDoc),
 		SyncedAt: Timestamp(changes.SyncedAt),
 		HasMore:  changes.HasMore,
 	}

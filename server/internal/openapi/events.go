@@ -20,6 +20,8 @@ func MarshalEventPayload(payload any) (json.RawMessage, error) {
 		return json.Marshal(convertFeedItem(payload))
 	case model.FeedRead:
 		return json.Marshal(ConvertFeedRead(payload))
+	case model.Doc:
+		return json.Marshal(ConvertDoc(payload))
 	case model.Typing:
 		return json.Marshal(TypingEvent(payload))
 	case model.Conversation:

@@ -16,6 +16,7 @@ func ConvertMessage(message model.Message) Message {
 		Body:           omitEmptyText(message.Body),
 		Mentions:       convertIDs(message.Mentions),
 		Attachment:     convertOptional(message.Attachment, convertAttachment),
+		Doc:            convertDocReference(message),
 		SystemEvent:    convertOptional(message.SystemEvent, convertSystemEvent),
 		ReplyTo:        convertOptional(message.ReplyToMessage, convertQuote),
 		Reactions:      groupReactions(message.Reactions),
@@ -54,6 +55,7 @@ func convertQuote(message model.Message) MessageQuote {
 		Kind:       MessageKind(message.Kind),
 		Body:       omitEmptyText(message.Body),
 		Attachment: convertOptional(message.Attachment, convertAttachment),
+		Doc:        convertDocReference(message),
 		UpdatedAt:  Timestamp(message.UpdatedAt),
 		DeletedAt:  (*Timestamp)(message.DeletedAt),
 	}

@@ -13,5 +13,3 @@ output-options:
   additional-initialisms: [IDs, UTC]
   # timestamp.go declares it.
   exclude-schemas: [Timestamp]
-  exclude-tags:
-    - docs

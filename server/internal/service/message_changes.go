@@ -35,7 +35,7 @@ func (s *Messages) EditMessage(ctx context.Context, command Command, messageID u
 	})
 }
 
-// DeleteMessage erases the actor's message, with its attachment, reactions, mentions, saves and pin.
+// DeleteMessage erases the actor's message, with its attachment or doc, reactions, mentions, saves and pin.
 func (s *Messages) DeleteMessage(ctx context.Context, command Command, messageID uuid.UUID) (model.Message, error) {
 	return runCommand(ctx, s.deps, command, messageID, readMessage, func(tx *transaction) (model.Message, error) {
 		conversation, message, err := tx.lockMessage(messageID)
@@ -157,6 +157,11 @@ func (tx *transaction) updateMentions(conversation *model.Conversation, message 
 func (tx *transaction) deleteMessageReferences(conversation *model.Conversation, message model.Message) error {
 	if err := tx.deleteAttachment(message.AttachmentID); err != nil {
 		return err
+	}
+	if message.DocID != nil {
+		if err := tx.store.DeleteDoc(*message.DocID); err != nil {
+			return err
+		}
 	}
 	if err := tx.store.DeleteReactions(message.ID); err != nil {
 		return err

@@ -40,7 +40,7 @@ func (s *Messages) ListMessages(ctx context.Context, userID, conversationID uuid
 	})
 }
 
-// ListChanges returns a conversation's current state and the messages that changed after since.
+// ListChanges returns a conversation's current state and the messages and docs that changed after since.
 func (s *Messages) ListChanges(ctx context.Context, userID, conversationID uuid.UUID, since time.Time, limit int) (model.ConversationChanges, error) {
 	return readSnapshot(ctx, s.deps, func(db *store.Store) (changes model.ConversationChanges, err error) {
 		if changes.State, err = readConversationState(db, userID, conversationID); err != nil {
@@ -58,6 +58,9 @@ func (s *Messages) ListChanges(ctx context.Context, userID, conversationID uuid.
 			if changes.HasMore {
 				changes.SyncedAt = lastUpdatedAt
 			}
+		}
+		if err := addChangedDocs(db, &changes, since); err != nil {
+			return changes, err
 		}
 		changes.Tasks, err = readCardTasks(db, userID, changes.Messages)
 		return changes, err

@@ -19,6 +19,7 @@ type MessageInput struct {
 	ID               uuid.UUID
 	Body             string
 	AttachmentID     *uuid.UUID
+	Doc              *model.Doc
 	ReplyToMessageID *uuid.UUID
 }
 
@@ -48,8 +49,10 @@ func (s *Messages) SendMessage(ctx context.Context, command Command, conversatio
 // setMessageContent gives message the one kind of content that input holds.
 func (tx *transaction) setMessageContent(message *model.Message, conversation *model.Conversation, input MessageInput) error {
 	switch {
-	case input.AttachmentID != nil && input.Body != "":
+	case input.AttachmentID != nil && input.Body != "", input.Doc != nil && (input.AttachmentID != nil || input.Body != ""):
 		return model.NewError(model.CodeInvalidRequest, "at most one of body, attachmentId and doc is allowed")
+	case input.Doc != nil:
+		return tx.attachDoc(message, conversation, *input.Doc)
 	case input.AttachmentID != nil:
 		attachment, err := tx.claimAttachment(*input.AttachmentID, conversation.ID, model.AttachmentVoice, model.AttachmentVideo, model.AttachmentFile)
 		message.SetAttachment(attachment)
@@ -75,6 +78,11 @@ func (s *Messages) ForwardMessage(ctx context.Context, command Command, conversa
 		message := model.Message{ID: messageID, Kind: source.Kind, IsForwarded: true}
 		// The actor did not write the mentions in the body, so they notify nobody.
 		message.SetBody(source.Body, nil)
+		if source.DocID != nil {
+			if err := tx.attachDocCopy(&message, conversation, *source.DocID); err != nil {
+				return message, err
+			}
+		}
 		if source.AttachmentID != nil {
 			attachment, err := tx.copyAttachment(*source.AttachmentID, conversation.ID)
 			if err != nil {

@@ -16,6 +16,8 @@ var statusPhrases = map[model.TaskStatus]string{
 	model.TaskCanceled:   "canceled this task",
 }
 
+var docKindLabels = map[model.DocKind]string{model.DocWhiteboard: "Whiteboard", model.DocSheet: "Sheet"}
+
 // describeFeedItem returns the words that follow the actor's name.
 func describeFeedItem(item model.FeedItem) (phrase string) {
 	switch item.Type {
@@ -39,6 +41,9 @@ func describeFeedItem(item model.FeedItem) (phrase string) {
 func describeMessage(message model.Message) string {
 	if message.Attachment != nil {
 		return describeAttachment(*message.Attachment)
+	}
+	if message.DocID != nil {
+		return fmt.Sprintf("%s “%s”", docKindLabels[model.DocKind(message.Kind)], message.DocTitle)
 	}
 	return message.Body
 }

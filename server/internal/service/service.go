@@ -87,6 +87,7 @@ type Services struct {
 	Conversations *Conversations
 	Messages      *Messages
 	Attachments   *Attachments
+	Docs          *Docs
 }
 
 // New returns every use case, bound to deps.
@@ -103,6 +104,7 @@ func New(deps Dependencies) *Services {
 		Conversations: &Conversations{&deps},
 		Messages:      &Messages{&deps},
 		Attachments:   &Attachments{&deps},
+		Docs:          &Docs{&deps},
 	}
 }
 

@@ -50,6 +50,7 @@ export const failureMessages: Record<FailureCode, string> = {
   upload_offset_mismatch: 'The upload was interrupted. Try again.',
   upload_incomplete: 'The upload didn’t finish. Try again.',
   download_link_invalid: 'That download has expired. Open the file again.',
+  doc_changed: 'Someone saved a newer version first. Yours is kept on this phone.',
   doc_too_large: 'This is too large to save. Remove some of it first.',
 
   not_found: 'That no longer exists.',
