@@ -13,6 +13,8 @@ import { ConversationSearchScreen } from '@/screens/chats/ConversationSearchScre
 import { CreateGroupScreen } from '@/screens/chats/CreateGroupScreen';
 import { SavedMessagesScreen } from '@/screens/chats/SavedMessagesScreen';
 import { StartChatScreen } from '@/screens/chats/StartChatScreen';
+import { SheetEditorScreen } from '@/screens/docs/SheetEditorScreen';
+import { WhiteboardEditorScreen } from '@/screens/docs/WhiteboardEditorScreen';
 import { RatingsScreen } from '@/screens/ratings/RatingsScreen';
 import { TaskScreen } from '@/screens/tasks/TaskScreen';
 import { WatchedTasksScreen } from '@/screens/tasks/WatchedTasksScreen';
@@ -65,6 +67,17 @@ export function WorkspaceNavigator(): ReactElement {
         <Stack.Screen name="VideoViewer" component={VideoViewerScreen} />
         <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} />
       </Stack.Group>
+
+      <Stack.Screen
+        name="WhiteboardEditor"
+        component={WhiteboardEditorScreen}
+        getId={({ params }) => params.docId}
+      />
+      <Stack.Screen
+        name="SheetEditor"
+        component={SheetEditorScreen}
+        getId={({ params }) => params.docId}
+      />
     </Stack.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { DisplayedDoc } from '@/services/outbox/pending/pendingDocs';
 import type { AttachmentMessage } from '@/utils/attachments/attachmentRules';
 
 export type TabRoutes = {
@@ -12,6 +13,13 @@ export type TabRoutes = {
   Chats: undefined;
   Profile: undefined;
 };
+
+export interface DocRouteParams {
+  conversationId: string;
+  docId: string;
+  /** The empty doc to start from, if `docId` does not exist yet. */
+  draft?: DisplayedDoc;
+}
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -36,6 +44,9 @@ export type StackRoutes = {
   PhotoViewer: { messages: AttachmentMessage[]; initialIndex: number };
   VideoViewer: { message: AttachmentMessage };
   VideoRecorder: { conversationId: string };
+
+  WhiteboardEditor: DocRouteParams;
+  SheetEditor: DocRouteParams;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

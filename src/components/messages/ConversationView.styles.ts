@@ -15,14 +15,4 @@ export const useStyles = buildStyles(({ colors, elevation }) => ({
     backgroundColor: colors.surface,
     boxShadow: elevation.raised,
   },
-  readOnlyNotice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    margin: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-  },
 }));

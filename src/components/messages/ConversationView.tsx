@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -6,14 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MessageComposer } from '@/components/composer/MessageComposer';
 import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Wallpaper } from '@/components/ui/Wallpaper';
 import { useStopPlaybackOnBlur } from '@/hooks/attachments/useStopPlaybackOnBlur';
 import { useConversation, useConversationRequest } from '@/hooks/chats/useConversation';
 import { useTypingLabel } from '@/hooks/chats/useTypingLabel';
 import { useMessageNavigation } from '@/hooks/messages/useMessageNavigation';
-import { failureMessages } from '@/services/api/errorMessages';
 import type { Conversation } from '@/services/api/generated';
 import { isReadOnly } from '@/utils/chats/conversationRules';
 
@@ -21,6 +18,7 @@ import { useStyles } from './ConversationView.styles';
 import { MessageInteractionsProvider } from './MessageInteractionsProvider';
 import { MessageListStates } from './MessageList/MessageListStates';
 import { PinnedMessageBanner } from './PinnedMessageBanner';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
 
 interface ConversationViewProps {
   /** Must not change while the view is mounted. */
@@ -89,16 +87,4 @@ function TypingPill({ conversation }: { conversation: Conversation }): ReactElem
       </Text>
     </View>
   ) : null;
-}
-
-function ReadOnlyNotice(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.readOnlyNotice}>
-      <Icon icon={Lock} color="textSecondary" />
-      <Text variant="callout" color="textSecondary" style={styles.fill}>
-        {failureMessages.conversation_read_only}
-      </Text>
-    </View>
-  );
 }

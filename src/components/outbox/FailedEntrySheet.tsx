@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { isOutdatedSave, RefusedSaveButtons } from '@/components/docs/RefusedSaveButtons';
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -45,6 +46,7 @@ function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
       <Text variant="footnote" weight="semibold" color="textSecondary">
         {commandLabels[command.type]}
       </Text>
+      {'doc' in command && <Text weight="semibold">{command.doc.title}</Text>}
       {typedText !== '' && <Text numberOfLines={4}>{typedText}</Text>}
       {command.type === 'sendAttachment' && (
         <Text numberOfLines={2}>{command.attachment.fileName}</Text>
@@ -53,7 +55,11 @@ function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
         {failure && failureMessages[failure.code]}
       </Text>
       <View style={styles.actions}>
-        <ResendButton entry={entry} />
+        {isOutdatedSave(entry) ? (
+          <RefusedSaveButtons entry={entry} />
+        ) : (
+          <ResendButton entry={entry} />
+        )}
         {typedText !== '' && (
           <Button
             label="Copy text"

@@ -23,5 +23,7 @@ export const commandLabels: Record<CommandType, string | undefined> = {
   deleteMessage: 'Message deletion',
   setReaction: 'Reaction',
   setMessageSaved: 'Saved message',
+  sendDoc: 'Message',
+  updateDoc: 'Whiteboard or sheet edit',
   markFeedRead: undefined,
 };

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useUserServices } from '@/hooks/session/useUserServices';
 
-/** Calls `listener` for each attachment that is queued for the conversation, from any screen. */
+/** Calls `listener` for each attachment or doc queued for the conversation, from any screen. */
 export function useAttachmentQueuedListener(conversationId: string, listener: () => void): void {
   const { outbox } = useUserServices();
   const notifyListener = useEffectEvent(listener);
@@ -11,7 +11,8 @@ export function useAttachmentQueuedListener(conversationId: string, listener: ()
     () =>
       outbox.store.subscribe(({ entries }, previousState) => {
         const command = entries[previousState.entries.length]?.command;
-        if (command?.type === 'sendAttachment' && command.conversationId === conversationId) {
+        const isShared = command?.type === 'sendAttachment' || command?.type === 'sendDoc';
+        if (isShared && command.conversationId === conversationId) {
           notifyListener();
         }
       }),

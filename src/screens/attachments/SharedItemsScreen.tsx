@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ListStates } from '@/components/app/ListStates';
 import { MediaGrid, MediaGridSkeleton } from '@/components/attachments/shared/MediaGrid';
 import { SharedFileList } from '@/components/attachments/shared/SharedFileList';
+import { SharedDocList } from '@/components/docs/SharedDocList';
 import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -39,6 +40,13 @@ const sections: [Section, ...Section[]] = [
     emptyTitle: 'No files yet',
     skeleton: <SkeletonList rowCount={5} avatarSize={44} />,
     ItemList: SharedFileList,
+  },
+  {
+    category: 'docs',
+    label: 'Docs',
+    emptyTitle: 'No whiteboards or sheets yet',
+    skeleton: <SkeletonList rowCount={5} avatarSize={44} />,
+    ItemList: SharedDocList,
   },
 ];
 

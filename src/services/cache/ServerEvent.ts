@@ -1,6 +1,7 @@
 import type {
   ConversationState,
   ConversationSummary,
+  Doc,
   FeedItem,
   Member,
   Message,
@@ -17,6 +18,7 @@ export const socketEventTypes = [
   'task:updated',
   'feed:new',
   'feed:read',
+  'doc:updated',
   'conversation:updated',
   'conversation:removed',
   'summary:updated',
@@ -33,6 +35,7 @@ interface LoadEvents {
   'summaries:loaded': ConversationSummary[];
   'conversations:loaded': ConversationState[];
   'messages:loaded': { conversationId: string; messages: Message[] };
+  'docs:loaded': Doc[];
   'feed:loaded': FeedItem[];
   'members:loaded': { workspaceId: string; members: Member[] };
   'workspace:loaded': Workspace;

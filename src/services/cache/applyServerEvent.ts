@@ -7,6 +7,7 @@ import {
   storeConversationStates,
   storeSummaries,
 } from './updates/conversations';
+import { storeDocs } from './updates/docs';
 import { applyFeedRead, applyNewFeedItem, storeFeedItems } from './updates/feed';
 import { applyMessageChange, storeMessages } from './updates/messages';
 import { applyConversationRemoval, applyWorkspaceRemoval } from './updates/removals';
@@ -28,6 +29,10 @@ export function applyServerEvent(cache: CacheContext, { type, payload }: ServerE
       return applyMessageChange(cache, payload);
     case 'messages:loaded':
       return storeMessages(cache, payload.conversationId, payload.messages);
+    case 'doc:updated':
+      return storeDocs(cache, [payload]);
+    case 'docs:loaded':
+      return storeDocs(cache, payload);
     case 'task:updated':
       return applyTaskChange(cache, payload);
     case 'tasks:loaded':

@@ -29,6 +29,7 @@ export const queryKeys = {
 
   history: (conversationId: string) => ['history', conversationId],
   taskRequest: (taskId: string) => ['transient', taskId, 'task'],
+  docRequest: (docId: string) => ['transient', docId, 'doc'],
   conversationRequest: (conversationId: string) => ['transient', conversationId, 'conversation'],
   rangeRequest: (conversationId: string, anchorId: string) => [
     'transient',

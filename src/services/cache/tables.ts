@@ -1,6 +1,6 @@
 import { replaceEqualDeep, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import type { Conversation, FeedItem, Task } from '@/services/api/generated';
+import type { Conversation, Doc, FeedItem, Task } from '@/services/api/generated';
 
 import type { CachedSummary } from './cachedSummary';
 
@@ -9,6 +9,7 @@ export interface TableValues {
   conversations: Conversation;
   summaries: CachedSummary;
   feedItems: FeedItem;
+  docs: Doc;
 }
 
 export type TableName = keyof TableValues;

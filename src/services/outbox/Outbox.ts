@@ -10,10 +10,10 @@ import type {
 import type { ConnectionStore } from '@/services/realtime/connection';
 
 import {
+  dependsOnCommand,
   getCompensation,
-  getCreatedConversationId,
   getReplacementKey,
-  getTypedText,
+  hasUserContent,
 } from './commandRules';
 import type { Command, OutboxEntry } from './commands';
 import { deleteEntry, saveEntry } from './outboxStorage';
@@ -116,18 +116,15 @@ export class Outbox {
     this.reportRejection(this.updateEntry(clientId, { isHeld: true }));
   }
 
-  /** Removes an entry, with the commands of the conversation that it would have created. */
+  /** Removes an entry, with the commands of the conversation or doc that it would have created. */
   discardEntry(clientId: string): void {
     const entry = this.getEntries().find((candidate) => candidate.clientId === clientId);
     if (!entry) {
       return;
     }
     this.inFlight.get(clientId)?.abort();
-    const createdId = getCreatedConversationId(entry.command);
     this.removeEntries(
-      (candidate) =>
-        candidate === entry ||
-        ('conversationId' in candidate.command && candidate.command.conversationId === createdId),
+      (candidate) => candidate === entry || dependsOnCommand(candidate.command, entry.command),
     );
     const compensation = getCompensation(entry.command);
     if (compensation && entry.attemptCount > 0 && !isRefusal(entry.failure)) {
@@ -189,9 +186,9 @@ export class Outbox {
     }
   }
 
-  /** A refused entry stays only if removing it would lose typed text or a file. */
+  /** A refused entry stays only if removing it would lose the user's content. */
   private recordRefusal(entry: OutboxEntry, failure: RequestFailure): void {
-    if (getTypedText(entry.command) || entry.command.type === 'sendAttachment') {
+    if (hasUserContent(entry.command)) {
       this.reportRejection(this.updateEntry(entry.clientId, { failure }));
     } else {
       this.removeEntries(({ clientId }) => clientId === entry.clientId);

@@ -1,3 +1,6 @@
+import { getUsedRows } from '@/utils/docs/cells';
+import { formatTabSeparatedText } from '@/utils/docs/tabSeparatedText';
+
 import type { Command } from './commands';
 
 /** Returns the conversations that a command writes to or reads from. */
@@ -43,6 +46,17 @@ export function getCreatedConversationId(command: Command): string | undefined {
   }
 }
 
+export function getCommandDocId(command: Command): string | undefined {
+  return 'doc' in command ? command.doc.id : undefined;
+}
+
+/** Reports whether `command` writes to a conversation or doc that `creation` creates. */
+export function dependsOnCommand(command: Command, creation: Command): boolean {
+  return creation.type === 'sendDoc'
+    ? getCommandDocId(command) === creation.doc.id
+    : 'conversationId' in command && command.conversationId === getCreatedConversationId(creation);
+}
+
 /** A new command replaces an unsent one that has the same key. */
 export function getReplacementKey(command: Command): string | undefined {
   switch (command.type) {
@@ -71,9 +85,18 @@ export function getTypedText(command: Command): string {
     case 'createGroup':
     case 'renameGroup':
       return command.name;
+    case 'sendDoc':
+      return formatTabSeparatedText(getUsedRows(command.doc.content.cells ?? {}));
+    case 'updateDoc':
+      return formatTabSeparatedText(getUsedRows(command.update.content?.cells ?? {}));
     default:
       return '';
   }
+}
+
+/** Reports whether removing the command would lose typed text, a file or a change of a doc. */
+export function hasUserContent(command: Command): boolean {
+  return command.type === 'sendAttachment' || 'doc' in command || getTypedText(command) !== '';
 }
 
 /** Returns the command that withdraws a discarded one, in case the server received it. */
@@ -81,6 +104,7 @@ export function getCompensation(command: Command): Command | undefined {
   switch (command.type) {
     case 'sendMessage':
     case 'sendAttachment':
+    case 'sendDoc':
     case 'forwardMessage': {
       const { conversationId, messageId } = command;
       return { type: 'deleteMessage', conversationId, messageId };

@@ -1,6 +1,8 @@
 import type {
   Attachment,
   ConversationSettings,
+  DocRequest,
+  DocUpdate,
   FeedReadRequest,
   Message,
   MessageQuote,
@@ -58,6 +60,10 @@ interface CommandPayloads {
   deleteMessage: MessageTarget;
   setReaction: MessageTarget & { reaction: ReactionRequest };
   setMessageSaved: MessageTarget & { isSaved: boolean };
+
+  sendDoc: MessageTarget & { doc: DocRequest; replyTo?: MessageQuote };
+  /** The kind and title let a refused save be sent as a new doc, even after the old one is gone. */
+  updateDoc: ConversationTarget & { doc: Omit<DocRequest, 'content'>; update: DocUpdate };
 
   markFeedRead: { workspaceId: string; request: FeedReadRequest };
 }

@@ -6,6 +6,7 @@ import type {
   TaskWriteResult,
 } from '@/services/api/generated';
 import type { ServerEvent } from '@/services/cache/ServerEvent';
+import { buildFirstVersion } from '@/utils/docs/docMessages';
 
 import type { Command, CommandType } from './commands';
 
@@ -146,6 +147,23 @@ const commandSenders: CommandSenders = {
     getMessageEvents(api.setReaction({ query, path: { messageId }, body: reaction })),
   setMessageSaved: (api, query, { messageId, isSaved }) =>
     getSummaryEvents(api.setMessageSaved({ query, path: { messageId }, body: { isSaved } })),
+
+  sendDoc: async (api, query, { conversationId, messageId, doc, replyTo }) => {
+    const { data: message } = await api.sendMessage({
+      query,
+      path: { conversationId },
+      body: { id: messageId, doc, replyToMessageId: replyTo?.id },
+    });
+    // The response has no content. This first version never replaces a later one in the cache.
+    return [
+      { type: 'doc:updated', payload: buildFirstVersion({ ...doc, ...message.doc }, message) },
+      { type: 'message:state', payload: message },
+    ];
+  },
+  updateDoc: async (api, query, { doc, update }) => {
+    const { data } = await api.updateDoc({ query, path: { docId: doc.id }, body: update });
+    return [{ type: 'doc:updated', payload: data }];
+  },
 
   markFeedRead: async (api, query, { workspaceId, request }) => {
     const { data } = await api.markFeedRead({ query, path: { workspaceId }, body: request });

@@ -12,6 +12,7 @@ import {
   type MessageRange,
 } from '@/services/cache/messageHistory';
 import { queryKeys } from '@/services/cache/queryKeys';
+import { deleteRows } from '@/services/cache/tables';
 import { updateHistory } from '@/services/cache/updates/messages';
 import { purgeConversations } from '@/services/cache/updates/removals';
 
@@ -74,6 +75,12 @@ async function loadLatestMessages(
     ranges: { [latestRangeKey]: getPageRange(page) },
     syncedAt: page.syncedAt,
   }));
+  // Catch-up will not report earlier changes of these docs, so they are loaded again when shown.
+  deleteRows(
+    cache.queryClient,
+    'docs',
+    (doc) => doc.conversationId === conversationId && doc.updatedAt < page.syncedAt,
+  );
   storePage(cache, conversationId, page);
 }
 
@@ -92,6 +99,7 @@ async function loadChanges(
       signal,
     });
     applyServerEvent(cache, { type: 'conversations:loaded', payload: [changes.state] });
+    applyServerEvent(cache, { type: 'docs:loaded', payload: changes.docs });
     storePage(cache, conversationId, changes);
     updateHistory(cache, conversationId, (history) => ({ ...history, syncedAt: changes.syncedAt }));
     if (!changes.hasMore) {

@@ -28,3 +28,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The test renderer has no native view tags, and a sheet warns about a scroll view without one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// `useScrollOffset` warns for the same reason.
+jest.mock('react-native-reanimated/src/hook/useScrollOffset', () => ({
+  useScrollOffset: () => require('react-native-reanimated').useSharedValue(0),
+}));

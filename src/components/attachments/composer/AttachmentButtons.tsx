@@ -7,11 +7,13 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactElement } from 'react';
 
+import { docKinds } from '@/components/docs/docKinds';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/Sheet/MenuSheet';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
 import { usePermissionRequest } from '@/hooks/attachments/usePermissionRequest';
 import { useSendAttachments } from '@/hooks/attachments/useSendAttachments';
+import { useDocNavigation } from '@/hooks/docs/useDocNavigation';
 import { useMakeTask } from '@/hooks/messages/useMakeTask';
 import { useStackNavigation } from '@/navigation/routes';
 import type { Conversation } from '@/services/api/generated';
@@ -36,6 +38,7 @@ export function AttachmentButtons({
   const navigation = useStackNavigation();
   const { pickers } = useDevice();
   const makeTask = useMakeTask(conversation);
+  const { openNewDoc } = useDocNavigation();
   const sendAttachments = useSendAttachments(conversation.id);
   const { requestPermissions, explainerProps } = usePermissionRequest();
   const [openSheetName, setOpenSheetName] = useState<SheetName>();
@@ -72,6 +75,8 @@ export function AttachmentButtons({
       tint: 'blue',
       onPress: () => sendAttachments('file', pickers.pickFiles()),
     },
+    { ...docKinds.whiteboard, onPress: () => openNewDoc(conversation.id, 'whiteboard') },
+    { ...docKinds.sheet, onPress: () => openNewDoc(conversation.id, 'sheet') },
   ];
 
   return (

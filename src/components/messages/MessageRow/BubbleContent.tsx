@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AttachmentContent } from '@/components/attachments/bubbles/AttachmentContent';
+import { DocCard } from '@/components/docs/DocCard';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useMessagePreview } from '@/hooks/messages/useMessagePreview';
 import type { Message } from '@/services/api/generated';
 import { hasAttachment } from '@/utils/attachments/attachmentRules';
+import { hasDoc } from '@/utils/docs/docMessages';
 
 import { useStyles } from './BubbleContent.styles';
 import type { BubbleContentProps } from './BubbleContentProps';
@@ -23,6 +25,9 @@ export function BubbleContent(props: BubbleContentProps): ReactElement {
   }
   if (hasAttachment(message)) {
     return <AttachmentContent {...props} message={message} />;
+  }
+  if (hasDoc(message)) {
+    return <DocCard {...props} message={message} />;
   }
   switch (message.kind) {
     case 'text':

@@ -6,6 +6,7 @@ import { queryKeys } from '../queryKeys';
 import { refreshQueries } from '../refreshQueries';
 import { getRow, setRows } from '../tables';
 import { reloadConversation, replaceSummary } from './conversations';
+import { purgeDeletedDocs } from './docs';
 import { updateMentionItem } from './feed';
 
 /** Does nothing for a conversation that was never opened, or that was purged. */
@@ -29,6 +30,12 @@ export function storeMessages(
     ...history,
     messages: mergeMessages(history.messages, messages),
   }));
+  purgeDeletedDocs(cache, messages);
+}
+
+/** A rename does not set `editedAt`, so every change of a doc's message counts as one. */
+function hasChangedText({ editedAt, doc, createdAt, updatedAt }: Message): boolean {
+  return editedAt !== undefined || (doc !== undefined && updatedAt > createdAt);
 }
 
 function updateSummary(cache: CacheContext, message: Message): void {
@@ -40,7 +47,8 @@ function updateSummary(cache: CacheContext, message: Message): void {
     replaceSummary(cache, { ...summary, laterMessages });
     return;
   }
-  const isPreviewEdited = message.editedAt && summary?.confirmed.lastMessage?.id === message.id;
+  const isPreviewEdited =
+    hasChangedText(message) && summary?.confirmed.lastMessage?.id === message.id;
   if (!summary || message.deletedAt || isPreviewEdited) {
     reloadConversation(cache, conversationId, updatedAt);
   }
@@ -58,7 +66,7 @@ function updatePin({ queryClient }: CacheContext, message: Message): void {
 export function applyMessageChange(cache: CacheContext, message: Message): void {
   storeMessages(cache, message.conversationId, [message]);
   updateSummary(cache, message);
-  if (message.editedAt || message.deletedAt) {
+  if (hasChangedText(message) || message.deletedAt) {
     updatePin(cache, message);
     updateMentionItem(cache, message);
     void refreshQueries(cache.queryClient, queryKeys.messageResults);

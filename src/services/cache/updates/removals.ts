@@ -7,13 +7,14 @@ import { refreshQueries } from '../refreshQueries';
 import { deleteRows, getTable, getValues } from '../tables';
 import { updateHistory } from './messages';
 
-/** Erases conversations that the user may no longer open, with their tasks and feed items. */
+/** Erases conversations that the user may no longer open, with their tasks, docs and feed items. */
 export function purgeConversations(cache: CacheContext, conversationIds: string[]): void {
   const { queryClient } = cache;
   const purgedIds = new Set(conversationIds);
   deleteRows(queryClient, 'conversations', ({ id }) => purgedIds.has(id));
   deleteRows(queryClient, 'summaries', ({ id }) => purgedIds.has(id));
   deleteRows(queryClient, 'tasks', ({ conversationId }) => purgedIds.has(conversationId));
+  deleteRows(queryClient, 'docs', ({ conversationId }) => purgedIds.has(conversationId));
   deleteRows(queryClient, 'feedItems', ({ conversationId }) => purgedIds.has(conversationId));
   for (const conversationId of purgedIds) {
     updateHistory(cache, conversationId, () => emptyHistory);

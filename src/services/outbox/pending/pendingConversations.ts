@@ -155,6 +155,7 @@ function applyToSummary(summary: DisplayedSummary, command: Command): DisplayedS
       return { ...summary, ...command.settings };
     case 'sendMessage':
     case 'sendAttachment':
+    case 'sendDoc':
     case 'forwardMessage':
       return { ...summary, isArchived: summary.isArchived && summary.isMuted };
     case 'markConversationRead':

@@ -33,6 +33,11 @@ function createMessages(entry: OutboxEntry, senderId: string): DisplayedMessage[
       const { messageId, conversationId, kind, attachment, replyTo } = command;
       return [{ ...base, id: messageId, conversationId, kind, attachment, replyTo }];
     }
+    case 'sendDoc': {
+      const { messageId, conversationId, replyTo } = command;
+      const { id, kind, title } = command.doc;
+      return [{ ...base, id: messageId, conversationId, kind, doc: { id, title }, replyTo }];
+    }
     case 'forwardMessage': {
       const { messageId, conversationId, source } = command;
       return [
