@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },
+    { name: 'benchmark', testDir: 'test/benchmark', workers: 1, timeout: 300_000 },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',
