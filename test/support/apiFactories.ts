@@ -53,7 +53,7 @@ export async function createTestUser({
   };
 }
 
-export async function getLatestEmailText(email: string, apiUrl = process.env.TEST_API_URL!) {
+async function getLatestEmailText(email: string, apiUrl = process.env.TEST_API_URL!) {
   const { data } = await axios.get<{ text: string }[]>(`${apiUrl}/dev/emails`, {
     params: { to: email },
   });

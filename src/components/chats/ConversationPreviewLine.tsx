@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { sendStateIconProps } from '@/components/messages/SendStateIcon';
+import { sendStateIconProps } from '@/components/messages/sendStateIconProps';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ConversationPreview } from '@/hooks/chats/useConversationPreview';

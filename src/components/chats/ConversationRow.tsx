@@ -3,7 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { View, type PressableProps } from 'react-native';
 
-import { sendStateIconProps } from '@/components/messages/SendStateIcon';
+import { sendStateIconProps } from '@/components/messages/sendStateIconProps';
 import { Badge } from '@/components/ui/Badge';
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Icon } from '@/components/ui/Icon';

@@ -2,7 +2,7 @@ import type { ConversationSummary, Message } from '@/services/api/generated';
 import { isNotice } from '@/utils/messages/messageRules';
 
 /** Reports whether a message adds to the unread count of `userId` until it is read. */
-export function countsAsUnread(message: Message, userId: string): boolean {
+function countsAsUnread(message: Message, userId: string): boolean {
   return message.senderId !== userId && !message.deletedAt && !isNotice(message);
 }
 

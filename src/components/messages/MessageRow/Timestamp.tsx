@@ -16,7 +16,7 @@ import type { Message } from '@/services/api/generated';
 import type { SendState } from '@/utils/messages/sendState';
 import { formatTime } from '@/utils/time/formatTime';
 
-import { sendStateIconProps } from '../SendStateIcon';
+import { sendStateIconProps } from '../sendStateIconProps';
 import { sendStateWidth, useStyles } from './Timestamp.styles';
 
 /** An upper bound for the mean width of the label's characters in Inter. */

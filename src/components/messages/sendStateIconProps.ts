@@ -2,11 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps } from 'react';
 
-import { Icon } from '@/components/ui/Icon';
-import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
-import { getSendState, type SendState } from '@/utils/messages/sendState';
+import type { Icon } from '@/components/ui/Icon';
+import type { SendState } from '@/utils/messages/sendState';
 
 export const sendStateIconProps: Record<SendState, ComponentProps<typeof Icon>> = {
   sending: { label: 'Sending', icon: Clock, color: 'textSecondary', size: 12 },
@@ -14,13 +13,3 @@ export const sendStateIconProps: Record<SendState, ComponentProps<typeof Icon>> 
   sent: { label: 'Sent', icon: Check, color: 'textSecondary', size: 'xs' },
   read: { label: 'Read', icon: CheckCheck, color: 'info', size: 'sm' },
 };
-
-interface SendStateIconProps {
-  /** One of the user's own messages. */
-  message: DisplayedMessage;
-  readByAllAt?: string;
-}
-
-export function SendStateIcon({ message, readByAllAt }: SendStateIconProps): ReactElement {
-  return <Icon {...sendStateIconProps[getSendState(message, readByAllAt)]} />;
-}
