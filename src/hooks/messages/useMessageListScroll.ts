@@ -62,11 +62,10 @@ export function useMessageListScroll(
     setScrollZone((zone) => (reachesEnd ? getNextScrollZone(zone, metrics) : 'far'));
   }
 
-  const jumpCountRef = useScrollRequest(listRef, {
+  const { jumpCountRef, cancelRepetition } = useScrollRequest(listRef, {
     scrollRequest,
     requestedIndex,
     isReady,
-    offsetRef: previousOffsetRef,
     onJumpEnd: () => updateScrollZone(true),
   });
 
@@ -96,6 +95,7 @@ export function useMessageListScroll(
         updateScrollZone(isLeavingEndRef.current);
         previousOffsetRef.current = contentOffset.y;
       },
+      onScrollBeginDrag: cancelRepetition,
       onLayout: () => handleResize({ canFollow: true, animated: false }),
       onContentSizeChange: (widthDp, heightDp) => {
         const previous = previousContentRef.current;

@@ -6,31 +6,38 @@ import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages
 
 import type { ScrollRequest } from './useMessageNavigation';
 
+/** The distance from either end at which the next page loads, in viewport heights. */
+export const pagingThreshold = 1;
+
 interface ScrollRequestOptions {
   scrollRequest: ScrollRequest;
   /** The index of the requested message in the list's data. */
   requestedIndex: number | undefined;
   isReady: boolean;
-  /** The content offset of the last scroll event. */
-  offsetRef: RefObject<number>;
   onJumpEnd: () => void;
 }
 
+interface JumpState {
+  /** The number of running jumps. */
+  jumpCountRef: RefObject<number>;
+  /** Keeps the last jump from being repeated. */
+  cancelRepetition: () => void;
+}
+
 /**
- * Scrolls the list for each request, and returns a ref to the number of running jumps.
+ * Scrolls the list for each request.
  *
- * A jump near the start of the list also loads the older page, and is repeated when that arrives
- * in two cases: FlashList does not hold the position while it jumps, and a message with too few
- * rows above it could not be centered.
+ * A jump near the start of the list also loads the older page, and is repeated when that arrives:
+ * FlashList does not hold the position while it jumps, and centering needs rows above the message.
  */
 export function useScrollRequest(
   listRef: RefObject<FlashListRef<DisplayedMessage> | null>,
-  { scrollRequest, requestedIndex, isReady, offsetRef, onJumpEnd }: ScrollRequestOptions,
-): RefObject<number> {
+  { scrollRequest, requestedIndex, isReady, onJumpEnd }: ScrollRequestOptions,
+): JumpState {
   const isMotionReduced = useReducedMotion();
   const appliedRequestRef = useRef<ScrollRequest>(undefined);
   const jumpCountRef = useRef(0);
-  const isClampedRef = useRef(false);
+  const isNearStartRef = useRef(false);
 
   async function jumpToIndex(
     index: number,
@@ -44,8 +51,8 @@ export function useScrollRequest(
     jumpCountRef.current += 1;
     await list.scrollToIndex({ index, viewPosition, animated });
     jumpCountRef.current -= 1;
-    const { y = 0, height = 0 } = list.getLayout(index) ?? {};
-    isClampedRef.current = y < (list.getWindowSize().height - height) * viewPosition;
+    const { y = 0 } = list.getLayout(index) ?? {};
+    isNearStartRef.current = y < list.getWindowSize().height * (pagingThreshold + viewPosition);
     onJumpEnd();
   }
 
@@ -61,13 +68,17 @@ export function useScrollRequest(
 
   useEffect(() => {
     const isNewRequest = scrollRequest !== appliedRequestRef.current;
-    const isStillClamped = isClampedRef.current && offsetRef.current <= 0;
-    if (isReady && (isNewRequest || jumpCountRef.current > 0 || isStillClamped)) {
+    if (isReady && (isNewRequest || jumpCountRef.current > 0 || isNearStartRef.current)) {
       // By the next frame, the scroll view has the size of the rows that were just added.
       const frame = requestAnimationFrame(() => applyScrollRequest());
       return () => cancelAnimationFrame(frame);
     }
-  }, [isReady, scrollRequest, requestedIndex, offsetRef]);
+  }, [isReady, scrollRequest, requestedIndex]);
 
-  return jumpCountRef;
+  return {
+    jumpCountRef,
+    cancelRepetition: () => {
+      isNearStartRef.current = false;
+    },
+  };
 }

@@ -8,6 +8,7 @@ import { useIncomingAnnouncement } from '@/hooks/messages/useIncomingAnnouncemen
 import { useMarkRead } from '@/hooks/messages/useMarkRead';
 import { useMessageListScroll } from '@/hooks/messages/useMessageListScroll';
 import type { MessageNavigation } from '@/hooks/messages/useMessageNavigation';
+import { pagingThreshold } from '@/hooks/messages/useScrollRequest';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
 import type { Conversation } from '@/services/api/generated';
@@ -24,8 +25,6 @@ import { PagingIndicator } from './PagingIndicator';
 
 /** A message counts as displayed once about a line of it has stayed in view for a moment. */
 const viewabilityConfig = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 200 };
-/** In viewport heights from either end. */
-const pagingThreshold = 1;
 const drawDistanceDp = 500;
 
 interface MessageListProps {
