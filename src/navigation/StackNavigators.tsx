@@ -21,6 +21,7 @@ import { WatchedTasksScreen } from '@/screens/tasks/WatchedTasksScreen';
 import { WorkspacePickerScreen } from '@/screens/workspaces/WorkspacePickerScreen';
 import { WorkspaceSettingsScreen } from '@/screens/workspaces/WorkspaceSettingsScreen';
 
+import { preventRouteReordering } from './preventRouteReordering';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -39,7 +40,7 @@ export function PickerNavigator(): ReactElement {
 
 export function WorkspaceNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} UNSTABLE_router={preventRouteReordering}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Ratings" component={RatingsScreen} />
 
