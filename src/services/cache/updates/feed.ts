@@ -33,18 +33,24 @@ export function applyFeedRead(cache: CacheContext, event: FeedReadEvent): void {
   subtractUnreadItems(cache, event.workspaceId, newlyReadItems);
 }
 
-/** Keeps the text on a mention's card in step with an edited or deleted message. */
+/** Updates the text of a mention's item, or removes the item with the mention or its message. */
 export function updateMentionItem(cache: CacheContext, message: Message): void {
-  const feedItem = getValues(getTable(cache.queryClient, 'feedItems')).find(
-    ({ type, messageId }) => type === 'mentioned' && messageId === message.id,
-  );
+  const { queryClient, userId } = cache;
+
+  function isMentionItem({ type, messageId }: FeedItem): boolean {
+    return type === 'mentioned' && messageId === message.id;
+  }
+
+  const feedItem = getValues(getTable(queryClient, 'feedItems')).find(isMentionItem);
   if (!feedItem) {
     return;
   }
-  if (message.deletedAt) {
-    deleteRows(cache.queryClient, 'feedItems', ({ id }) => id === feedItem.id);
+  if (message.deletedAt || !message.mentions.includes(userId)) {
+    deleteRows(queryClient, 'feedItems', isMentionItem);
     subtractUnreadItems(cache, feedItem.workspaceId, [feedItem]);
   } else {
-    storeFeedItems(cache, [{ ...feedItem, messageBody: message.body }]);
+    updateRows(queryClient, 'feedItems', (item) =>
+      isMentionItem(item) ? { ...item, messageBody: message.body } : item,
+    );
   }
 }
