@@ -39,6 +39,7 @@ function createProject(platform) {
 const serverLifecycle = {
   globalSetup: '<rootDir>/test/support/jest/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/jest/globalTeardown.ts',
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpServerTests.js'],
 };
 
 /** @type {import('jest').Config} */
