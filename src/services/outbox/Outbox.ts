@@ -35,7 +35,7 @@ interface OutboxDependencies {
   sendEntry: (entry: OutboxEntry, attempt: Attempt) => Promise<void>;
 }
 
-type RefusalListener = (failure: RequestFailure) => void;
+type RefusalListener = (failure: RequestFailure, command: Command) => void;
 
 /** One user's writes that the server has not confirmed, and the loop that sends them. */
 export class Outbox {
@@ -194,7 +194,7 @@ export class Outbox {
       this.removeEntries(({ clientId }) => clientId === entry.clientId);
     }
     if (!entry.isCompensation) {
-      this.refusalListeners.forEach((listener) => listener(failure));
+      this.refusalListeners.forEach((listener) => listener(failure, entry.command));
     }
   }
 
