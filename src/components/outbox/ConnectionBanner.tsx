@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { getHitSlop } from '@/design/sizes';
 import { useUnsentEntries } from '@/hooks/outbox/useUnsentEntries';
 import { useIsOffline } from '@/hooks/session/useIsOffline';
+import { isRefusal } from '@/services/api/requestFailure';
 import type { OutboxEntry } from '@/services/outbox/commands';
 import { formatCount } from '@/utils/text/formatCount';
 
@@ -72,7 +73,8 @@ export function ConnectionBanner({ style }: Pick<BannerProps, 'style'>): ReactEl
   const isOffline = useIsOffline();
   const entries = useUnsentEntries();
   if (isOffline) {
-    return <OfflineBanner entries={entries.filter((entry) => !entry.failure)} style={style} />;
+    const sendableEntries = entries.filter((entry) => !isRefusal(entry.failure));
+    return <OfflineBanner entries={sendableEntries} style={style} />;
   }
   const failedEntries = entries.filter((entry) => entry.failure);
   return failedEntries.length > 0 ? <FailureBanner entries={failedEntries} style={style} /> : null;

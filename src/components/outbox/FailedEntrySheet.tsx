@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isOutdatedSave, RefusedSaveButtons } from '@/components/docs/RefusedSaveButtons';
 import { Button } from '@/components/ui/Button';
+import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useUnsentEntries } from '@/hooks/outbox/useUnsentEntries';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import { useTask } from '@/hooks/tasks/useTask';
 import { useTaskComposer } from '@/hooks/tasks/useTaskComposer';
@@ -13,9 +15,10 @@ import { useMembers } from '@/hooks/workspaces/useMembers';
 import { useWorkspaceId } from '@/hooks/workspaces/useWorkspaceId';
 import { failureMessages } from '@/services/api/errorMessages';
 import { isRefusal } from '@/services/api/requestFailure';
-import { getTypedText } from '@/services/outbox/commandRules';
+import { dependsOnCommand, getTypedText } from '@/services/outbox/commandRules';
 import type { OutboxEntry } from '@/services/outbox/commands';
 import { convertBodyToPlainText } from '@/utils/mentions/messageBody';
+import { formatCount } from '@/utils/text/formatCount';
 
 import { commandLabels } from './commandLabels';
 import { useStyles } from './FailedEntrySheet.styles';
@@ -33,10 +36,44 @@ function ResendButton({ entry }: { entry: OutboxEntry }): ReactElement {
   return <Button variant="tonal" size="small" {...action} />;
 }
 
-function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
-  const { clientId, command, failure } = entry;
-  const styles = useStyles();
+/** Asks first if `entry` creates a chat or doc with queued commands, which this sheet does not list. */
+function DeleteButton({ entry }: { entry: OutboxEntry }): ReactElement {
   const { outbox } = useUserServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const dependentCount = useUnsentEntries().filter(
+    ({ clientId, command }) =>
+      clientId !== entry.clientId && dependsOnCommand(command, entry.command),
+  ).length;
+
+  function discardEntry(): void {
+    outbox.discardEntry(entry.clientId);
+  }
+
+  return (
+    <>
+      <Button
+        label="Delete"
+        variant="secondary"
+        size="small"
+        onPress={dependentCount > 0 ? () => setIsConfirming(true) : discardEntry}
+      />
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Delete everything in it?"
+        description={`${formatCount(dependentCount, 'unsent item')} will be lost with it.`}
+        confirmLabel="Delete all"
+        cancelLabel="Keep"
+        isDestructive
+        onConfirm={discardEntry}
+      />
+    </>
+  );
+}
+
+function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
+  const { command, failure } = entry;
+  const styles = useStyles();
   const copyText = useCopyText();
   const { getDisplayName } = useMembers();
   const typedText = convertBodyToPlainText(getTypedText(command), getDisplayName);
@@ -68,12 +105,7 @@ function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
             onPress={() => copyText(typedText)}
           />
         )}
-        <Button
-          label="Delete"
-          variant="secondary"
-          size="small"
-          onPress={() => outbox.discardEntry(clientId)}
-        />
+        <DeleteButton entry={entry} />
       </View>
     </View>
   );
