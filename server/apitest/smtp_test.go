@@ -99,3 +99,18 @@ func TestMailerDoesNotFallBackToPlaintext(t *testing.T) {
 
 	assert.Empty(t, inbox)
 }
+
+func TestInvitationRetriedAfterAMailFailureIsEmailedOnce(t *testing.T) {
+	t.Parallel()
+	server := startTestServer(t)
+	failingServer := server.startSibling(func(options *app.Options) { options.Mailer = failingMailer{} })
+	ana := server.createAdmin("Ana", "Ops")
+	path, body := addClientID(ana.formatWorkspacePath("/invitations")), object{"emails": []string{"ben@example.com"}}
+	ana.connectTo(failingServer).post(path, body).requireRefusal(http.StatusInternalServerError, "internal")
+
+	for range 2 {
+		ana.post(path, body).requireSuccess()
+	}
+
+	assert.Len(t, server.mailer.ListEmails("ben@example.com"), 1)
+}

@@ -21,3 +21,8 @@ func (s *Store) UpdateCommand(command model.ProcessedCommand) error {
 func (s *Store) GetCommand(userID, clientID uuid.UUID) (model.ProcessedCommand, error) {
 	return takeRow[model.ProcessedCommand](s.db.Where("user_id = ? AND client_id = ?", userID, clientID))
 }
+
+// DeleteCommand deletes a recorded command, so that its clientId is new again.
+func (s *Store) DeleteCommand(userID, clientID uuid.UUID) error {
+	return s.db.Where("user_id = ? AND client_id = ?", userID, clientID).Delete(&model.ProcessedCommand{}).Error
+}
