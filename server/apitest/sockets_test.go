@@ -103,3 +103,18 @@ func TestClientThatStopsReadingIsDisconnected(t *testing.T) {
 	require.NoError(t, err, "the stream must end before the read deadline")
 	assert.NoError(t, connection.Close())
 }
+
+func TestEventSentImmediatelyAfterTheHandshakeIsAcknowledged(t *testing.T) {
+	t.Parallel()
+	ana := startTestServer(t).createUser("Ana")
+
+	for range 200 {
+		connection := ana.openRawSocket()
+		require.NoError(t, connection.WriteMessage(websocket.TextMessage, []byte(`421["conversation:join",{"conversationId":"`+ana.id.String()+`"}]`)))
+
+		_, reply, err := connection.ReadMessage()
+
+		require.NoError(t, err)
+		require.Equal(t, "431[]", string(reply))
+	}
+}

@@ -56,7 +56,7 @@ func (h *Hub) NewHandler(services *service.Services) (http.Handler, error) {
 			client.Conn().Close(true)
 		}
 	})
-	return h.server.ServeHandler(nil), err
+	return h.server.ServeHandler(nil), errors.Join(err, h.deferEarlyPackets())
 }
 
 func authenticateSocket(services *service.Services, client *socket.Socket) (model.Session, error) {
