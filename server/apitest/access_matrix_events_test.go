@@ -86,7 +86,7 @@ func TestAccessMatrixOfServerEvents(t *testing.T) {
 	fixture := createAccessFixtureBeforeRemoval(t)
 	rows := fixture.buildEventRows()
 	require.Subset(t, mapList(rows, func(row eventRow) string { return row.name }), listEventNames("ServerEvents"), "every event needs a row")
-	assigneeSocket, sockets := fixture.connectSubscriber(fixture.assignee), map[callerRole]*testSocket{}
+	assigneeSocket, sockets := fixture.connectSubscriber(fixture.assignee), make(map[callerRole]*testSocket)
 	for role, caller := range fixture.callers {
 		if role != signedOut {
 			sockets[role] = fixture.connectSubscriber(caller)
@@ -101,7 +101,7 @@ func TestAccessMatrixOfServerEvents(t *testing.T) {
 		row.trigger()
 
 		assert.Contains(t, assigneeSocket.takeEventNames(), row.name)
-		namesByRole := map[callerRole][]string{}
+		namesByRole := make(map[callerRole][]string)
 		for role, socket := range sockets {
 			namesByRole[role] = socket.takeEventNames()
 			assert.Equal(t, slices.Contains(row.expectedRecipients, role), slices.Contains(namesByRole[role], row.name), "%s to %s", row.name, role)

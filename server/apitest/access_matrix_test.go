@@ -149,7 +149,7 @@ func (f *accessFixture) buildAccountRows(caller *testUser) []accessRow {
 func TestAccessMatrixOfOperations(t *testing.T) {
 	t.Parallel()
 	fixture := createAccessFixture(t)
-	rowsByRole := map[callerRole][]accessRow{}
+	rowsByRole := make(map[callerRole][]accessRow)
 	for role, caller := range fixture.callers {
 		rowsByRole[role] = fixture.buildAccessRows(caller)
 	}
