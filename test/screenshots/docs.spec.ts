@@ -35,6 +35,8 @@ test('a whiteboard', async ({ openApp }) => {
 });
 
 test('a sheet', async ({ openApp }) => {
+  // The accessibility check inspects every rendered cell in each capture.
+  test.slow();
   const page = await openApp({ user: 'lena' });
   await page.getByText('Send the Q1 forecast').first().click();
   await expect(getMessage(page, 'Edited by Marcus')).toBeVisible();
@@ -43,6 +45,8 @@ test('a sheet', async ({ openApp }) => {
   await tapButtons(page, 'Open sheet Q1 forecast');
   await selectCell(page, 'C3');
   await capture(page, 'docs-sheet');
+  await page.keyboard.type('.5');
+  await expect(page.getByLabel('C3, 410.5')).toBeVisible();
   await tapButtons(page, 'More options');
   await capture(page, 'docs-sheet-menu');
   await tapButtons(page, 'Rename');

@@ -7,6 +7,7 @@ import { formatCellName, getCellKey, type CellPosition } from '@/utils/docs/cell
 import { countSeparators, normalizeLineBreaks } from '@/utils/docs/tabSeparatedText';
 import { countCodePoints } from '@/utils/text/codePoints';
 import { LIMITS } from '@/utils/text/limits';
+import type { TextRange } from '@/utils/text/TextRange';
 
 import { usePasteCells } from './usePasteCells';
 
@@ -16,6 +17,9 @@ interface CellInput {
   cellName: string;
   text: string;
   error: string | undefined;
+  /** The end of a newly selected cell's text, until `releaseCaret` leaves the caret to the user. */
+  caret: TextRange | undefined;
+  releaseCaret: () => void;
   changeText: (newText: string) => void;
   selectNextRow: () => void;
 }
@@ -27,6 +31,7 @@ export function useCellInput(store: SheetStore): CellInput {
   const selection = useStore(store, (state) => state.selection);
   const text = useStore(store, selectSelectedText);
   const [overfullCell, setOverfullCell] = useState<CellPosition>();
+  const [releasedCell, setReleasedCell] = useState<CellPosition>();
 
   function selectNextRow(): void {
     const rowIndex = Math.min(selection.rowIndex + 1, LIMITS.maxSheetRowCount - 1);
@@ -46,6 +51,7 @@ export function useCellInput(store: SheetStore): CellInput {
   // it adds only one line break, which is how some keyboards report the return key.
   function changeText(newText: string): void {
     setOverfullCell(undefined);
+    setReleasedCell(selection);
     if (countSeparators(newText) > countSeparators(text)) {
       if (
         newText.length === text.length + 1 &&
@@ -66,6 +72,8 @@ export function useCellInput(store: SheetStore): CellInput {
     cellName: formatCellName(selection),
     text,
     error: overfullCell === selection ? lengthError : undefined,
+    caret: releasedCell === selection ? undefined : { start: text.length, end: text.length },
+    releaseCaret: () => setReleasedCell(selection),
     changeText,
     selectNextRow,
   };

@@ -22,7 +22,8 @@ interface CellEditBarProps {
 
 export function CellEditBar({ store, inputRef, isReadOnly }: CellEditBarProps): ReactElement {
   const styles = useStyles();
-  const { cellName, text, error, changeText, selectNextRow } = useCellInput(store);
+  const { cellName, text, error, caret, releaseCaret, changeText, selectNextRow } =
+    useCellInput(store);
   useSnackbarOffset(editBarHeight);
   return (
     <View style={styles.bar}>
@@ -48,6 +49,8 @@ export function CellEditBar({ store, inputRef, isReadOnly }: CellEditBarProps): 
             autoCorrect={false}
             submitBehavior="submit"
             value={text}
+            selection={caret}
+            onSelectionChange={releaseCaret}
             onChangeText={changeText}
             onSubmitEditing={selectNextRow}
             paddingVertical={10}
