@@ -1,7 +1,9 @@
 import { File } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 
 import { fileSystem } from './fileSystem';
 
+jest.mock('expo-file-system/legacy', () => ({ copyAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
     exists = true;
@@ -34,6 +36,17 @@ it('never moves or deletes the original behind a content URI', async () => {
   expect(File.prototype.copy).toHaveBeenCalledTimes(1);
   expect(File.prototype.move).not.toHaveBeenCalled();
   expect(File.prototype.delete).not.toHaveBeenCalled();
+});
+
+it.each([
+  [0, [[{ from: 'content://drive/1', to: 'file:///documents/id/a.pdf' }]]],
+  [1, []],
+])('streams a content URI only if its copy is empty: size=%i', async (size, expectedCalls) => {
+  File.prototype.copy.mockImplementationOnce((destination) => Object.assign(destination, { size }));
+
+  await fileSystem.importFile('content://drive/1', ['documents', 'id'], 'a.pdf');
+
+  expect(copyAsync.mock.calls).toEqual(expectedCalls);
 });
 
 it('reads exactly the bytes at an offset and closes the handle', () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 
 import type { DirectoryPath, FileSystem } from './MediaServices';
 
@@ -10,6 +11,15 @@ function getDirectory([area, ...segments]: DirectoryPath): Directory {
 /** Android's document picker returns the user's original, which a move would delete. */
 function isForeignFile(uri: string): boolean {
   return uri.startsWith('content://');
+}
+
+async function copyForeignFile(uri: string, destination: File): Promise<void> {
+  await new File(uri).copy(destination);
+  // A provider can serve its file through a pipe, whose size is 0, and `copy` then succeeds without
+  // reading anything. The legacy function reads to the end, but blocks the shared module queue.
+  if (destination.size === 0) {
+    await copyAsync({ from: uri, to: destination.uri });
+  }
 }
 
 function deleteIfPresent(entry: File | Directory): void {
@@ -31,8 +41,11 @@ export const fileSystem: FileSystem = {
     directory.create({ intermediates: true, idempotent: true });
     // The library leaves characters such as "[" unescaped, and Android then rejects the URI.
     const destination = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
-    const source = new File(uri);
-    await (isForeignFile(uri) ? source.copy(destination) : source.move(destination));
+    if (isForeignFile(uri)) {
+      await copyForeignFile(uri, destination);
+    } else {
+      await new File(uri).move(destination);
+    }
     return destination.size;
   },
 
