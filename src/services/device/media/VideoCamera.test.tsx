@@ -2,9 +2,12 @@ import { render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { createRef } from 'react';
 
+import { describeVideo } from './describeVideo';
 import { VideoCamera } from './VideoCamera';
 
-jest.mock('./describeVideo', () => ({ describeVideo: async (uri) => ({ uri }) }));
+jest.mock('./describeVideo', () => ({
+  describeVideo: jest.fn(async (uri) => ({ uri, durationSec: 5 })),
+}));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-camera', () => {
   class MockCameraView extends jest.requireActual('react').Component {
@@ -20,7 +23,7 @@ it('records H.264 within the duration and size limits', async () => {
   const ref = createRef();
   render(<VideoCamera ref={ref} facing="front" />);
 
-  expect(await ref.current.recordVideo()).toEqual({ uri: 'file:///a.mov' });
+  expect(await ref.current.recordVideo()).toEqual({ uri: 'file:///a.mov', durationSec: 5 });
 
   expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
     mode: 'video',
@@ -31,4 +34,12 @@ it('records H.264 within the duration and size limits', async () => {
     maxDuration: 120,
     maxFileSize: 99_614_720,
   });
+});
+
+it('reports the duration limit for a recording that stopped just past it', async () => {
+  describeVideo.mockResolvedValueOnce({ durationSec: 121 });
+  const ref = createRef();
+  render(<VideoCamera ref={ref} facing="front" />);
+
+  expect(await ref.current.recordVideo()).toEqual({ durationSec: 120 });
 });

@@ -29,7 +29,9 @@ export function VideoCamera({ ref, facing, onReady, onError }: VideoCameraProps)
       if (!recording) {
         throw new Error('the camera returned no recording');
       }
-      return describeVideo(recording.uri);
+      const { durationSec = 0, ...video } = await describeVideo(recording.uri);
+      // A recorder can stop just past `maxDuration`. The server tolerates that, and so must the app.
+      return { ...video, durationSec: Math.min(durationSec, LIMITS.maxVideoDurationSec) };
     },
     stopRecording: () => cameraRef.current?.stopRecording(),
   }));

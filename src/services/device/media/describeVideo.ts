@@ -17,14 +17,23 @@ function waitUntilReady(player: VideoPlayer): Promise<void> {
   });
 }
 
+async function savePoster(player: VideoPlayer): Promise<LocalFile | undefined> {
+  try {
+    const [thumbnail] = await player.generateThumbnailsAsync([0]);
+    return thumbnail && (await saveJpeg(thumbnail, maxPosterSide, 'Poster.jpg'));
+  } catch {
+    // A video can be sent without a poster, and a rejection would lose a new recording.
+    return undefined;
+  }
+}
+
 /** Reads a local video's duration and saves its first frame as a poster. */
 export async function describeVideo(uri: string): Promise<LocalFile> {
   const player = createVideoPlayer(null);
   try {
     // On iOS, `replaceAsync` resolves before the player has the asset that thumbnails need.
     await Promise.all([waitUntilReady(player), player.replaceAsync(uri)]);
-    const [thumbnail] = await player.generateThumbnailsAsync([0]);
-    const poster = thumbnail && (await saveJpeg(thumbnail, maxPosterSide, 'Poster.jpg'));
+    const poster = await savePoster(player);
     const format = /\.mov$/i.test(uri)
       ? { fileName: 'Video.mov', mime: 'video/quicktime' }
       : { fileName: 'Video.mp4', mime: 'video/mp4' };

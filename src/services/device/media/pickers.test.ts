@@ -102,6 +102,14 @@ it('gives a video its duration, its poster and the size of that poster', async (
   ]);
 });
 
+it('keeps a video whose first frame cannot be decoded', async () => {
+  mockVideo('readyToPlay').generateThumbnailsAsync = () => Promise.reject(new Error('no frame'));
+
+  expect(await pickers.pickVideos()).toMatchObject([
+    { uri: 'file:///a.MOV', durationSec: 5, poster: undefined },
+  ]);
+});
+
 it('rejects an unreadable video and releases its player', async () => {
   const player = mockVideo('error');
 
