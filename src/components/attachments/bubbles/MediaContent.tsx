@@ -56,7 +56,6 @@ export function MediaContent(props: AttachmentContentProps): ReactElement {
         )}
         {isVideo && !onCancelUpload && (
           <DownloadSwitch message={message}>
-            {' '}
             <View style={styles.playBadge}>
               <Icon icon={Play} size="lg" color="onMedia" fill="onMedia" />
             </View>
