@@ -62,6 +62,20 @@ it('saves what drawing, erasing, undo and redo leave', async () => {
   ]);
 });
 
+it('keeps two strokes that end before the next render', async () => {
+  await renderWhiteboard([]);
+  const { onBegin, onFinalize } = getByGestureTestId('drawing').handlers;
+
+  await act(async () => {
+    for (const y of [10, 20]) {
+      onBegin({ x: 10, y });
+      onFinalize({ state: State.END });
+    }
+  });
+
+  expect(screen.getByLabelText('Whiteboard with 2 strokes')).toBeOnTheScreen();
+});
+
 it('follows a newer version while it has no changes', async () => {
   const { receiveContent } = await renderWhiteboard([]);
 
