@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VideoPlaybackProps } from './MediaServices';
@@ -12,5 +13,14 @@ export function VideoPlayback({ uri, onError }: VideoPlaybackProps): ReactElemen
       onError();
     }
   });
+
+  // A banner or a link can open a screen on top, under which the sound would continue.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) {
+      player.pause();
+    }
+  }, [isFocused, player]);
+
   return <VideoView player={player} nativeControls style={StyleSheet.absoluteFill} />;
 }
