@@ -1,5 +1,4 @@
 import { joiResolver } from '@hookform/resolvers/joi';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useCreateGroup } from '@/hooks/chats/useCreateGroup';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 import type { ScreenProps } from '@/navigation/routes';
 import { groupSchema, type GroupFields } from '@/utils/chats/groupRules';
@@ -26,7 +26,6 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): R
   const createGroup = useCreateGroup();
   const { activeMembers, isLoading } = useMembers();
   const [conversationId, setConversationId] = useState<string>();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const { control, handleSubmit, formState } = useForm<GroupFields>({
     resolver: joiResolver(groupSchema),
     defaultValues: { name: '', userIds: [] },
@@ -38,9 +37,9 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): R
   const hasEnoughMembers = isLoading || activeMembers.length >= LIMITS.minGroupSize;
   const selectedCount = userIdsField.value.length;
 
-  usePreventRemove(isDirty && !isCreated, ({ data }) => setBlockedAction(data.action));
+  const { isLeavePending, cancelLeave, leaveScreen } = useLeaveGuard(isDirty && !isCreated);
 
-  // Navigation waits for the render in which `usePreventRemove` is off.
+  // Navigation waits for the render in which the guard is off.
   useEffect(() => {
     if (conversationId) {
       navigation.popToTop();
@@ -94,16 +93,16 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): R
       ) : (
         <TooFewMembersState title="A group needs three people" />
       )}
-      {blockedAction && (
+      {isLeavePending && (
         <ConfirmationSheet
           isOpen
-          onClose={() => setBlockedAction(undefined)}
+          onClose={cancelLeave}
           title="Discard this group?"
           description="The name and the people that you chose won’t be kept."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onConfirm={leaveScreen}
         />
       )}
     </KeyboardAvoidingScreen>
