@@ -39,10 +39,10 @@ linters:
         store:
           files: ['**/internal/store/**', '!$test']
           list-mode: lax
-          allow: [baton/server/internal/model, baton/server/migrations]
+          allow: [baton/server/internal/batch, baton/server/internal/model, baton/server/migrations]
           deny:
             - pkg: baton/server
-              desc: store imports only model and migrations
+              desc: store imports only batch, model and migrations
         service:
           files: ['**/internal/service/**', '!$test']
           list-mode: lax

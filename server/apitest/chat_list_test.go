@@ -80,10 +80,10 @@ func TestChatListTakesTheSameQueriesFor5ChatsAsFor500(t *testing.T) {
 		}
 	}
 	createGroups(5)
-	expected := team.countQueries(func() { require.Len(t, team.ben.listChatIDs("limit=100"), 5) })
+	expected := team.countRoundTrips(func() { require.Len(t, team.ben.listChatIDs("limit=100"), 5) })
 	createGroups(495)
 
-	actual := team.countQueries(func() { require.Len(t, team.ben.listChatIDs("limit=100"), 100) })
+	actual := team.countRoundTrips(func() { require.Len(t, team.ben.listChatIDs("limit=100"), 100) })
 
 	assert.Equal(t, expected, actual)
 }

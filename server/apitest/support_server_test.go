@@ -86,7 +86,7 @@ type testServer struct {
 	mailer     *fakes.Mailer
 	pushes     *fakes.PushGateway
 	logs       logRecorder
-	queries    queryCounter
+	roundTrips roundTripCounter
 }
 
 // startTestServer serves a new database on a loopback port until the test ends.
@@ -135,7 +135,7 @@ func (s *testServer) openDatabase() *store.Database {
 	require.NoError(s.t, databases.Create(ctx, s.connection, templateDatabase.Database))
 	s.t.Cleanup(func() { assert.NoError(s.t, databases.Drop(ctx, s.connection)) })
 	traced := s.connection.Copy()
-	traced.Tracer = &s.queries
+	traced.Tracer = &s.roundTrips
 	database, err := store.Open(ctx, traced, maxTestConnections)
 	require.NoError(s.t, err)
 	s.t.Cleanup(func() { assert.NoError(s.t, database.Close()) })
@@ -175,23 +175,32 @@ func (s *testServer) queryText(query string, args ...any) []string {
 	return values
 }
 
-// countQueries returns the number of SQL statements that the server sends while run executes.
-func (s *testServer) countQueries(run func()) int {
-	before := s.queries.Load()
+// countRoundTrips returns how often the server waits for PostgreSQL while run executes.
+func (s *testServer) countRoundTrips(run func()) int {
+	before := s.roundTrips.Load()
 	run()
-	return int(s.queries.Load() - before)
+	return int(s.roundTrips.Load() - before)
 }
 
-type queryCounter struct {
+type roundTripCounter struct {
 	atomic.Int64
 }
 
-func (c *queryCounter) TraceQueryStart(ctx context.Context, _ *pgx.Conn, _ pgx.TraceQueryStartData) context.Context {
+func (c *roundTripCounter) TraceQueryStart(ctx context.Context, _ *pgx.Conn, _ pgx.TraceQueryStartData) context.Context {
 	c.Add(1)
 	return ctx
 }
 
-func (*queryCounter) TraceQueryEnd(context.Context, *pgx.Conn, pgx.TraceQueryEndData) {}
+func (*roundTripCounter) TraceQueryEnd(context.Context, *pgx.Conn, pgx.TraceQueryEndData) {}
+
+func (c *roundTripCounter) TraceBatchStart(ctx context.Context, _ *pgx.Conn, _ pgx.TraceBatchStartData) context.Context {
+	c.Add(1)
+	return ctx
+}
+
+func (*roundTripCounter) TraceBatchQuery(context.Context, *pgx.Conn, pgx.TraceBatchQueryData) {}
+
+func (*roundTripCounter) TraceBatchEnd(context.Context, *pgx.Conn, pgx.TraceBatchEndData) {}
 
 type logRecorder struct {
 	mutex sync.Mutex

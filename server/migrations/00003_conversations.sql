@@ -23,14 +23,17 @@ CREATE TABLE participants (
     last_read_at    timestamptz NOT NULL,
     is_muted        boolean NOT NULL,
     is_archived     boolean NOT NULL,
+    is_task         boolean NOT NULL,
     PRIMARY KEY (conversation_id, user_id)
 );
-CREATE INDEX participants_user ON participants (user_id, conversation_id);
+-- is_task repeats the conversation's kind, so that the chat list skips a user's many tasks.
+CREATE INDEX participants_user ON participants (user_id, is_task, conversation_id);
 
 -- sender_id has no foreign key, because checking it would lock the users row for every message.
+-- conversation_id needs none: every insert holds the conversation's lock, and none is ever deleted.
 CREATE TABLE messages (
     id                  uuid PRIMARY KEY,
-    conversation_id     uuid NOT NULL REFERENCES conversations,
+    conversation_id     uuid NOT NULL,
     sender_id           uuid NOT NULL,
     kind                text NOT NULL,
     body                text NOT NULL,
@@ -42,10 +45,17 @@ CREATE TABLE messages (
     created_at          timestamptz NOT NULL,
     updated_at          timestamptz NOT NULL,
     edited_at           timestamptz,
-    deleted_at          timestamptz
+    deleted_at          timestamptz,
+    counts_as_unread    boolean GENERATED ALWAYS AS
+        (deleted_at IS NULL AND (kind <> 'system' OR system_event->>'type' = 'task_card')) STORED
 );
-CREATE INDEX messages_history ON messages (conversation_id, created_at, id);
+-- The included columns let unread counts skip the table.
+CREATE INDEX messages_history ON messages (conversation_id, created_at, id) INCLUDE (sender_id, counts_as_unread, mentions);
 CREATE INDEX messages_changes ON messages (conversation_id, updated_at);
+-- Search finds a frequent word by reading the newest messages, and a rare one by its trigrams.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX messages_newest ON messages (created_at, id);
+CREATE INDEX messages_search ON messages USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE reactions (
     message_id uuid NOT NULL REFERENCES messages,

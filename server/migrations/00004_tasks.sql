@@ -16,8 +16,7 @@ CREATE TABLE tasks (
     updated_at      timestamptz NOT NULL,
     completed_at    timestamptz
 );
-CREATE INDEX tasks_creator ON tasks (creator_id, status);
-CREATE INDEX tasks_assignee ON tasks (assignee_id, status);
+CREATE INDEX tasks_parties ON tasks (creator_id, assignee_id);
 
 CREATE TABLE task_watchers (
     task_id uuid NOT NULL REFERENCES tasks,
@@ -32,6 +31,36 @@ CREATE TABLE ratings (
     comment    text NOT NULL,
     created_at timestamptz NOT NULL
 );
+
+-- What task lists, counts and statistics filter and sort by, once per task and participant.
+CREATE VIEW derived_task_entries AS
+SELECT conversation_id, user_id, workspace_id, tasks.id AS task_id, status, updated_at,
+    user_id = creator_id AS is_creator, user_id = assignee_id AS is_assignee,
+    completed_at <= deadline_utc AS is_on_time, ratings.created_at AS rated_at, stars
+FROM tasks JOIN participants USING (conversation_id) LEFT JOIN ratings ON ratings.task_id = tasks.id;
+
+-- An indexed copy of derived_task_entries, refreshed with each write of a task. The cascade deletes
+-- an entry together with its user's access.
+CREATE TABLE task_entries (
+    conversation_id uuid NOT NULL,
+    user_id         uuid NOT NULL,
+    workspace_id    uuid NOT NULL,
+    task_id         uuid NOT NULL,
+    status          text NOT NULL,
+    updated_at      timestamptz NOT NULL,
+    is_creator      boolean NOT NULL,
+    is_assignee     boolean NOT NULL,
+    is_on_time      boolean,
+    rated_at        timestamptz,
+    stars           integer,
+    PRIMARY KEY (conversation_id, user_id),
+    FOREIGN KEY (conversation_id, user_id) REFERENCES participants ON DELETE CASCADE
+);
+CREATE INDEX task_entries_status ON task_entries (user_id, workspace_id, status, updated_at, task_id)
+    INCLUDE (is_creator, is_assignee, is_on_time, rated_at);
+CREATE INDEX task_entries_updated ON task_entries (user_id, workspace_id, updated_at, task_id) INCLUDE (status);
+CREATE INDEX task_entries_rated ON task_entries (user_id, workspace_id, rated_at, task_id)
+    INCLUDE (is_creator, is_assignee, stars) WHERE rated_at IS NOT NULL;
 
 -- The cascade deletes a user's items together with their access to the conversation.
 CREATE TABLE feed_items (
@@ -58,4 +87,5 @@ CREATE INDEX feed_items_unread ON feed_items (user_id, workspace_id) WHERE read_
 CREATE INDEX feed_items_participant ON feed_items (conversation_id, user_id);
 
 -- +goose Down
-DROP TABLE feed_items, ratings, task_watchers, tasks;
+DROP VIEW derived_task_entries;
+DROP TABLE feed_items, task_entries, ratings, task_watchers, tasks;

@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime"
 	"syscall"
 	"time"
 
@@ -23,7 +24,12 @@ import (
 
 const bcryptCost = 12
 
+// minimumHeapBytes is reserved but never touched, so it occupies no memory. The collector runs when
+// the heap doubles, which for this server's few megabytes would be dozens of times per second.
+const minimumHeapBytes = 64 << 20
+
 func main() {
+	defer runtime.KeepAlive(make([]byte, minimumHeapBytes))
 	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, "baton:", err)
 		os.Exit(1)

@@ -20,7 +20,7 @@ type Config struct {
 	ListenHost             string      `env:"LISTEN_HOST"`
 	Port                   uint16      `env:"PORT" envDefault:"8080"`
 	DatabaseURL            string      `env:"DATABASE_URL,required,notEmpty"`
-	DatabaseMaxConnections PositiveInt `env:"DATABASE_MAX_CONNECTIONS" envDefault:"10"`
+	DatabaseMaxConnections PositiveInt `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 	// RedisURL is required in production. Deployments that share a Redis need different prefixes.
 	RedisURL    string `env:"REDIS_URL"`
 	RedisPrefix string `env:"REDIS_PREFIX" envDefault:"baton"`

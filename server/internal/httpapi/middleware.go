@@ -65,7 +65,7 @@ func (h *handler) authenticate(c *gin.Context, route *routers.Route) error {
 		}
 		return h.services.Accounts.CheckIPLimit(ctx, c.ClientIP())
 	}
-	session, err := h.services.Accounts.Authenticate(ctx, strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
+	session, err := h.services.Accounts.Authenticate(strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
 	if err != nil {
 		return err
 	}

@@ -55,6 +55,8 @@ type Conversation struct {
 	LastMessageAt *time.Time
 	Participants  []Participant `gorm:"-"`
 	PinnedMessage *Message      `gorm:"-"`
+	// Recipients is loaded only by a write that is about to notify the participants.
+	Recipients RecipientsByID `gorm:"-"`
 }
 
 // NewConversation returns a conversation without a name or participants.
@@ -129,6 +131,8 @@ type Participant struct {
 	LastReadAt     time.Time
 	IsMuted        bool
 	IsArchived     bool
+	// IsTask repeats whether the conversation is a task's, for the index of chat lists.
+	IsTask bool
 }
 
 // ConversationSummary is one participant's own view of a conversation.

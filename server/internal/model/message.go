@@ -56,7 +56,7 @@ func (m *Message) SetBody(body string, mentionableIDs IDList) {
 }
 
 // ReplaceMentions returns text with each mention written as "@" and a name.
-func ReplaceMentions(text string, users UsersByID) string {
+func ReplaceMentions(text string, users RecipientsByID) string {
 	return mentionPattern.ReplaceAllStringFunc(text, func(mention string) string {
 		return "@" + users.GetDisplayName(uuid.MustParse(mentionPattern.FindStringSubmatch(mention)[1]))
 	})

@@ -1,7 +1,6 @@
 package model
 
 import (
-	"cmp"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -32,14 +31,6 @@ type User struct {
 	CreatedAt            time.Time
 	UpdatedAt            time.Time
 	DeletedAt            *time.Time
-}
-
-// UsersByID indexes users by their id.
-type UsersByID map[uuid.UUID]User
-
-// GetDisplayName returns a name that can be shown, also for a deleted or absent user.
-func (u UsersByID) GetDisplayName(userID uuid.UUID) string {
-	return cmp.Or(u[userID].DisplayName, "Teammate")
 }
 
 // NotificationSettings holds a user's notification toggles.

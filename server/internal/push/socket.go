@@ -27,18 +27,15 @@ func (g *SocketGateway) Register(ctx context.Context, token model.PushToken) err
 
 // Send implements service.PushGateway.
 func (g *SocketGateway) Send(ctx context.Context, pushes []model.Push) error {
-	var recipientIDs model.IDList
+	var events []model.Event
 	for _, push := range pushes {
-		recipientIDs = append(recipientIDs, push.RecipientIDs...)
+		// An event without SessionIDs would reach every session.
+		if len(push.SessionIDs) > 0 {
+			events = append(events, model.Event{Name: model.EventNotificationNew, RecipientIDs: push.RecipientIDs, SessionIDs: push.SessionIDs, Payload: push})
+		}
 	}
-	sessionIDs, err := g.database.WithContext(ctx).ListPushSessionIDs(recipientIDs)
-	if err != nil || len(sessionIDs) == 0 {
-		return err
+	if len(events) > 0 {
+		g.events.PublishEvents(ctx, events)
 	}
-	events := make([]model.Event, len(pushes))
-	for index, push := range pushes {
-		events[index] = model.Event{Name: model.EventNotificationNew, RecipientIDs: push.RecipientIDs, SessionIDs: sessionIDs, Payload: push}
-	}
-	g.events.PublishEvents(ctx, events)
 	return nil
 }

@@ -31,7 +31,7 @@ type Redis struct {
 
 // NewRedis returns a limiter whose keys start with keyPrefix.
 func NewRedis(redisClient *redis.Client, keyPrefix string, logger *slog.Logger) *Redis {
-	return &Redis{shared: redis_rate.NewLimiter(redisClient), local: NewMemory(time.Now), keyPrefix: keyPrefix, logger: logger}
+	return &Redis{shared: redis_rate.NewLimiter(newPipelinedClient(redisClient)), local: NewMemory(time.Now), keyPrefix: keyPrefix, logger: logger}
 }
 
 // TakeToken implements service.RateLimiter.

@@ -60,10 +60,8 @@ func (h *Hub) NewHandler(services *service.Services) (http.Handler, error) {
 }
 
 func authenticateSocket(services *service.Services, client *socket.Socket) (model.Session, error) {
-	ctx, cancel := context.WithTimeout(context.Background(), queryTimeout)
-	defer cancel()
 	token, _ := client.Handshake().Auth["token"].(string)
-	return services.Accounts.Authenticate(ctx, token)
+	return services.Accounts.Authenticate(token)
 }
 
 // openConnection runs before the handshake is confirmed, so the client misses no event after it.

@@ -8,6 +8,7 @@ import (
 	"sync"
 
 	"github.com/google/uuid"
+	"github.com/zishang520/socket.io/parsers/socket/v3/parser"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
@@ -76,32 +77,37 @@ func (h *Hub) Close() {
 	h.server.Close(nil)
 }
 
+// emitEvent writes to each socket itself, because a Socket.IO broadcast allocates a frame buffer per socket.
 func (h *Hub) emitEvent(event model.Event) error {
-	socketRooms := h.findSocketRooms(event)
-	// An empty list of rooms would address every socket.
-	if len(socketRooms) == 0 {
+	clients := h.findClients(event)
+	if len(clients) == 0 {
 		return nil
 	}
 	payload, err := openapi.MarshalEventPayload(event.Payload)
 	if err != nil {
 		return err
 	}
-	return h.server.To(socketRooms...).Emit(string(event.Name), payload)
+	packets := h.server.Encoder().Encode(&parser.Packet{Type: parser.EVENT, Data: []any{event.Name, payload}})
+	options := &socket.WriteOptions{}
+	for _, client := range clients {
+		client.WriteToEngine(packets, options)
+	}
+	return nil
 }
 
-// findSocketRooms returns the private room of each socket that receives event.
-func (h *Hub) findSocketRooms(event model.Event) []socket.Room {
+// findClients returns the client of each socket that receives event.
+func (h *Hub) findClients(event model.Event) []*socket.Client {
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
-	var socketRooms []socket.Room
-	for _, userID := range event.RecipientIDs {
+	clients := make([]*socket.Client, 0, len(event.RecipientIDs))
+	for _, userID := range event.RecipientIDs.Deduplicate() {
 		for _, connection := range h.connectionsByUser[userID] {
-			if connection.isAddressedBy(event) {
-				socketRooms = append(socketRooms, socket.Room(connection.socket.Id()))
+			if connection.socket.Connected() && connection.isAddressedBy(event) {
+				clients = append(clients, connection.socket.Client())
 			}
 		}
 	}
-	return socketRooms
+	return clients
 }
 
 func (h *Hub) findSessionConnections(sessionIDs model.IDList) []*connection {

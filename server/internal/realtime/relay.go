@@ -3,6 +3,8 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -16,7 +18,6 @@ const maxQueuedEnvelopes = 10_000
 
 // envelope is what one server tells the others.
 type envelope struct {
-	ServerID        uuid.UUID
 	EndedSessionIDs model.IDList
 	Events          []relayedEvent
 }
@@ -33,13 +34,14 @@ type Relay struct {
 	hub         *Hub
 	redisClient *redis.Client
 	channel     string
-	serverID    uuid.UUID
-	outgoing    chan envelope
+	// serverID prefixes what this server publishes, so that it skips its own envelopes undecoded.
+	serverID string
+	outgoing chan envelope
 }
 
 // NewRelay returns a relay among the servers that share channel.
 func NewRelay(hub *Hub, redisClient *redis.Client, channel string) *Relay {
-	return &Relay{hub: hub, redisClient: redisClient, channel: channel, serverID: uuid.New(), outgoing: make(chan envelope, maxQueuedEnvelopes)}
+	return &Relay{hub: hub, redisClient: redisClient, channel: channel, serverID: uuid.NewString(), outgoing: make(chan envelope, maxQueuedEnvelopes)}
 }
 
 // PublishEvents implements service.EventPublisher.
@@ -85,6 +87,8 @@ func (r *Relay) deliverEnvelope(ctx context.Context, message envelope) {
 // SendEnvelopes publishes this server's envelopes until ctx ends, merging those that are waiting.
 func (r *Relay) SendEnvelopes(ctx context.Context) {
 	const maxMergedEventCount = 200
+	// mergeWindow follows each publication, so that a busy server publishes less often.
+	const mergeWindow = 2 * time.Millisecond
 	for {
 		select {
 		case <-ctx.Done():
@@ -98,17 +102,19 @@ func (r *Relay) SendEnvelopes(ctx context.Context) {
 			if err := r.publishEnvelope(ctx, merged); err != nil && ctx.Err() == nil {
 				r.hub.logger.WarnContext(ctx, "publish to Redis", "dropped_events", len(merged.Events), "error", err)
 			}
+			if len(merged.Events) < maxMergedEventCount {
+				time.Sleep(mergeWindow)
+			}
 		}
 	}
 }
 
 func (r *Relay) publishEnvelope(ctx context.Context, message envelope) error {
-	message.ServerID = r.serverID
 	content, err := json.Marshal(message)
 	if err != nil {
 		return err
 	}
-	return r.redisClient.Publish(ctx, r.channel, content).Err()
+	return r.redisClient.Publish(ctx, r.channel, r.serverID+" "+string(content)).Err()
 }
 
 // ReceiveEnvelopes delivers the other servers' envelopes until ctx ends. go-redis resubscribes by itself.
@@ -120,10 +126,14 @@ func (r *Relay) ReceiveEnvelopes(ctx context.Context) {
 		}
 	})
 	for published := range subscription.Channel(redis.WithChannelSize(maxQueuedEnvelopes)) {
+		serverID, content, _ := strings.Cut(published.Payload, " ")
+		if serverID == r.serverID {
+			continue
+		}
 		var message envelope
-		if err := json.Unmarshal([]byte(published.Payload), &message); err != nil {
+		if err := json.Unmarshal([]byte(content), &message); err != nil {
 			r.hub.logger.ErrorContext(ctx, "decode envelope", "error", err)
-		} else if message.ServerID != r.serverID {
+		} else {
 			r.deliverEnvelope(ctx, message)
 		}
 	}

@@ -32,8 +32,8 @@ type SignUpInput struct {
 }
 
 // Authenticate returns the session that token identifies.
-func (s *Accounts) Authenticate(ctx context.Context, token string) (model.Session, error) {
-	session, err := s.deps.Database.WithContext(ctx).GetSessionByTokenHash(hashToken(token))
+func (s *Accounts) Authenticate(token string) (model.Session, error) {
+	session, err := s.deps.Database.LookUpSession(hashToken(token))
 	return session, replaceNotFound(err, errUnauthenticated)
 }
 

@@ -59,7 +59,9 @@ func (tx *transaction) addParticipants(userIDs model.IDList, conversations ...*m
 	for _, conversation := range conversations {
 		participants := slices.Clone(conversation.Participants)
 		for _, userID := range userIDs.Exclude(conversation.ParticipantIDs()...) {
-			participant := model.Participant{ConversationID: conversation.ID, UserID: userID, LastReadAt: conversation.ChangedAt}
+			participant := model.Participant{
+				ConversationID: conversation.ID, UserID: userID, LastReadAt: conversation.ChangedAt, IsTask: conversation.Kind == model.ConversationTask,
+			}
 			participants = append(participants, participant)
 			added = append(added, participant)
 		}

@@ -80,7 +80,7 @@ func formatCount(count int, noun string) string {
 }
 
 // formatPreview replaces mentions by names and reduces text to one short line.
-func formatPreview(text string, users model.UsersByID) string {
+func formatPreview(text string, users model.RecipientsByID) string {
 	const maxPreviewLength = 200
 	line := strings.Join(strings.Fields(model.ReplaceMentions(text, users)), " ")
 	if preview := model.TruncateText(line, maxPreviewLength); preview != line {

@@ -2,6 +2,8 @@ package service
 
 import (
 	"cmp"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -64,14 +66,7 @@ func (tx *transaction) resolvePushes(pendingPushes []pendingPush) ([]model.Push,
 	if len(pendingPushes) == 0 {
 		return nil, nil
 	}
-	var userIDs model.IDList
-	for _, pending := range pendingPushes {
-		userIDs = append(userIDs, pending.conversation.ParticipantIDs()...)
-		if pending.actorID != nil {
-			userIDs = append(userIDs, *pending.actorID)
-		}
-	}
-	users, err := tx.store.GetUsersByID(userIDs)
+	users, err := tx.loadRecipients(pendingPushes)
 	if err != nil {
 		return nil, err
 	}
@@ -84,7 +79,30 @@ func (tx *transaction) resolvePushes(pendingPushes []pendingPush) ([]model.Push,
 	return pushes, nil
 }
 
-func (p pendingPush) buildPush(users model.UsersByID) model.Push {
+// loadRecipients returns the pushes' actors and participants. It queries those that no conversation holds.
+func (tx *transaction) loadRecipients(pendingPushes []pendingPush) (model.RecipientsByID, error) {
+	recipients := model.RecipientsByID{}
+	var userIDs model.IDList
+	for _, pending := range pendingPushes {
+		maps.Copy(recipients, pending.conversation.Recipients)
+		userIDs = append(userIDs, pending.conversation.ParticipantIDs()...)
+		if pending.actorID != nil {
+			userIDs = append(userIDs, *pending.actorID)
+		}
+	}
+	missingIDs := slices.DeleteFunc(userIDs, func(userID uuid.UUID) bool {
+		_, isLoaded := recipients[userID]
+		return isLoaded
+	})
+	if len(missingIDs) == 0 {
+		return recipients, nil
+	}
+	missing, err := tx.store.GetRecipients(missingIDs)
+	maps.Copy(recipients, missing)
+	return recipients, err
+}
+
+func (p pendingPush) buildPush(users model.RecipientsByID) model.Push {
 	push := model.Push{Data: model.PushTarget{
 		WorkspaceID: p.conversation.WorkspaceID, ConversationID: p.conversation.ID, TaskID: p.conversation.TaskID,
 		MessageID: p.messageID, ActorID: p.actorID,
@@ -93,12 +111,13 @@ func (p pendingPush) buildPush(users model.UsersByID) model.Push {
 	for _, userID := range p.recipientIDs {
 		if users[userID].NotificationSettings.Allows(p.topic, p.conversation.FindParticipant(userID)) {
 			push.RecipientIDs = append(push.RecipientIDs, userID)
+			push.SessionIDs = append(push.SessionIDs, users[userID].PushSessionIDs...)
 		}
 	}
 	return push
 }
 
-func (p pendingPush) formatText(users model.UsersByID) (title, body string) {
+func (p pendingPush) formatText(users model.RecipientsByID) (title, body string) {
 	preview := formatPreview(p.text, users)
 	if p.actorID == nil {
 		return p.conversation.Name, preview

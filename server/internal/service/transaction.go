@@ -2,6 +2,7 @@ package service
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -89,8 +90,9 @@ func (d *Dependencies) runTransaction(ctx context.Context, apply func(*transacti
 // resourceReader returns the current state of a resource if userID may see it.
 type resourceReader[T any] func(db *store.Store, userID, resourceID uuid.UUID) (T, error)
 
-// runCommand runs an authenticated write at most once per clientId. For a repeated clientId it
-// skips apply, validation included, and returns readCurrent of the resourceID recorded first.
+// runCommand runs an authenticated write at most once per clientId. For a repeated clientId none of
+// apply's statements runs and its refusal is ignored; the result is readCurrent of the resourceID
+// recorded first. So apply must have no effect outside the database before its first query.
 func runCommand[T any](
 	ctx context.Context, deps *Dependencies, command Command, resourceID uuid.UUID,
 	readCurrent resourceReader[T], apply func(*transaction) (T, error),
@@ -101,17 +103,15 @@ func runCommand[T any](
 		return result, err
 	}
 
-	var isNew bool
 	err := deps.runTransaction(ctx, func(tx *transaction) (err error) {
 		tx.actorID = userID
-		isNew, err = tx.store.ClaimCommand(model.ProcessedCommand{UserID: userID, ClientID: command.ClientID, ResourceID: resourceID})
-		if err != nil || !isNew {
+		if err := tx.store.ClaimCommand(model.ProcessedCommand{UserID: userID, ClientID: command.ClientID, ResourceID: resourceID}); err != nil {
 			return err
 		}
 		result, err = apply(tx)
 		return err
 	})
-	if err != nil || isNew {
+	if !errors.Is(err, store.ErrDuplicateCommand) {
 		return result, err
 	}
 

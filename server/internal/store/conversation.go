@@ -29,17 +29,26 @@ func (s *Store) UpdateConversation(conversation *model.Conversation) error {
 
 // LockConversation locks a conversation, advances its changedAt and returns it with its participants.
 func (s *Store) LockConversation(conversationID uuid.UUID, now time.Time) (*model.Conversation, error) {
-	return s.takeConversation(s.db.Raw(
+	return s.takeConversation(conversationID, s.dryRun.Raw(
 		"UPDATE conversations SET changed_at = "+nextChangedAt+" WHERE id = @id RETURNING *",
 		namedArgs{"id": conversationID, "now": now}))
 }
 
 // LockConversationForMessage is LockConversation for a write that always posts a message.
-// It also sets lastMessageAt, which saves that write a statement.
+// It also sets lastMessageAt and loads Recipients, which saves that write two statements.
 func (s *Store) LockConversationForMessage(conversationID uuid.UUID, now time.Time) (*model.Conversation, error) {
-	return s.takeConversation(s.db.Raw(
-		"UPDATE conversations SET changed_at = "+nextChangedAt+", last_message_at = "+nextChangedAt+" WHERE id = @id RETURNING *",
-		namedArgs{"id": conversationID, "now": now}))
+	var conversation model.Conversation
+	var rows []recipientRow
+	err := s.runQueries(
+		s.dryRun.Raw("UPDATE conversations SET changed_at = "+nextChangedAt+", last_message_at = "+nextChangedAt+" WHERE id = @id RETURNING *",
+			namedArgs{"id": conversationID, "now": now}).Take(&conversation),
+		s.dryRun.Raw(participantRecipientsSQL, conversationID).Find(&rows))
+	conversation.Recipients = indexRecipients(rows)
+	conversation.Participants = make([]model.Participant, len(rows))
+	for index, row := range rows {
+		conversation.Participants[index] = row.Participant
+	}
+	return &conversation, err
 }
 
 // LockConversations is LockConversation for several conversations, which it locks in id order.
@@ -54,7 +63,7 @@ func (s *Store) LockConversations(conversationIDs model.IDList, now time.Time) (
 
 // GetConversation returns a conversation with its participants.
 func (s *Store) GetConversation(conversationID uuid.UUID) (*model.Conversation, error) {
-	return s.takeConversation(s.db.Where("id = ?", conversationID))
+	return s.takeConversation(conversationID, s.dryRun.Where("id = ?", conversationID))
 }
 
 // ListConversations returns conversations with their participants and pinned messages, by id.
@@ -103,12 +112,11 @@ func (s *Store) queryUserConversations(userID uuid.UUID) *gorm.DB {
 		Where("participants.user_id = ?", userID)
 }
 
-func (s *Store) takeConversation(query *gorm.DB) (*model.Conversation, error) {
-	conversation, err := takeRow[model.Conversation](query)
-	if err != nil {
-		return nil, err
-	}
-	conversation.Participants, err = findRows[model.Participant](s.db.Where("conversation_id = ?", conversation.ID).Order("user_id"))
+func (s *Store) takeConversation(conversationID uuid.UUID, dryRunQuery *gorm.DB) (*model.Conversation, error) {
+	var conversation model.Conversation
+	err := s.runQueries(
+		dryRunQuery.Take(&conversation),
+		s.dryRun.Where("conversation_id = ?", conversationID).Order("user_id").Find(&conversation.Participants))
 	return &conversation, err
 }
 

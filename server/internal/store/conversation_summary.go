@@ -14,8 +14,7 @@ const fromUnreadMessages = ` FROM messages
 		AND messages.conversation_id = participants.conversation_id
 		AND messages.created_at > participants.last_read_at
 		AND messages.sender_id <> participants.user_id
-		AND messages.deleted_at IS NULL
-		AND (messages.kind <> 'system' OR messages.system_event->>'type' = 'task_card')`
+		AND messages.counts_as_unread`
 
 const mentionsParticipant = "participants.user_id = ANY(messages.mentions)"
 
@@ -91,5 +90,5 @@ func (s *Store) CountChats(workspaceID, userID uuid.UUID) (model.ChatCounts, err
 
 // queryChats selects a user's groups and those of their direct chats that have a message.
 func (s *Store) queryChats(userID uuid.UUID) *gorm.DB {
-	return s.queryUserConversations(userID).Where("conversations.kind <> 'task' AND conversations.last_message_at IS NOT NULL")
+	return s.queryUserConversations(userID).Where("NOT participants.is_task AND conversations.last_message_at IS NOT NULL")
 }

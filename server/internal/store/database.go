@@ -2,6 +2,7 @@
 package store
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"errors"
@@ -9,6 +10,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -16,20 +18,27 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
 
+	"baton/server/internal/batch"
+	"baton/server/internal/model"
 	"baton/server/migrations"
 )
 
-const connectionIdleTimeout = time.Minute
+const (
+	connectionIdleTimeout = time.Minute
+	sessionLookupTimeout  = 15 * time.Second
+	rollbackTimeout       = 5 * time.Second
+)
 
 // Database is the connection pool. Queries run on a Store that it provides.
 type Database struct {
-	pool *sql.DB
-	db   *gorm.DB
+	pool           *sql.DB
+	db             *gorm.DB
+	sessionLookups *batch.Batcher[string, []model.Session]
 }
 
 // Open connects to PostgreSQL and applies the pending migrations.
 func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*Database, error) {
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configurePlanner))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(connectionIdleTimeout)
@@ -40,18 +49,27 @@ func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*Dat
 		// GORM's logger prints parameter values, which include message text. Callers log the errors.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
-		TranslateError:         true,
 	})
+	if err == nil {
+		err = db.Callback().Query().Replace("gorm:query", runQuery)
+	}
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("open database %q: %w", config.Database, err), pool.Close())
 	}
-	return &Database{pool: pool, db: db}, nil
+	database := &Database{pool: pool, db: db}
+	database.sessionLookups = batch.New(sessionLookupTimeout, database.listSessionsByTokenHash)
+	return database, nil
 }
 
-// configurePlanner replaces the default cost, which assumes a rotating disk. With that default,
-// PostgreSQL scans a whole workspace's tasks rather than look up one user's by index.
-func configurePlanner(ctx context.Context, connection *pgx.Conn) error {
-	_, err := connection.Exec(ctx, "SET random_page_cost = 1.1")
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	// uuid.UUID and model.IDList convert themselves to and from text, so the binary format is a detour.
+	for _, oid := range []uint32{pgtype.UUIDOID, pgtype.UUIDArrayOID} {
+		standard, _ := connection.TypeMap().TypeForOID(oid)
+		connection.TypeMap().RegisterType(&pgtype.Type{Name: standard.Name, OID: oid, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.TextCodec{}}})
+	}
+	// The default page cost assumes a rotating disk, with which PostgreSQL scans a whole workspace's
+	// tasks rather than look up one user's by index. JIT compilation takes longer than any query here.
+	_, err := connection.Exec(ctx, "SET random_page_cost = 1.1; SET jit = off")
 	return err
 }
 
@@ -81,16 +99,53 @@ func (d *Database) Ping(ctx context.Context) error {
 
 // WithContext returns a Store on which each statement is its own transaction.
 func (d *Database) WithContext(ctx context.Context) *Store {
-	return &Store{db: d.db.WithContext(ctx)}
+	return d.newStore(ctx, d.pool)
 }
 
 // RunTransaction calls run in a READ COMMITTED transaction, and commits unless run fails.
 func (d *Database) RunTransaction(ctx context.Context, run func(*Store) error) error {
-	return d.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return run(&Store{db: tx}) })
+	return d.runTransaction(ctx, "BEGIN ISOLATION LEVEL READ COMMITTED", run)
 }
 
 // RunSnapshot calls run in a read-only transaction whose statements all see the same snapshot.
 func (d *Database) RunSnapshot(ctx context.Context, run func(*Store) error) error {
-	options := &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
-	return d.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return run(&Store{db: tx}) }, options)
+	return d.runTransaction(ctx, "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY", run)
+}
+
+func (d *Database) runTransaction(ctx context.Context, beginStatement string, run func(*Store) error) (err error) {
+	connection, err := d.pool.Conn(ctx)
+	if err != nil {
+		return err
+	}
+	isCommitted := false
+	defer func() {
+		if !isCommitted {
+			err = errors.Join(err, rollBack(ctx, connection))
+		}
+		err = errors.Join(err, connection.Close())
+	}()
+
+	store := d.newStore(ctx, connection)
+	store.pipeline.batch.Queue(beginStatement)
+	if err = run(store); err == nil {
+		store.pipeline.batch.Queue("COMMIT")
+	}
+	// A queued statement came before whatever run refused, so its failure takes precedence.
+	err = cmp.Or(store.flush(), err)
+	isCommitted = err == nil
+	return err
+}
+
+func rollBack(ctx context.Context, connection *sql.Conn) error {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), rollbackTimeout)
+	defer cancel()
+	_, err := connection.ExecContext(ctx, "ROLLBACK")
+	return err
+}
+
+func (d *Database) newStore(ctx context.Context, connection gorm.ConnPool) *Store {
+	store := &Store{db: d.db.Session(&gorm.Session{Context: ctx, NewDB: true}), pipeline: &pipeline{ConnPool: connection}}
+	store.db.Statement.ConnPool = store.pipeline
+	store.dryRun = store.db.Session(&gorm.Session{DryRun: true, NewDB: true})
+	return store
 }

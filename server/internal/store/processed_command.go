@@ -1,15 +1,21 @@
 package store
 
 import (
+	"errors"
+
 	"github.com/google/uuid"
 
 	"baton/server/internal/model"
 )
 
-// ClaimCommand records command and reports whether its clientId is new. While another
-// transaction holds the same claim, it waits for that transaction's outcome.
-func (s *Store) ClaimCommand(command model.ProcessedCommand) (bool, error) {
-	return s.insertIfAbsent(&command)
+// ErrDuplicateCommand fails a transaction that claimed a clientId which is already recorded.
+var ErrDuplicateCommand = errors.New("clientId is already recorded")
+
+// ClaimCommand records command. If its clientId is not new, no later statement runs and the
+// transaction fails with ErrDuplicateCommand. While another transaction holds the same claim,
+// PostgreSQL waits for that transaction's outcome.
+func (s *Store) ClaimCommand(command model.ProcessedCommand) error {
+	return s.insert(&command)
 }
 
 // UpdateCommand changes the resource of a claimed command.

@@ -1,6 +1,10 @@
 package store
 
 import (
+	"context"
+	"slices"
+	"strings"
+
 	"github.com/google/uuid"
 
 	"baton/server/internal/model"
@@ -14,6 +18,24 @@ func (s *Store) CreateSession(session model.Session) error {
 // GetSessionByTokenHash returns the session that a token identifies.
 func (s *Store) GetSessionByTokenHash(tokenHash string) (model.Session, error) {
 	return takeRow[model.Session](s.db.Where("token_hash = ?", tokenHash))
+}
+
+// LookUpSession is Store.GetSessionByTokenHash outside a transaction. Concurrent calls share a query.
+func (d *Database) LookUpSession(tokenHash string) (model.Session, error) {
+	sessions, err := d.sessionLookups.Submit(tokenHash)
+	if err != nil {
+		return model.Session{}, err
+	}
+	index := slices.IndexFunc(sessions, func(session model.Session) bool { return session.TokenHash == tokenHash })
+	if index < 0 {
+		return model.Session{}, newNotFoundError("sessions")
+	}
+	return sessions[index], nil
+}
+
+func (d *Database) listSessionsByTokenHash(ctx context.Context, tokenHashes []string) ([]model.Session, error) {
+	// The subquery hides the number of hashes, for which PostgreSQL would plan each execution anew.
+	return findRows[model.Session](d.WithContext(ctx).db.Where("token_hash = ANY((SELECT string_to_array(?, ','))::text[])", strings.Join(tokenHashes, ",")))
 }
 
 // ListSessionIDs returns the ids of a user's sessions.

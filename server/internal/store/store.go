@@ -1,6 +1,8 @@
 package store
 
 import (
+	"cmp"
+	"database/sql"
 	"errors"
 	"fmt"
 	"maps"
@@ -16,8 +18,14 @@ import (
 
 // Store runs queries within one context and, usually, one transaction.
 // A missing row is a not_found refusal, and a duplicate key an id_conflict refusal.
+//
+// In a transaction, plain inserts and updates are sent with the next statement or with the commit,
+// which then returns their error.
 type Store struct {
 	db *gorm.DB
+	// dryRun builds a statement without running it, for enqueueWrite and runQueries.
+	dryRun   *gorm.DB
+	pipeline *pipeline
 }
 
 // namedArgs holds the values of a statement's @name parameters.
@@ -29,13 +37,40 @@ var (
 	forUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
 )
 
+// enqueueWrite queues a statement from dryRun. Outside a transaction, it runs at once.
+func (s *Store) enqueueWrite(write *gorm.DB) error {
+	if write.Error != nil {
+		return write.Error
+	}
+	s.pipeline.batch.Queue(write.Statement.SQL.String(), write.Statement.Vars...)
+	if _, isTransaction := s.pipeline.ConnPool.(*sql.Conn); isTransaction {
+		return nil
+	}
+	return s.flush()
+}
+
+// runQueries runs queries from dryRun in order, as separate statements in one round trip.
+func (s *Store) runQueries(queries ...*gorm.DB) error {
+	for _, query := range queries {
+		if query.Error != nil {
+			return query.Error
+		}
+		s.pipeline.enqueueQuery(query)
+	}
+	err := s.flush()
+	for _, query := range queries {
+		err = cmp.Or(err, convertNotFound(query))
+	}
+	return err
+}
+
+func (s *Store) flush() error {
+	return s.pipeline.flush(s.db.Statement.Context)
+}
+
 // insert writes a row or a slice of rows, without their associations.
 func (s *Store) insert(rows any) error {
-	result := s.db.Omit(clause.Associations).Create(rows)
-	if errors.Is(result.Error, gorm.ErrDuplicatedKey) {
-		return model.NewError(model.CodeIDConflict, "id is already in use: table=%s", result.Statement.Table)
-	}
-	return result.Error
+	return s.enqueueWrite(s.dryRun.Omit(clause.Associations).Create(rows))
 }
 
 // insertIfAbsent writes row unless its key exists, and reports whether it did.
@@ -46,16 +81,24 @@ func (s *Store) insertIfAbsent(row any) (bool, error) {
 
 // update writes every column of row, zero values included. The caller holds the lock that guards it.
 func (s *Store) update(row any) error {
-	return s.db.Model(row).Select("*").Omit(clause.Associations).UpdateColumns(row).Error
+	return s.enqueueWrite(s.dryRun.Model(row).Select("*").Omit(clause.Associations).UpdateColumns(row))
 }
 
 func takeRow[T any](query *gorm.DB) (T, error) {
 	var row T
-	result := query.Take(&row)
+	err := convertNotFound(query.Take(&row))
+	return row, err
+}
+
+func convertNotFound(result *gorm.DB) error {
 	if errors.Is(result.Error, gorm.ErrRecordNotFound) {
-		return row, model.NewError(model.CodeNotFound, "resource does not exist: table=%s", result.Statement.Table)
+		return newNotFoundError(result.Statement.Table)
 	}
-	return row, result.Error
+	return result.Error
+}
+
+func newNotFoundError(table string) error {
+	return model.NewError(model.CodeNotFound, "resource does not exist: table=%s", table)
 }
 
 func findRows[T any](query *gorm.DB) ([]T, error) {

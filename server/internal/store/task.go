@@ -1,6 +1,8 @@
 package store
 
 import (
+	"errors"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -8,32 +10,41 @@ import (
 )
 
 const (
-	isUnfinished = "tasks.status IN ('open', 'in_progress')"
-	isCreator    = "tasks.creator_id = participants.user_id"
-	isAssignee   = "tasks.assignee_id = participants.user_id"
-	isParty      = "participants.user_id IN (tasks.creator_id, tasks.assignee_id)"
+	isUnfinished = "task_entries.status IN ('open', 'in_progress')"
+	isCompleted  = "task_entries.status = 'completed'"
+	isCreator    = "task_entries.is_creator"
+	isAssignee   = "task_entries.is_assignee"
+	isParty      = "(" + isCreator + " OR " + isAssignee + ")"
 )
 
 // taskConditions defines each filter for both the lists and the counts.
 var taskConditions = map[model.TaskFilter]string{
 	model.TaskFilterSent:       isCreator + " AND " + isUnfinished,
-	model.TaskFilterReceived:   isAssignee + " AND tasks.status = 'open'",
-	model.TaskFilterInProgress: isParty + " AND tasks.status = 'in_progress'",
-	model.TaskFilterCompleted:  "tasks.status = 'completed'",
-	model.TaskFilterCanceled:   "tasks.status IN ('canceled', 'declined')",
+	model.TaskFilterReceived:   isAssignee + " AND task_entries.status = 'open'",
+	model.TaskFilterInProgress: isParty + " AND task_entries.status = 'in_progress'",
+	model.TaskFilterCompleted:  isCompleted,
+	model.TaskFilterCanceled:   "task_entries.status IN ('canceled', 'declined')",
 	model.TaskFilterWatching:   "NOT " + isParty + " AND " + isUnfinished,
-	model.TaskFilterToRate: isCreator + " AND NOT " + isAssignee + " AND tasks.status = 'completed'" +
-		" AND NOT EXISTS (SELECT FROM ratings WHERE ratings.task_id = tasks.id)",
+	model.TaskFilterToRate:     isCreator + " AND NOT " + isAssignee + " AND " + isCompleted + " AND task_entries.rated_at IS NULL",
 }
 
-// CreateTask inserts task without its watchers.
+// CreateTask inserts task without its watchers. Its participants must exist.
 func (s *Store) CreateTask(task model.Task) error {
-	return s.insert(&task)
+	return errors.Join(s.insert(&task), s.refreshTaskEntries(task.ID))
 }
 
 // UpdateTask writes a task whose conversation is locked, without its watchers and rating.
+// Call it also after adding a participant, so that their task lists show the task.
 func (s *Store) UpdateTask(task model.Task) error {
-	return s.update(&task)
+	return errors.Join(s.update(&task), s.refreshTaskEntries(task.ID))
+}
+
+func (s *Store) refreshTaskEntries(taskID uuid.UUID) error {
+	return s.enqueueWrite(s.dryRun.Exec(`
+		INSERT INTO task_entries SELECT * FROM derived_task_entries WHERE task_id = ?
+		ON CONFLICT (conversation_id, user_id) DO UPDATE SET
+			status = excluded.status, updated_at = excluded.updated_at, is_assignee = excluded.is_assignee,
+			is_on_time = excluded.is_on_time, rated_at = excluded.rated_at, stars = excluded.stars`, taskID))
 }
 
 // CreateWatchers adds userIDs to a task's watchers.
@@ -69,7 +80,8 @@ func (s *Store) ListTasksByID(userID uuid.UUID, taskIDs model.IDList) ([]model.T
 	if len(taskIDs) == 0 {
 		return nil, nil
 	}
-	query := s.queryUserTasks(userID).Where("tasks.id = ANY(?)", taskIDs).Order("tasks.created_at, tasks.id")
+	query := s.db.Joins("JOIN participants USING (conversation_id)").
+		Where("participants.user_id = ? AND tasks.id = ANY(?)", userID, taskIDs).Order("tasks.created_at, tasks.id")
 	return findRows[model.Task](preloadTaskDetails(query))
 }
 
@@ -89,33 +101,31 @@ func (s *Store) ListTasks(workspaceID, userID uuid.UUID, filter model.TaskFilter
 // ListSharedTasks returns a page of the tasks that a user and partnerID assigned to each other.
 func (s *Store) ListSharedTasks(workspaceID, userID, partnerID uuid.UUID, page model.PageRequest) (model.Page[model.Task], error) {
 	query := s.queryWorkspaceTasks(workspaceID, userID).
-		Where("("+isCreator+" AND tasks.assignee_id = ?) OR ("+isAssignee+" AND tasks.creator_id = ?)", partnerID, partnerID)
+		Where("(tasks.creator_id, tasks.assignee_id) IN ((?, ?), (?, ?))", userID, partnerID, partnerID, userID)
 	return findTasksByUpdate(preloadTaskDetails(query), page)
 }
 
 // ListTasksAffectedByRemoval returns the tasks that change when a user leaves a
 // workspace: their unfinished assignments and the tasks that they watch.
 func (s *Store) ListTasksAffectedByRemoval(workspaceID, userID uuid.UUID) ([]model.Task, error) {
-	const isWatcher = "EXISTS (SELECT FROM task_watchers WHERE task_id = tasks.id AND user_id = participants.user_id)"
+	const isWatcher = "EXISTS (SELECT FROM task_watchers WHERE task_id = tasks.id AND user_id = task_entries.user_id)"
 	return findRows[model.Task](preloadTaskDetails(s.queryWorkspaceTasks(workspaceID, userID)).
 		Where("(" + isAssignee + " AND " + isUnfinished + ") OR " + isWatcher))
 }
 
 // CountTasks counts a user's tasks per filter.
 func (s *Store) CountTasks(workspaceID, userID uuid.UUID) (model.TaskCounts, error) {
-	return takeRow[model.TaskCounts](selectFilterCounts(s.queryWorkspaceTasks(workspaceID, userID), taskConditions))
+	return takeRow[model.TaskCounts](selectFilterCounts(s.queryTaskEntries(workspaceID, userID), taskConditions))
 }
 
-// queryUserTasks selects the tasks that a user may open. Being the creator or the assignee is not
-// sufficient: a member who was removed and invited again is no longer a participant.
-func (s *Store) queryUserTasks(userID uuid.UUID) *gorm.DB {
-	return s.db.Table("tasks").
-		Joins("JOIN participants ON participants.conversation_id = tasks.conversation_id").
-		Where("participants.user_id = ?", userID)
+// queryTaskEntries selects an entry for each task that a user may open. Being the creator or the
+// assignee is not sufficient: a member who was removed and invited again is no longer a participant.
+func (s *Store) queryTaskEntries(workspaceID, userID uuid.UUID) *gorm.DB {
+	return s.db.Table("task_entries").Where("task_entries.user_id = ? AND task_entries.workspace_id = ?", userID, workspaceID)
 }
 
 func (s *Store) queryWorkspaceTasks(workspaceID, userID uuid.UUID) *gorm.DB {
-	return s.queryUserTasks(userID).Where("tasks.workspace_id = ?", workspaceID)
+	return s.queryTaskEntries(workspaceID, userID).Select("tasks.*").Joins("JOIN tasks ON tasks.id = task_entries.task_id")
 }
 
 // preloadTaskDetails loads the rating for every viewer; the service applies Task.RedactFor.
@@ -124,7 +134,7 @@ func preloadTaskDetails(query *gorm.DB) *gorm.DB {
 }
 
 func findTasksByUpdate(query *gorm.DB, page model.PageRequest) (model.Page[model.Task], error) {
-	query = orderNewestFirst(query, "tasks.updated_at", "tasks.id", page.After)
+	query = orderNewestFirst(query, "task_entries.updated_at", "task_entries.task_id", page.After)
 	return findPage(query, page.Limit, func(task model.Task) model.Cursor {
 		return model.Cursor{Time: task.UpdatedAt, ID: task.ID}
 	})

@@ -26,16 +26,6 @@ func (s *Store) GetUser(userID uuid.UUID) (model.User, error) {
 	return takeRow[model.User](s.db.Where("id = ?", userID))
 }
 
-// GetUsersByID returns those of userIDs that exist.
-func (s *Store) GetUsersByID(userIDs model.IDList) (model.UsersByID, error) {
-	rows, err := findRows[model.User](s.db.Where("id = ANY(?)", userIDs))
-	users := make(model.UsersByID, len(rows))
-	for _, user := range rows {
-		users[user.ID] = user
-	}
-	return users, err
-}
-
 // LockUser returns a user, locked for a change.
 func (s *Store) LockUser(userID uuid.UUID) (model.User, error) {
 	return takeRow[model.User](s.db.Clauses(forUpdate).Where("id = ?", userID))

@@ -1,0 +1,56 @@
+// Package batch combines concurrent calls into one round trip.
+package batch
+
+import (
+	"context"
+	"sync"
+	"time"
+)
+
+// Batcher runs one batch at a time, and collects the inputs that arrive meanwhile into the next.
+// A lone call starts at once. No call joins a batch that has started, so none gets a stale output.
+type Batcher[Input, Output any] struct {
+	timeout  time.Duration
+	runBatch func(context.Context, []Input) (Output, error)
+
+	runMutex  sync.Mutex
+	nextMutex sync.Mutex
+	next      *pendingBatch[Input, Output]
+}
+
+type pendingBatch[Input, Output any] struct {
+	inputs    []Input
+	getOutput func() (Output, error)
+}
+
+// New returns a batcher that gives each call of runBatch its own timeout. No caller can cancel a
+// batch, because others share it.
+func New[Input, Output any](timeout time.Duration, runBatch func(context.Context, []Input) (Output, error)) *Batcher[Input, Output] {
+	return &Batcher[Input, Output]{timeout: timeout, runBatch: runBatch}
+}
+
+// Submit adds input to the next batch and returns that batch's output, which its callers share.
+func (b *Batcher[Input, Output]) Submit(input Input) (Output, error) {
+	b.nextMutex.Lock()
+	if b.next == nil {
+		b.next = &pendingBatch[Input, Output]{getOutput: sync.OnceValues(b.runNextBatch)}
+	}
+	joined := b.next
+	joined.inputs = append(joined.inputs, input)
+	b.nextMutex.Unlock()
+	return joined.getOutput()
+}
+
+func (b *Batcher[Input, Output]) runNextBatch() (Output, error) {
+	b.runMutex.Lock()
+	defer b.runMutex.Unlock()
+
+	b.nextMutex.Lock()
+	inputs := b.next.inputs
+	b.next = nil
+	b.nextMutex.Unlock()
+
+	ctx, cancel := context.WithTimeout(context.Background(), b.timeout)
+	defer cancel()
+	return b.runBatch(ctx, inputs)
+}
