@@ -23,10 +23,12 @@ type FileStore interface {
 	DeleteFile(objectKey uuid.UUID) error
 }
 
-// MediaInspector reads file headers. An error means that content does not have the expected format.
+// MediaInspector works on file headers. It fails if content does not have the expected format.
 type MediaInspector interface {
 	ReadDuration(content io.ReadSeeker) (time.Duration, error)
 	CheckImage(content io.Reader) error
+	// EraseMetadata removes a video's location and other metadata through overwrite.
+	EraseMetadata(content io.ReadSeeker, overwrite func(offset int64, data []byte) error) error
 }
 
 // Attachments holds the use cases of uploading, downloading and erasing files.
@@ -115,7 +117,7 @@ func (s *Attachments) writeChunk(upload model.Attachment, chunk []byte) error {
 	return err
 }
 
-// inspectContent validates a completed image or recording, and sets a recording's duration.
+// inspectContent validates a completed image or recording, sets a recording's duration and erases a video's metadata.
 func (s *Attachments) inspectContent(upload *model.Attachment) (err error) {
 	content, err := s.deps.Files.OpenFile(upload.ObjectKey)
 	if err != nil {
@@ -133,5 +135,10 @@ func (s *Attachments) inspectContent(upload *model.Attachment) (err error) {
 	if err != nil {
 		return model.NewError(model.CodeInvalidMedia, "content must be an MP4, QuickTime or WAV file with a duration: kind=%s", upload.Kind)
 	}
-	return upload.SetDuration(duration)
+	if err := upload.SetDuration(duration); err != nil || upload.Kind != model.AttachmentVideo {
+		return err
+	}
+	return s.deps.Media.EraseMetadata(content, func(offset int64, data []byte) error {
+		return s.deps.Files.WriteChunk(upload.ObjectKey, offset, data)
+	})
 }
