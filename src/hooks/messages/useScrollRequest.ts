@@ -8,6 +8,7 @@ import type { ScrollRequest } from './useMessageNavigation';
 
 /** The distance from either end at which the next page loads, in viewport heights. */
 export const pagingThreshold = 1;
+const maxCorrectionCount = 2;
 
 interface ScrollRequestOptions {
   scrollRequest: ScrollRequest;
@@ -38,6 +39,8 @@ export function useScrollRequest(
   const appliedRequestRef = useRef<ScrollRequest>(undefined);
   const jumpCountRef = useRef(0);
   const isNearStartRef = useRef(false);
+  /** Increases with each jump and each drag, which ends the corrections of earlier jumps. */
+  const movementIdRef = useRef(0);
 
   async function jumpToIndex(
     index: number,
@@ -48,8 +51,16 @@ export function useScrollRequest(
     if (!list) {
       return;
     }
+    const movementId = ++movementIdRef.current;
     jumpCountRef.current += 1;
-    await list.scrollToIndex({ index, viewPosition, animated });
+    // Rows that are first measured during a jump move its target.
+    for (let jumpIndex = 0; jumpIndex <= maxCorrectionCount; jumpIndex += 1) {
+      const targetOffset = list.getLayout(index)?.y;
+      await list.scrollToIndex({ index, viewPosition, animated: animated && jumpIndex === 0 });
+      if (movementId !== movementIdRef.current || list.getLayout(index)?.y === targetOffset) {
+        break;
+      }
+    }
     jumpCountRef.current -= 1;
     const { y = 0 } = list.getLayout(index) ?? {};
     isNearStartRef.current = y < list.getWindowSize().height * (pagingThreshold + viewPosition);
@@ -79,6 +90,7 @@ export function useScrollRequest(
     jumpCountRef,
     cancelRepetition: () => {
       isNearStartRef.current = false;
+      movementIdRef.current += 1;
     },
   };
 }
