@@ -1,3 +1,5 @@
+const timeoutSetupFile = '<rootDir>/test/support/jest/configureTimeouts.js';
+
 const expoPreset = require('jest-expo/jest-preset');
 
 /** Returns the configuration that every project of `platform` shares. */
@@ -17,6 +19,7 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup.js',
       '<rootDir>/test/support/jest/mockNativeModules.js',
     ],
+    setupFilesAfterEnv: [timeoutSetupFile],
     moduleNameMapper: {
       // With the React Native build of axios, responses have `data: undefined` under Node.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
@@ -39,7 +42,7 @@ function createProject(platform) {
 const serverLifecycle = {
   globalSetup: '<rootDir>/test/support/jest/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/jest/globalTeardown.ts',
-  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpServerTests.js'],
+  setupFilesAfterEnv: [timeoutSetupFile, '<rootDir>/test/support/jest/setUpServerTests.js'],
 };
 
 /** @type {import('jest').Config} */

@@ -32,11 +32,14 @@ export default defineConfig({
     { name: 'benchmark', testDir: 'test/benchmark', workers: 1, timeout: 300_000 },
     {
       name: 'screenshots',
+      // A test captures up to eleven states, each in three variants.
+      timeout: 360_000,
       testDir: 'test/screenshots',
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
     },
     {
       name: 'accessibility',
+      timeout: 360_000,
       testDir: 'test/screenshots',
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },

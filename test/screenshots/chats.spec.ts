@@ -22,9 +22,6 @@ import { longPressElement } from '../support/playwright/gestures';
 import { logInDemoUser } from '../support/playwright/logInDemoUser';
 import { createDeferred } from '../support/promises';
 
-// A test captures up to eleven states, each in three variants.
-test.describe.configure({ timeout: 360_000 });
-
 async function captureWithText(page: Page, text: string, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await capture(page, `chats-${name}`);

@@ -35,8 +35,6 @@ test('a whiteboard', async ({ openApp }) => {
 });
 
 test('a sheet', async ({ openApp }) => {
-  // The accessibility check inspects every rendered cell in each capture.
-  test.slow();
   const page = await openApp({ user: 'lena' });
   await page.getByText('Send the Q1 forecast').first().click();
   await expect(getMessage(page, 'Edited by Marcus')).toBeVisible();

@@ -1,5 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { createSocket } from '@/services/device/createSocket';
@@ -7,17 +6,6 @@ import { createSocket } from '@/services/device/createSocket';
 import { createFakeDevice, type FakeDevice } from '../../dev/fakes/createFakeDevice';
 import { storeSession } from './storeSession';
 import type { TestUser } from './apiFactories';
-
-// A wait in the whole app spans real requests, for which the default of one second is too short.
-configure({ asyncUtilTimeout: 15_000 });
-
-// Unmounting starts the one-minute `gcTime` of transient queries, which must not delay Jest's exit.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 /** Returns a stand-in device that talks to the real test server. */
 export function createTestDevice(overrides: Partial<FakeDevice> = {}) {
