@@ -16,7 +16,8 @@ const explanations = {
   camera: {
     icon: CameraOff,
     title: 'Turn on the camera',
-    description: 'Baton needs it to take photos and videos. You can still choose ones you have.',
+    description:
+      'Baton needs it to take photos and videos. You can still choose from your library.',
   },
   photos: {
     icon: ImageOff,

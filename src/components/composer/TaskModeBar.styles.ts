@@ -10,5 +10,5 @@ export const useStyles = buildStyles(() => ({
     paddingHorizontal: spacing.md,
     marginBottom: -spacing.xs,
   },
-  note: { flex: 1 },
+  note: { flex: 1, paddingVertical: spacing.xs },
 }));

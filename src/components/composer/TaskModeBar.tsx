@@ -80,7 +80,7 @@ export function TaskModeBar({
             <AssigneeLocalTime assigneeId={task.assigneeId} deadlineUtc={task.deadlineUtc} />
           ) : (
             <Text variant="footnote" color="textSecondary">
-              {task.assigneeId ? 'Try “… by Friday 5pm”' : 'Type @ to assign'}
+              {task.assigneeId ? 'Try “Friday 5pm”' : 'Type @ to assign'}
             </Text>
           )}
         </View>

@@ -15,7 +15,7 @@ function formatError(error: Error, workspaces: Workspace[] = []): string {
     .filter(({ role, memberCount }) => role === 'admin' && memberCount > 1)
     .map(({ name }) => name);
   return getFailure(error).code === 'last_admin' && names.length > 0
-    ? `A workspace can’t be left without an admin. First make sure there is another one in ${formatNameList(names)}.`
+    ? `A workspace can’t be left without an admin. First make sure there is another admin in ${formatNameList(names)}.`
     : getErrorMessage(error);
 }
 
@@ -30,7 +30,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       onClose={onClose}
       icon={Trash2}
       title="Delete your account?"
-      description={`This erases your name and ${email}, and you leave every workspace. Your messages stay, from “Deleted user”. It can’t be undone.`}
+      description={`Your name and ${email} are erased, and you leave every workspace. Your messages stay under the name “Deleted user”. This can’t be undone.`}
       confirmLabel="Delete my account"
       isLoading={isPending}
       error={error && formatError(error, workspaces)}

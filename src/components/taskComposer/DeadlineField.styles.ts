@@ -16,7 +16,9 @@ export const useStyles = buildStyles(() => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: spacing.xs,
     rowGap: spacing.md,
+    // The extra width keeps the calendar button from wrapping alone at 320 and 360 dp.
+    marginRight: -spacing.sm,
   },
 }));

@@ -50,6 +50,7 @@ export function AccountScreen(): ReactElement {
             aria-label="Edit profile"
             variant="text"
             onPress={() => setOpenSheet('name')}
+            style={styles.editButton}
           />
         }
       />

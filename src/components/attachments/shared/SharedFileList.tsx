@@ -43,7 +43,7 @@ function SharedFileRow({ message }: { message: AttachmentMessage }): ReactElemen
       title={attachment.fileName}
       subtitle={`${formatFileSize(attachment.sizeBytes)} · ${senderLabel} · ${dateLabel}`}
       leading={
-        <Avatar id={attachment.mime} icon={getFileIcon(attachment.mime)} shape="square" size={44} />
+        <Avatar tint="orange" icon={getFileIcon(attachment.mime)} shape="square" size={44} />
       }
       onPress={() => openFile(attachment)}
       action={

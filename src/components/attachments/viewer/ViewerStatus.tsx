@@ -20,7 +20,7 @@ export function ViewerStatus({ noun, hasFailed, onRetry }: ViewerStatusProps): R
     <EmptyState
       icon={CloudOff}
       title={`This ${noun} didn’t load`}
-      description="Check your connection. It may also have been deleted."
+      description="You may be offline, or it may have been deleted."
     >
       <Button label="Retry" variant="secondary" onPress={() => onRetry()} />
     </EmptyState>

@@ -48,7 +48,7 @@ export function IllustrationCard({
           <Path key={strokeWidth} d={outlinePaths[shape]} strokeWidth={strokeWidth} />
         ))}
       </G>
-      <Path d={outlinePaths[shape]} fill={colors.surface} />
+      <Path d={outlinePaths[shape]} fill={colors.surface} stroke={colors.border} />
       <Circle cx={24} cy={24} r={14} fill={colors[background]} />
       <Path
         d={glyphPaths[glyph]}

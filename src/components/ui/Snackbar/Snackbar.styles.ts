@@ -6,8 +6,8 @@ import { spacing } from '@/design/spacing';
 export const useStyles = buildStyles(({ colors, elevation }) => ({
   container: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.sm,
+    right: spacing.sm,
     marginBottom: spacing.sm,
   },
   snackbar: {
