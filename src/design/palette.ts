@@ -42,6 +42,8 @@ export const lightColors = {
   /** Translucent, so that it works on both bubble colors. */
   quoteBackground: '#94A3B814',
   highlight: '#FDE68A',
+  /** Translucent, so that the wallpaper stays visible behind a highlighted message. */
+  messageHighlight: '#F9731633',
   textSelection: '#F9731666',
   /** Not `transparent`, whose value 0 Android can take for an unset text color. */
   transparentText: '#FFFFFF00',
@@ -86,6 +88,7 @@ export const darkColors: ThemeColors = {
   pressed: '#FFFFFF14',
   quoteBackground: '#00000033',
   highlight: '#78500F',
+  messageHighlight: '#FB923C24',
   textSelection: '#FB923C66',
   transparentText: '#FFFFFF00',
   mention: '#C4B5FD',
