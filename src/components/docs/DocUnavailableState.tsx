@@ -47,7 +47,7 @@ function StateContent({ kind, request }: DocUnavailableStateProps): ReactElement
         ? {
             icon: Trash,
             title: `This ${kind} was deleted`,
-            description: 'The person who shared it deleted its message.',
+            description: 'The person who shared it removed it from the chat.',
           }
         : {
             icon: Lock,

@@ -97,7 +97,7 @@ export function WhiteboardHeader({ editor, history }: WhiteboardHeaderProps): Re
         isOpen={isLeavePending && !conflict}
         onClose={resumeDrawing}
         title="Save your changes?"
-        description={`What you changed on “${doc.title}” isn’t saved yet.`}
+        description={`Your changes to “${doc.title}” aren’t saved yet.`}
         confirmLabel="Save changes"
         cancelLabel="Keep drawing"
         onConfirm={requestSave}

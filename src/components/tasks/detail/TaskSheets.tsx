@@ -71,7 +71,7 @@ export function TaskSheets({
         onClose={onClose}
         icon={CircleCheck}
         title="Complete this task?"
-        description={`100% completes “${task.title}”. It can’t be reopened.`}
+        description={`At 100%, “${task.title}” is completed and can’t be reopened.`}
         confirmLabel="Complete task"
         cancelLabel="Not yet"
         onConfirm={() => submitAction({ type: 'complete' })}
