@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { TaskRating } from '@/components/ratings/TaskRating';
+import { minWidthForRowHint } from '@/components/ratings/TaskRating.styles';
 import { DeadlineLabel } from '@/components/tasks/DeadlineLabel';
 import { ReassignSheet } from '@/components/tasks/detail/ReassignSheet';
 import { TaskStatusTag } from '@/components/tasks/TaskStatusTag';
@@ -30,7 +31,8 @@ export function FeedCardFooter({
   const styles = useStyles();
   const userId = useUserId();
   const performTaskAction = usePerformTaskAction();
-  const isNarrow = useWindowDimensions().width < minWidthForIndentedStars;
+  const { width } = useWindowDimensions();
+  const isRatingFullWidth = width >= minWidthForRowHint && width < minWidthForIndentedStars;
 
   function submitAction(action: TaskAction): void {
     performTaskAction(task, action);
@@ -68,7 +70,7 @@ export function FeedCardFooter({
   }
   if (feedEvent === 'completed' && (canRate(task, userId) || task.rating)) {
     return (
-      <View style={[styles.footer, isNarrow && styles.unindented]}>
+      <View style={[styles.footer, isRatingFullWidth && styles.unindented]}>
         <TaskRating task={task} variant="row" onRate={onAction} />
       </View>
     );

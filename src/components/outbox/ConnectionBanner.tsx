@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -16,6 +16,9 @@ import { formatCount } from '@/utils/text/formatCount';
 import { commandLabels } from './commandLabels';
 import { bannerHeight, useStyles } from './ConnectionBanner.styles';
 import { FailedEntrySheet } from './FailedEntrySheet';
+
+/** Below this window width in dp, the offline text fits one line only at caption size. */
+const minWidthForFootnote = 360;
 
 interface BannerProps {
   entries: OutboxEntry[];
@@ -34,10 +37,11 @@ function formatOfflineText(entries: OutboxEntry[]): string {
 
 function OfflineBanner({ entries, style }: BannerProps): ReactElement {
   const styles = useStyles();
+  const textVariant = useWindowDimensions().width < minWidthForFootnote ? 'caption' : 'footnote';
   return (
     <View accessible role="status" style={[styles.banner, styles.offline, style]}>
       <Icon icon={WifiOff} size="xs" color="inverseText" />
-      <Text variant="footnote" weight="semibold" color="inverseText" style={styles.text}>
+      <Text variant={textVariant} weight="semibold" color="inverseText" style={styles.text}>
         {formatOfflineText(entries)}
       </Text>
     </View>

@@ -5,6 +5,9 @@ import { spacing } from '@/design/spacing';
 
 import { starSizes } from './StarInput.styles';
 
+/** In a narrower window a row's hint would wrap, and the row's height would change with a tap. */
+export const minWidthForRowHint = 360;
+
 const smallStarMargin = (starSizes.small.targetWidth - starSizes.small.iconSize) / 2;
 
 export const useStyles = buildStyles(({ colors }) => ({

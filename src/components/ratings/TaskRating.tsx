@@ -13,10 +13,7 @@ import { formatScore, getScoreWord } from '@/utils/ratings/scores';
 import { RateSheet } from './RateSheet';
 import { ScoreLabel } from './ScoreLabel';
 import { StarInput } from './StarInput';
-import { useStyles } from './TaskRating.styles';
-
-/** In a narrower window a row's hint would wrap, and the row's height would change with a tap. */
-const minWidthForRowHint = 360;
+import { minWidthForRowHint, useStyles } from './TaskRating.styles';
 
 interface TaskRatingProps {
   task: Task;

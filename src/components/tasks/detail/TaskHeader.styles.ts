@@ -4,7 +4,13 @@ import { cardPadding, spacing } from '@/design/spacing';
 
 export const useStyles = buildStyles(({ colors, elevation }) => ({
   header: { zIndex: 1, backgroundColor: colors.surface, boxShadow: elevation.card },
-  expandedHeader: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  expandedHeader: {
+    // In the dark theme, the shadow alone does not separate the header from a bubble beneath it.
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: cardPadding },
   texts: { gap: spacing.xs },
 }));
