@@ -168,11 +168,13 @@ test.describe('with a new team', () => {
 
   test('a task made offline and refused', async ({ openApp }) => {
     const page = await openApp({ user: (await createTeam()).ada });
+    // The app reads the clock once a minute, so the new time needs a reload.
+    await page.clock.setSystemTime(Date.now() - 3 * 3_600_000);
+    await page.reload();
     await page.getByRole('tab', { name: 'Tasks' }).click();
     await getButton(page, 'Assign a task').click();
     await page.getByRole('radio', { name: 'Ben Brooks' }).click();
     await page.context().setOffline(true);
-    await page.clock.setSystemTime(Date.now() - 3 * 3_600_000);
     await page.getByRole('textbox', { name: 'Task title' }).fill('Call the bank in 2 hours');
     await getButton(page, 'Send task').click();
     await capture(page, 'task-offline');
