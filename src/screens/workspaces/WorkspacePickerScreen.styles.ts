@@ -11,6 +11,6 @@ export const useStyles = buildStyles(() => ({
   },
   title: { flex: 1 },
   banner: { marginVertical: spacing.xs },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   sections: { flexGrow: 1, gap: spacing.md },
 }));

@@ -11,6 +11,7 @@ export const useStyles = buildStyles(({ colors }) => ({
   heading: { marginVertical: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
   spinner: { width: minTouchTarget },
+  menuSubtitle: { marginTop: -spacing.md },
   // Each row draws its part of one card. A shadow would show between rows, so it has a border.
   row: {
     borderWidth: 1,

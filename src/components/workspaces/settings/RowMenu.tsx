@@ -35,7 +35,7 @@ export function RowMenu({ title, subtitle, items, isPending }: RowMenuProps): Re
         title={title}
         header={
           subtitle && (
-            <Text variant="callout" color="textSecondary">
+            <Text variant="callout" color="textSecondary" style={styles.menuSubtitle}>
               {subtitle}
             </Text>
           )
