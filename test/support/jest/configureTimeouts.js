@@ -9,8 +9,8 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-// Testing Library loads React Native, which tests without JSX do not need.
-if (expect.getState().testPath.endsWith('.tsx')) {
+// Testing Library loads React Native, which unit tests without JSX do not need.
+if (/\.tsx$|\/test\/integration\//.test(expect.getState().testPath)) {
   // The default of one second is too short for real requests, and for a busy machine.
   require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
 }
