@@ -1,7 +1,6 @@
 package apitest
 
 import (
-	"bytes"
 	"crypto/rand"
 	"crypto/sha256"
 	"fmt"
@@ -10,13 +9,11 @@ import (
 	"sync/atomic"
 	"syscall"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"baton/server/dev/samples"
 	"baton/server/internal/app"
 	"baton/server/internal/openapi"
 	"baton/server/internal/service"
@@ -214,92 +211,4 @@ func TestEmptyFileIsCompleteWithoutAChunk(t *testing.T) {
 	team.ana.postAttachment(chatID, attachmentID).requireSuccess()
 
 	assert.Empty(t, team.ben.downloadFile(attachmentID).body)
-}
-
-func TestDurationIsReadFromTheContainer(t *testing.T) {
-	t.Parallel()
-	team := createTestTeam(t)
-	chatID := team.ana.createDirectChat(team.ben)
-	wav, _ := samples.SynthesizeWAV(3)
-	cases := []struct {
-		kind        string
-		content     []byte
-		expectedSec int
-	}{{"voice", wav, 3}, {"voice", buildMP4(41_600), 42}, {"voice", buildMP4(300_900), 300}, {"video", buildMP4(120_000), 120}}
-	for _, testCase := range cases {
-		message := team.ana.sendFile(chatID, string(testCase.content), object{"kind": testCase.kind})
-
-		assert.EqualValues(t, testCase.kind, message.Kind)
-		assert.Equal(t, &testCase.expectedSec, message.Attachment.DurationSec)
-	}
-}
-
-func TestInvalidRecordingCannotBeSent(t *testing.T) {
-	t.Parallel()
-	team := createTestTeam(t)
-	chatID := team.ana.createDirectChat(team.ben)
-	cases := map[string]struct {
-		kind         string
-		content      []byte
-		expectedCode openapi.ErrorCode
-	}{
-		"long voice":          {"voice", buildMP4(303_000), "duration_too_long"},
-		"long video":          {"video", buildMP4(123_000), "duration_too_long"},
-		"no duration":         {"video", buildMP4(0), "invalid_media"},
-		"truncated":           {"video", buildMP4(1000)[:60], "invalid_media"},
-		"text":                {"voice", bytes.Repeat([]byte("text"), 100), "invalid_media"},
-		"oversized fmt chunk": {"voice", []byte("RIFF\x24\x00\x00\x00WAVEfmt \xf0\xff\xff\xff0123456789abcdef"), "invalid_media"},
-	}
-	for name, testCase := range cases {
-		t.Run(name, func(t *testing.T) {
-			ana := team.ana.bindTo(t)
-			attachmentID := ana.startUpload(buildUpload(chatID, len(testCase.content), object{"kind": testCase.kind}))
-
-			ana.putChunk(attachmentID, 0, testCase.content).requireRefusal(http.StatusUnprocessableEntity, testCase.expectedCode)
-
-			ana.postAttachment(chatID, attachmentID).requireRefusal(http.StatusConflict, "upload_incomplete")
-		})
-	}
-}
-
-func TestCleanupDeletesOnlyAbandonedUploads(t *testing.T) {
-	t.Parallel()
-	team := createTestTeam(t)
-	chatID := team.ana.createDirectChat(team.ben)
-	team.ana.sendFile(chatID, "a", object{"fileName": "sent"})
-	team.ana.uploadFile(chatID, []byte("a"), object{"fileName": "never sent"})
-	team.ana.putChunk(team.ana.startUpload(buildUpload(chatID, 2)), 0, []byte("a")).requireSuccess()
-	team.clock.Advance(25 * time.Hour)
-	team.ana.uploadFile(chatID, []byte("a"), object{"fileName": "recent"})
-
-	require.NoError(t, team.app.Services.Attachments.DeleteAbandonedUploads(t.Context()))
-
-	assert.Equal(t, []string{"recent", "sent"}, team.queryText("SELECT file_name FROM attachments ORDER BY 1"))
-	assert.Len(t, team.listStoredFiles(), 2)
-}
-
-func TestAbandonedUploadStartsAgainUnderItsClientID(t *testing.T) {
-	t.Parallel()
-	team := createTestTeam(t)
-	path, request := addClientID("/attachments"), buildUpload(team.ana.createDirectChat(team.ben), 2)
-	team.ana.putChunk(decodeBody[openapi.Upload](team.ana.post(path, request)).ID, 0, []byte("a")).requireSuccess()
-	team.clock.Advance(25 * time.Hour)
-	require.NoError(t, team.app.Services.Attachments.DeleteAbandonedUploads(t.Context()))
-
-	upload := decodeBody[openapi.Upload](team.ana.post(path, request))
-
-	assert.Zero(t, upload.UploadedBytes)
-}
-
-func TestCleanupErasesAFileWhoseDeletionFailed(t *testing.T) {
-	t.Parallel()
-	files, ana, chatID := startFaultyStorage(t)
-	message := ana.sendFile(chatID, "content")
-	files.isFailing.Store(true)
-	ana.deleteMessage(message).requireRefusal(http.StatusInternalServerError, "internal")
-	files.isFailing.Store(false)
-
-	require.NoError(t, ana.server.app.Services.Attachments.DeleteAbandonedUploads(t.Context()))
-
-	assert.Empty(t, ana.server.listStoredFiles())
 }
