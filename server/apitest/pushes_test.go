@@ -1,6 +1,8 @@
 package apitest
 
 import (
+	"context"
+	"net/http"
 	"testing"
 	"time"
 
@@ -8,7 +10,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"baton/server/internal/app"
+	"baton/server/internal/model"
 	"baton/server/internal/openapi"
+	"baton/server/internal/push"
+	"baton/server/internal/store"
 )
 
 var pushTokenRequest = object{"token": "installation", "platform": "ios"}
@@ -112,6 +117,28 @@ func TestProductionGatewayReachesOnlyRegisteredInstallations(t *testing.T) {
 	expected := []openapi.Notification{{Title: "Ada", Body: "Hello", Data: target}}
 	assert.Equal(t, expected, takePayloads[openapi.Notification](registeredSocket, "notification:new"))
 	assert.Empty(t, takePayloads[openapi.Notification](unregisteredSocket, "notification:new"))
+}
+
+// sessionEndingGateway deletes the session between a request's authentication and its registration.
+type sessionEndingGateway struct {
+	*push.SocketGateway
+	database *store.Database
+}
+
+func (g sessionEndingGateway) Register(ctx context.Context, token model.PushToken) error {
+	if err := g.database.WithContext(ctx).DeleteSessions(model.IDList{token.SessionID}); err != nil {
+		return err
+	}
+	return g.SocketGateway.Register(ctx, token)
+}
+
+func TestPushTokenRegisteredDuringSignOutIsRefusedWith401(t *testing.T) {
+	t.Parallel()
+	user := startTestServer(t, func(options *app.Options) {
+		options.PushGateway = sessionEndingGateway{push.NewSocketGateway(options.Database, nil), options.Database}
+	}).createUser("Ada")
+
+	user.put("/me/push-token", pushTokenRequest).requireRefusal(http.StatusUnauthorized, "unauthenticated")
 }
 
 func TestSignOutErasesThePushToken(t *testing.T) {

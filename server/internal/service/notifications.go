@@ -23,9 +23,11 @@ func (s *Notifications) RegisterPushToken(ctx context.Context, command Command, 
 	if err := s.deps.checkWriteLimit(ctx, command.Session.UserID); err != nil {
 		return err
 	}
-	return s.deps.Push.Register(ctx, model.PushToken{
+	err := s.deps.Push.Register(ctx, model.PushToken{
 		SessionID: command.Session.ID, UserID: command.Session.UserID, Token: token, Platform: platform, UpdatedAt: s.deps.Now(),
 	})
+	// The session can end after the request was authenticated.
+	return replaceNotFound(err, errUnauthenticated)
 }
 
 // EnqueueDueDeliveries enqueues a job for each user with a due notification. A lost job is
