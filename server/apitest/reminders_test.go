@@ -95,6 +95,29 @@ func TestReassigningMovesTheReminder(t *testing.T) {
 	assert.Equal(t, []string{"Due in 1 hour"}, team.cai.listReminderBodies())
 }
 
+func TestChangeThatKeepsDeadlineAndAssigneePlansNoReminder(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	task := team.ana.createTask(team.ben, buildDeadline(2*time.Hour))
+	require.Len(t, team.queryText("DELETE FROM notifications WHERE deadline_utc IS NOT NULL RETURNING channel"), 2)
+
+	team.ana.updateTask(task, object{"title": "Final brief"}).requireSuccess()
+
+	assert.Empty(t, team.queryText("SELECT channel FROM notifications WHERE deadline_utc IS NOT NULL"))
+}
+
+func TestReassigningToTheAssigneeWhoDeclinedKeepsTheReminder(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	task := team.ana.createTask(team.ben, buildDeadline(2*time.Hour))
+	team.ben.performAction(task, "decline", object{"reason": "Busy"}).requireSuccess()
+	team.ana.reassignTask(task, team.ben).requireSuccess()
+
+	team.scanAt(time.Hour)
+
+	assert.Equal(t, []string{"Due in 1 hour"}, team.ben.listReminderBodies())
+}
+
 func TestRemindersThatFellDueDuringAnOutageArriveAsOneAfterARestart(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)

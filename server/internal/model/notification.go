@@ -1,6 +1,7 @@
 package model
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -36,8 +37,9 @@ type Notification struct {
 	AttemptCount   int
 }
 
-// PlanReminders returns the reminders of a task whose time has not passed yet.
-func PlanReminders(task Task, now time.Time) []Notification {
+// PlanReminders returns the reminders of a task whose time has not passed yet, without those
+// that were planned for its previous state.
+func PlanReminders(previous, task Task, now time.Time) []Notification {
 	if task.DeadlineUTC == nil || !task.Status.IsUnfinished() {
 		return nil
 	}
@@ -54,7 +56,7 @@ func PlanReminders(task Task, now time.Time) []Notification {
 			})
 		}
 	}
-	return reminders
+	return slices.DeleteFunc(reminders, func(reminder Notification) bool { return reminder.MatchesTask(previous) })
 }
 
 // PlanUnreadEmails returns an email for each assignment and mention among items.

@@ -12,7 +12,7 @@ import (
 // lockedTask is a task whose conversation the transaction has locked or created.
 type lockedTask struct {
 	model.Task
-	// previous is the task as it was when locked.
+	// previous is the task as it was when locked, and the zero value for a new task.
 	previous     model.Task
 	conversation *model.Conversation
 }
@@ -53,7 +53,7 @@ func (tx *transaction) saveTask(task *lockedTask, events ...model.SystemEvent) e
 // Every creation and change of a task passes through it.
 func (tx *transaction) announceTask(task *lockedTask, events ...model.SystemEvent) error {
 	tx.publishTask(task.Task, task.conversation.ParticipantIDs())
-	tx.notifications = append(tx.notifications, model.PlanReminders(task.Task, tx.now)...)
+	tx.notifications = append(tx.notifications, model.PlanReminders(task.previous, task.Task, tx.now)...)
 	for _, event := range events {
 		message, err := tx.postSystemMessage(task.conversation, model.NewID(), event)
 		if err != nil {

@@ -160,7 +160,7 @@ func (tx *transaction) insertTask(content model.Task) (*lockedTask, error) {
 	if err := tx.store.CreateWatchers(content.ID, content.WatcherIDs()); err != nil {
 		return nil, err
 	}
-	task := newLockedTask(content, conversation)
+	task := &lockedTask{Task: content, conversation: conversation}
 	event := model.SystemEvent{Type: model.SystemTaskAssigned, UserIDs: model.IDList{task.AssigneeID}, DeadlineUTC: task.DeadlineUTC}
 	return task, tx.announceTask(task, event)
 }
