@@ -1529,11 +1529,14 @@ components:
         role: { $ref: '#/components/schemas/Role' }
     Invitation:
       type: object
-      required: [id, email, sentAt]
+      required: [id, email, sentAt, isEmailRejected]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         email: { type: string }
         sentAt: { $ref: '#/components/schemas/Timestamp' }
+        isEmailRejected:
+          description: The mail server rejected the address at sentAt, so that email was not sent.
+          type: boolean
     InvitationPage:
       type: object
       required: [invitations]

@@ -1,73 +1,21 @@
 package apitest
 
 import (
-	"bytes"
-	"io"
-	"net"
 	"net/http"
 	"regexp"
 	"testing"
 
-	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	gomail "github.com/wneessen/go-mail"
 
 	"baton/server/internal/app"
 	"baton/server/internal/config"
-	"baton/server/internal/mail"
+	"baton/server/internal/openapi"
 )
-
-// smtpInbox is an SMTP session that accepts every email and queues its raw content.
-type smtpInbox chan []byte
-
-func (smtpInbox) Mail(string, *smtp.MailOptions) error { return nil }
-func (smtpInbox) Rcpt(string, *smtp.RcptOptions) error { return nil }
-func (smtpInbox) Reset()                               {}
-func (smtpInbox) Logout() error                        { return nil }
-
-func (i smtpInbox) Data(reader io.Reader) error {
-	content, err := io.ReadAll(reader)
-	i <- content
-	return err
-}
-
-// receiveBodies returns the plain-text and the HTML body of the next email.
-func (i smtpInbox) receiveBodies(t *testing.T) (text, html string) {
-	t.Helper()
-	message, err := gomail.EMLToMsgFromReader(bytes.NewReader(receiveValue(t, i)))
-	require.NoError(t, err)
-	bodies := make(map[gomail.ContentType]string)
-	for _, part := range message.GetParts() {
-		content, err := part.GetContent()
-		require.NoError(t, err)
-		bodies[part.GetContentType()] = string(content)
-	}
-	return bodies[gomail.TypeTextPlain], bodies[gomail.TypeTextHTML]
-}
-
-// startServerWithSMTP connects the production mailer to a loopback SMTP server that offers no TLS.
-func startServerWithSMTP(t *testing.T, security config.SMTPSecurity) (*testServer, smtpInbox) {
-	t.Helper()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	inbox := make(smtpInbox, 1)
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return inbox, nil }))
-	serveErrors := make(chan error)
-	go func() { serveErrors <- smtpServer.Serve(listener) }()
-	t.Cleanup(func() {
-		assert.NoError(t, smtpServer.Close())
-		assert.NoError(t, <-serveErrors)
-	})
-	port := listener.Addr().(*net.TCPAddr).Port
-	mailer, err := mail.NewSMTPMailer(config.SMTP{Host: "127.0.0.1", Port: port, Security: security, From: "Baton <baton@example.com>"})
-	require.NoError(t, err)
-	return startTestServer(t, func(options *app.Options) { options.Mailer = mailer }), inbox
-}
 
 func TestMagicLinkDeliveredOverSMTPSignsIn(t *testing.T) {
 	t.Parallel()
-	server, inbox := startServerWithSMTP(t, config.SMTPPlaintext)
+	server, inbox := startServerWithSMTP(t, config.SMTP{Security: config.SMTPPlaintext})
 
 	server.post("/auth/magic", object{"email": "ana@example.com"}).requireSuccess()
 
@@ -81,7 +29,7 @@ func TestMagicLinkDeliveredOverSMTPSignsIn(t *testing.T) {
 
 func TestWorkspaceNameStaysTextInTheHTMLEmail(t *testing.T) {
 	t.Parallel()
-	server, inbox := startServerWithSMTP(t, config.SMTPPlaintext)
+	server, inbox := startServerWithSMTP(t, config.SMTP{Security: config.SMTPPlaintext})
 
 	server.createUnverifiedUser("Ana").createWorkspace("<b>R&D</b>\r\nBüro").createInvitation("ben@example.com")
 
@@ -93,11 +41,85 @@ func TestWorkspaceNameStaysTextInTheHTMLEmail(t *testing.T) {
 
 func TestMailerDoesNotFallBackToPlaintext(t *testing.T) {
 	t.Parallel()
-	server, inbox := startServerWithSMTP(t, config.SMTPStartTLS)
+	server, inbox := startServerWithSMTP(t, config.SMTP{Security: config.SMTPStartTLS})
 
 	server.post("/auth/magic", object{"email": "ana@example.com"}).requireRefusal(http.StatusInternalServerError, "internal")
 
 	assert.Empty(t, inbox)
+}
+
+func TestMailerAuthenticatesOverAnEncryptedConnection(t *testing.T) {
+	t.Parallel()
+	certificate, err := loadTrustedCertificate()
+	require.NoError(t, err)
+	for _, security := range []config.SMTPSecurity{config.SMTPStartTLS, config.SMTPTLS} {
+		t.Run(string(security), func(t *testing.T) {
+			t.Parallel()
+			server, inbox := startServerWithSMTP(t, config.SMTP{Security: security, Username: smtpUsername, Password: smtpPassword}, certificate)
+
+			server.post("/auth/magic", object{"email": "ana@example.com"}).requireSuccess()
+
+			assert.Equal(t, []string{"ana@example.com"}, inbox.takeRecipients(t))
+		})
+	}
+}
+
+func TestMailerFailsWithAWrongPassword(t *testing.T) {
+	t.Parallel()
+	certificate, err := loadTrustedCertificate()
+	require.NoError(t, err)
+	server, inbox := startServerWithSMTP(t, config.SMTP{Security: config.SMTPStartTLS, Username: smtpUsername, Password: "wrong"}, certificate)
+
+	server.post("/auth/magic", object{"email": "ana@example.com"}).requireRefusal(http.StatusInternalServerError, "internal")
+
+	assert.Empty(t, inbox)
+}
+
+func TestMailerRejectsAnUntrustedCertificate(t *testing.T) {
+	t.Parallel()
+	certificate, err := createCertificate()
+	require.NoError(t, err)
+	server, inbox := startServerWithSMTP(t, config.SMTP{Security: config.SMTPStartTLS, Username: smtpUsername, Password: smtpPassword}, certificate)
+
+	server.post("/auth/magic", object{"email": "ana@example.com"}).requireRefusal(http.StatusInternalServerError, "internal")
+
+	assert.Empty(t, inbox)
+}
+
+func collectRejectedEmails(invitations []openapi.Invitation) (emails []string) {
+	for _, invitation := range invitations {
+		if invitation.IsEmailRejected {
+			emails = append(emails, invitation.Email)
+		}
+	}
+	return emails
+}
+
+func TestRejectedAddressIsReportedAndTheOthersAreEmailedOnce(t *testing.T) {
+	t.Parallel()
+	server, inbox := startServerWithSMTP(t, config.SMTP{Security: config.SMTPPlaintext})
+	ana := server.createUnverifiedUser("Ana").createWorkspace("Ops")
+	path := addClientID(ana.formatWorkspacePath("/invitations"))
+	body := object{"emails": []string{"ben@example.com", rejectedAddress, "cai@example.com"}}
+
+	result := decodeBody[openapi.InvitationResult](ana.post(path, body))
+	repeatedResult := decodeBody[openapi.InvitationResult](ana.post(path, body))
+
+	assert.Equal(t, []string{rejectedAddress}, collectRejectedEmails(result.Invitations))
+	assert.Equal(t, result, repeatedResult)
+	assert.Equal(t, result.Invitations, decodeBody[openapi.InvitationPage](ana.get(ana.formatWorkspacePath("/invitations"))).Invitations)
+	assert.Equal(t, []string{"ben@example.com", "cai@example.com"}, inbox.takeRecipients(t))
+}
+
+func TestResentInvitationReportsTheLatestAttempt(t *testing.T) {
+	t.Parallel()
+	server, _ := startServerWithSMTP(t, config.SMTP{Security: config.SMTPPlaintext})
+	acceptingServer := server.startSibling(func(options *app.Options) { options.Mailer = server.mailer })
+	ana := server.createUnverifiedUser("Ana").createWorkspace("Ops")
+	path := "/invitations/" + ana.createInvitation(rejectedAddress).ID.String() + "/resend"
+
+	assert.True(t, decodeBody[openapi.Invitation](ana.post(path, nil)).IsEmailRejected)
+	assert.False(t, decodeBody[openapi.Invitation](ana.connectTo(acceptingServer).post(path, nil)).IsEmailRejected)
 }
 
 func TestInvitationRetriedAfterAMailFailureIsEmailedOnce(t *testing.T) {

@@ -2,6 +2,7 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	gomail "github.com/wneessen/go-mail"
@@ -46,7 +47,19 @@ func (m *SMTPMailer) SendEmails(ctx context.Context, emails []model.Email) error
 		}
 		messages[index] = message
 	}
-	return m.client.DialAndSendWithContext(ctx, messages...)
+	err := m.client.DialAndSendWithContext(ctx, messages...)
+	var rejectedAddresses []string
+	for index, message := range messages {
+		if sendError, ok := errors.AsType[*gomail.SendError](message.SendError()); ok && sendError.Reason == gomail.ErrSMTPRcptTo {
+			rejectedAddresses = append(rejectedAddresses, emails[index].To)
+		} else if !message.IsDelivered() {
+			return err
+		}
+	}
+	if len(rejectedAddresses) > 0 {
+		return &model.RejectedAddressesError{Addresses: rejectedAddresses, Cause: err}
+	}
+	return err
 }
 
 func (m *SMTPMailer) buildMessage(email model.Email) (*gomail.Msg, error) {

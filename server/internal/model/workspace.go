@@ -90,6 +90,8 @@ type Invitation struct {
 	Role         Role
 	Status       MembershipStatus
 	SentAt       time.Time `gorm:"column:updated_at"`
+	// IsEmailRejected is set if the mail server rejected InvitedEmail at SentAt.
+	IsEmailRejected bool
 }
 
 // TableName implements GORM's Tabler.

@@ -68,7 +68,7 @@ func ConvertMemberPage(page model.Page[model.Membership]) MemberPage {
 
 // ConvertInvitation returns an admin's view of an invitation.
 func ConvertInvitation(invitation model.Invitation) Invitation {
-	return Invitation{ID: invitation.ID, Email: invitation.InvitedEmail, SentAt: Timestamp(invitation.SentAt)}
+	return Invitation{ID: invitation.ID, Email: invitation.InvitedEmail, SentAt: Timestamp(invitation.SentAt), IsEmailRejected: invitation.IsEmailRejected}
 }
 
 // ConvertInvitationPage returns a page of invitations.

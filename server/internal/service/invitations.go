@@ -2,7 +2,6 @@ package service
 
 import (
 	"context"
-	"errors"
 	"slices"
 
 	"github.com/google/uuid"
@@ -42,7 +41,8 @@ func (s *Invitations) CreateInvitations(ctx context.Context, command Command, wo
 		result.Invitations, err = db.ListInvitationsByEmail(workspaceID, emails)
 		return result, err
 	}
-	return runEmailCommand(ctx, s.deps, command, workspaceID, readResult, func(tx *transaction) (result model.InvitationResult, err error) {
+	getWorkspaceID := func(model.InvitationResult) uuid.UUID { return workspaceID }
+	return runInvitationCommand(ctx, s.deps, command, workspaceID, readResult, getWorkspaceID, func(tx *transaction) (result model.InvitationResult, err error) {
 		admin, err := tx.lockAsAdmin(workspaceID)
 		if err != nil {
 			return result, err
@@ -56,7 +56,8 @@ func (s *Invitations) CreateInvitations(ctx context.Context, command Command, wo
 
 // ResendInvitation emails an invitation again as an admin.
 func (s *Invitations) ResendInvitation(ctx context.Context, command Command, invitationID uuid.UUID) (model.Invitation, error) {
-	return runEmailCommand(ctx, s.deps, command, invitationID, readInvitation, func(tx *transaction) (model.Invitation, error) {
+	getWorkspaceID := func(invitation model.Invitation) uuid.UUID { return invitation.WorkspaceID }
+	return runInvitationCommand(ctx, s.deps, command, invitationID, readInvitation, getWorkspaceID, func(tx *transaction) (model.Invitation, error) {
 		invitation, err := tx.lockInvitation(invitationID)
 		if err != nil {
 			return invitation, err
@@ -122,21 +123,6 @@ func (s *Invitations) AcceptInvitation(ctx context.Context, command Command, inv
 		}
 		return readWorkspace(tx.store, user.ID, invitation.WorkspaceID)
 	})
-}
-
-// runEmailCommand is runCommand for an idempotent write whose emails follow the commit. If they
-// fail, it releases the clientId, because a retry would otherwise succeed without sending them.
-func runEmailCommand[T any](
-	ctx context.Context, deps *Dependencies, command Command, resourceID uuid.UUID,
-	readCurrent resourceReader[T], apply func(*transaction) (T, error),
-) (T, error) {
-	result, err := runCommand(ctx, deps, command, resourceID, readCurrent, apply)
-	if _, isRefusal := model.GetRefusal(err); err == nil || isRefusal {
-		return result, err
-	}
-	return result, errors.Join(err, deps.runTransaction(ctx, func(tx *transaction) error {
-		return tx.store.DeleteCommand(command.Session.UserID, command.ClientID)
-	}))
 }
 
 // normalizeEmails returns each distinct address once, in the order given.

@@ -25,6 +25,7 @@ type EventPublisher interface {
 
 // Mailer delivers emails.
 type Mailer interface {
+	// SendEmails returns a *model.RejectedAddressesError if rejected recipients are the only failure.
 	SendEmails(ctx context.Context, emails []model.Email) error
 }
 

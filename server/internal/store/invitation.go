@@ -9,12 +9,17 @@ import (
 )
 
 // UpsertInvitations inserts invitations. One that is already pending keeps its id and takes
-// the new inviter and sentAt.
+// the new inviter, sentAt and isEmailRejected.
 func (s *Store) UpsertInvitations(invitations []model.Invitation) error {
 	return s.db.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "invited_email"}, {Name: "workspace_id"}},
-		DoUpdates: clause.AssignmentColumns([]string{"inviter_id", "updated_at"}),
+		DoUpdates: clause.AssignmentColumns([]string{"inviter_id", "updated_at", "is_email_rejected"}),
 	}).Create(&invitations).Error
+}
+
+// MarkInvitationEmailsRejected sets isEmailRejected on a workspace's pending invitations for emails.
+func (s *Store) MarkInvitationEmailsRejected(workspaceID uuid.UUID, emails []string) error {
+	return s.queryInvitationsByEmail(workspaceID, emails).UpdateColumn("is_email_rejected", true).Error
 }
 
 // GetInvitation returns a pending invitation.
@@ -32,7 +37,7 @@ func (s *Store) ListInvitations(workspaceID uuid.UUID, page model.PageRequest) (
 
 // ListInvitationsByEmail returns a workspace's pending invitations for emails, oldest first.
 func (s *Store) ListInvitationsByEmail(workspaceID uuid.UUID, emails []string) ([]model.Invitation, error) {
-	return findRows[model.Invitation](s.queryInvitations().Where("workspace_id = ? AND invited_email IN ?", workspaceID, emails).Order("id"))
+	return findRows[model.Invitation](s.queryInvitationsByEmail(workspaceID, emails).Order("id"))
 }
 
 // ListReceivedInvitations returns the pending invitations for an address, oldest first.
@@ -53,6 +58,10 @@ func (s *Store) DeleteInvitation(invitationID uuid.UUID) error {
 // DeleteWorkspaceInvitations deletes every pending invitation of a workspace.
 func (s *Store) DeleteWorkspaceInvitations(workspaceID uuid.UUID) error {
 	return s.queryInvitations().Where("workspace_id = ?", workspaceID).Delete(&model.Invitation{}).Error
+}
+
+func (s *Store) queryInvitationsByEmail(workspaceID uuid.UUID, emails []string) *gorm.DB {
+	return s.queryInvitations().Where("workspace_id = ? AND invited_email IN ?", workspaceID, emails)
 }
 
 func (s *Store) queryInvitations() *gorm.DB {

@@ -8,6 +8,7 @@ import { fetchAllPages } from '@/services/api/fetchAllPages';
 import type { Invitation, InvitationResult } from '@/services/api/generated';
 import { queryKeys } from '@/services/cache/queryKeys';
 import { refreshQueries } from '@/services/cache/refreshQueries';
+import { formatRejectedEmails } from '@/utils/workspaces/invitationLabels';
 
 import { useWorkspaceId } from './useWorkspaceId';
 
@@ -48,8 +49,10 @@ export function useResendInvitation(): Mutation<Invitation> {
   const { showSnackbar } = useSnackbar();
   return useWriteMutation(
     async ({ id, email }: Invitation, query) => {
-      await api.resendInvitation({ path: { invitationId: id }, query });
-      showSnackbar({ message: `Sent again to ${email}` });
+      const { data } = await api.resendInvitation({ path: { invitationId: id }, query });
+      showSnackbar({
+        message: data.isEmailRejected ? formatRejectedEmails([email]) : `Sent again to ${email}`,
+      });
     },
     { onSuccess: useRefreshInvitations(), onError: useErrorSnackbar() },
   );

@@ -6,6 +6,10 @@ function listAddresses(count: number) {
   return Array.from({ length: count }, (_, index) => `user${index}@example.com`);
 }
 
+function buildInvitation(email: string) {
+  return { id: email, email, sentAt: '', isEmailRejected: false };
+}
+
 it.each([
   ['100 addresses', listAddresses(100).join(', '), undefined],
   [
@@ -25,14 +29,21 @@ it.each([
   [3, 2, 'Invited 3 people. 2 are already members.'],
   [0, 1, 'user0@example.com is already a member.'],
 ])('reports %i invitations and %i members', (invitationCount, memberCount, expected) => {
-  const invitations = listAddresses(invitationCount).map((email) => ({
-    id: email,
-    email,
-    sentAt: '',
-  }));
+  const invitations = listAddresses(invitationCount).map(buildInvitation);
 
   expect(formatInvitationResult({ invitations, memberEmails: listAddresses(memberCount) })).toBe(
     expected,
+  );
+});
+
+it('reports a rejected address apart from the sent invitations', () => {
+  const invitations = [
+    { ...buildInvitation('typo@example.com'), isEmailRejected: true },
+    buildInvitation('ben@example.com'),
+  ];
+
+  expect(formatInvitationResult({ invitations, memberEmails: [] })).toBe(
+    'Invited ben@example.com. Couldn’t email typo@example.com.',
   );
 });
 

@@ -31,15 +31,21 @@ export function getAddressListError(list: {
   return emails.length === 0 ? 'Enter at least one email address.' : undefined;
 }
 
+export function formatRejectedEmails(emails: readonly string[]): string {
+  return `Couldn’t email ${formatNameList(emails)}.`;
+}
+
 export function formatInvitationResult({ invitations, memberEmails }: InvitationResult): string {
-  const invitees =
-    invitations.length === 1 ? invitations[0]?.email : `${invitations.length} people`;
+  const sent = invitations.filter((invitation) => !invitation.isEmailRejected);
+  const rejected = invitations.filter((invitation) => invitation.isEmailRejected);
+  const invitees = sent.length === 1 ? sent[0]?.email : `${sent.length} people`;
   const memberSentence =
     memberEmails.length === 1
       ? `${memberEmails[0]} is already a member.`
       : `${memberEmails.length} are already members.`;
   return [
-    invitations.length > 0 && `Invited ${invitees}.`,
+    sent.length > 0 && `Invited ${invitees}.`,
+    rejected.length > 0 && formatRejectedEmails(rejected.map(({ email }) => email)),
     memberEmails.length > 0 && memberSentence,
   ]
     .filter(Boolean)

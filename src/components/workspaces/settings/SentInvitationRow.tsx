@@ -17,7 +17,11 @@ export function SentInvitationRow({ invitation }: { invitation: Invitation }): R
   return (
     <ListRow
       title={invitation.email}
-      subtitle={formatSentDay(invitation.sentAt, timeContext)}
+      subtitle={
+        invitation.isEmailRejected
+          ? 'Not sent. Check the address.'
+          : formatSentDay(invitation.sentAt, timeContext)
+      }
       leading={<IconCircle icon={Mail} size={40} tone="neutral" />}
       // The key keeps a recycled row from inheriting another invitation's sheet or request.
       action={<InvitationMenu key={invitation.id} invitation={invitation} />}
