@@ -32,6 +32,11 @@ export function getFailure(error: unknown): RequestFailure {
   return { code: data?.code ?? 'internal', status, field: data?.field };
 }
 
+/** Reports whether the app's own code or the device threw, as opposed to a failed request. */
+export function isLocalFailure({ code, status }: RequestFailure): boolean {
+  return code === 'internal' && status === undefined;
+}
+
 const refusalStatuses = [403, 404, 409, 413, 422];
 
 /** A refusal is final: repeating the same request cannot succeed. */

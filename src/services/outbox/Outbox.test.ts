@@ -48,6 +48,7 @@ function startOutbox({ isOnline = true } = {}) {
     sendEntry,
     stopSending,
     storage: device.storage,
+    crashReporter: device.crashReporter,
     getEntries: () => outbox.store.getState().entries,
     getSentLabels: () => sendEntry.mock.calls.map(([{ command }]) => command.body ?? command.type),
     advanceClock: async (durationMs) => {
@@ -103,6 +104,31 @@ describe('sending', () => {
     await flushPromises();
 
     expect(getSentLabels()).toEqual(['one', 'elsewhere']);
+  });
+
+  it('delays an upload only for those of its own conversation', async () => {
+    const { outbox, sendEntry, getSentLabels } = startOutbox();
+    sendEntry.mockReturnValueOnce(createDeferred().promise);
+
+    for (const command of [buildSend('one'), buildSend('two'), buildSend('voice', 'other-chat')]) {
+      outbox.enqueueCommand({ ...command, type: 'sendAttachment' });
+    }
+    await flushPromises();
+
+    expect(getSentLabels()).toEqual(['one', 'voice']);
+  });
+
+  it('reports an exception to the crash reporter, but no failed request', async () => {
+    const { outbox, sendEntry, crashReporter } = startOutbox();
+    const exception = new TypeError('undefined is not a function');
+
+    for (const error of [timeoutError, networkError, buildRefusal(500, 'internal'), exception]) {
+      sendEntry.mockRejectedValueOnce(error);
+      outbox.enqueueCommand(buildSend('one', error.message));
+    }
+    await flushPromises();
+
+    expect(crashReporter.recordedErrors.map(({ name }) => name)).toEqual(['TypeError']);
   });
 
   it('sends nothing after it is stopped', async () => {

@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { getFailure, isRefusal, type RequestFailure } from '@/services/api/requestFailure';
+import {
+  getFailure,
+  isLocalFailure,
+  isRefusal,
+  type RequestFailure,
+} from '@/services/api/requestFailure';
 import { createTimer, type Timer } from '@/services/device/createTimer';
 import type {
   DeviceServices,
@@ -170,6 +175,9 @@ export class Outbox {
       }
     } catch (error) {
       const failure = getFailure(error);
+      if (isLocalFailure(failure)) {
+        this.dependencies.device.crashReporter.recordError(error as Error);
+      }
       if (isRefusal(failure)) {
         this.recordRefusal(entry, failure);
       } else {

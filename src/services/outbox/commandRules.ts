@@ -27,7 +27,7 @@ export function getQueueKeys(command: Command): string[] {
       return [`${command.type}:${command.conversationId}`];
     // The message's key makes the deletion of a canceled upload wait for its last request.
     case 'sendAttachment':
-      return ['uploads', command.messageId];
+      return [`uploads:${command.conversationId}`, command.messageId];
     case 'deleteMessage':
       return [command.conversationId, command.messageId];
     default:
