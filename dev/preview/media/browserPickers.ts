@@ -3,10 +3,10 @@ import type { LocalFile, Pickers } from '@/services/device/media/MediaServices';
 import { storeBlob } from './browserFileSystem';
 import { saveFrame } from './saveFrame';
 
-async function chooseFiles(
+async function chooseFiles<Result>(
   options: { accept?: string; multiple?: boolean },
-  convertFile: (file: File) => Promise<LocalFile>,
-): Promise<LocalFile[]> {
+  convertFile: (file: File) => Promise<Result>,
+): Promise<Result[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
   await new Promise((resolve) => {
     input.addEventListener('change', resolve);
@@ -34,7 +34,9 @@ async function storeVideo(file: File): Promise<LocalFile> {
 export const browserPickers: Pickers = {
   pickFiles: () => chooseFiles({ multiple: true }, storeFile),
   pickPhotos: () =>
-    chooseFiles({ accept: 'image/*', multiple: true }, (file) => saveFrame(file, 2048)),
+    chooseFiles({ accept: 'image/*', multiple: true }, (file) =>
+      saveFrame(file, 2048).catch((error: Error) => ({ fileName: file.name, error })),
+    ),
   pickVideos: () => chooseFiles({ accept: 'video/mp4,video/quicktime' }, storeVideo),
   pickAvatar: () => chooseFiles({ accept: 'image/*' }, (file) => saveFrame(file, 512)),
 };

@@ -3,15 +3,16 @@ import { useCallback } from 'react';
 import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import { useDevice } from '@/services/device/DeviceContext';
-import type { LocalFile } from '@/services/device/media/MediaServices';
+import type { LocalFile, PickedFile } from '@/services/device/media/MediaServices';
 import type { Command } from '@/services/outbox/commands';
 import { selectConversationDraft, updateConversationDraft } from '@/services/session/drafts';
 import type { UserServices } from '@/services/session/userServices';
 import { getLimitMessage } from '@/utils/attachments/attachmentRules';
+import { formatNameList } from '@/utils/text/names';
 
 import { useFileErrorSnackbar } from './useFileErrorSnackbar';
 
-const limitMessageDurationMs = 8000;
+const failureMessageDurationMs = 8000;
 
 type MessageFields = Pick<Command<'sendAttachment'>, 'conversationId' | 'messageId' | 'kind'>;
 
@@ -48,9 +49,9 @@ async function enqueueFile(
  */
 export function useSendAttachments(
   conversationId: string,
-): (kind: MessageFields['kind'], selection: LocalFile[] | Promise<LocalFile[]>) => void {
+): (kind: MessageFields['kind'], selection: PickedFile[] | Promise<PickedFile[]>) => void {
   const services = useUserServices();
-  const { createUuid, playHaptic } = useDevice();
+  const { crashReporter, createUuid, playHaptic } = useDevice();
   const { showSnackbar } = useSnackbar();
   const showFileError = useFileErrorSnackbar();
 
@@ -60,20 +61,30 @@ export function useSendAttachments(
         const fields = { conversationId, messageId: createUuid(), kind };
         const limitMessage = await enqueueFile(services, fields, file);
         if (limitMessage) {
-          showSnackbar({ message: limitMessage, durationMs: limitMessageDurationMs });
+          showSnackbar({ message: limitMessage, durationMs: failureMessageDurationMs });
         } else {
           playHaptic();
         }
       }
 
       async function sendSelection(): Promise<void> {
+        const unreadableNames: string[] = [];
         for (const file of await selection) {
-          await sendFile(file).catch(showFileError);
+          if ('error' in file) {
+            crashReporter.recordError(file.error);
+            unreadableNames.push(`“${file.fileName}”`);
+          } else {
+            await sendFile(file).catch(showFileError);
+          }
+        }
+        if (unreadableNames.length > 0) {
+          const message = `Not sent: we couldn’t read ${formatNameList(unreadableNames)}.`;
+          showSnackbar({ message, durationMs: failureMessageDurationMs });
         }
       }
 
       sendSelection().catch(showFileError);
     },
-    [conversationId, services, createUuid, playHaptic, showSnackbar, showFileError],
+    [conversationId, services, crashReporter, createUuid, playHaptic, showSnackbar, showFileError],
   );
 }

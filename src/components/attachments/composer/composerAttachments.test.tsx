@@ -123,6 +123,18 @@ describe('the attachment sheet', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Here they are');
   });
 
+  it('sends the readable photos and names the others', async () => {
+    const { device, getCommands } = await renderComposer();
+    device.nextSelection.push({ fileName: 'a.heic', error: new Error('the image did not load') });
+    selectFile(device, new Uint8Array(1), { fileName: 'b.jpg' });
+
+    await tapAttachmentTile('Photo');
+    await tapAndFlush('Choose photos');
+
+    expect(await screen.findByText('Not sent: we couldn’t read “a.heic”.')).toBeOnTheScreen();
+    expect(getCommands()).toMatchObject([{ attachment: { fileName: 'b.jpg' } }]);
+  });
+
   it('blocks an oversized file whose provider declared no size', async () => {
     const { device, getCommands } = await renderComposer();
     selectFile(device, new Uint8Array(104_857_601), { sizeBytes: undefined });

@@ -16,6 +16,14 @@ export interface LocalFile {
   poster?: LocalFile;
 }
 
+/** A picked photo that could not be decoded or converted. */
+interface UnreadablePhoto {
+  fileName: string;
+  error: Error;
+}
+
+export type PickedFile = LocalFile | UnreadablePhoto;
+
 /** The system may empty `cache` whenever the app is not running. It keeps `documents`. */
 export type DirectoryPath = [area: 'documents' | 'cache', ...segments: string[]];
 
@@ -42,7 +50,7 @@ export interface FileSystem {
 /** Each function returns an empty list if the user cancels. */
 export interface Pickers {
   pickFiles: () => Promise<LocalFile[]>;
-  pickPhotos: (source: PhotoSource) => Promise<LocalFile[]>;
+  pickPhotos: (source: PhotoSource) => Promise<PickedFile[]>;
   pickVideos: () => Promise<LocalFile[]>;
   /** Returns at most one small, square photo. */
   pickAvatar: (source: PhotoSource) => Promise<LocalFile[]>;

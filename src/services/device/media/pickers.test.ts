@@ -78,6 +78,19 @@ it('converts a photo to JPEG and deletes the picked copy', async () => {
   expect(fileSystem.discardFile).toHaveBeenCalledWith('file:///a.heic');
 });
 
+it('converts the other photos when one cannot be decoded', async () => {
+  const error = new Error('the image did not load');
+  jest.spyOn(mockImage({ width: 800, height: 600 }), 'renderAsync').mockRejectedValueOnce(error);
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: ['a.heic', 'b.heic'].map((fileName) => ({ uri: `file:///${fileName}`, fileName })),
+  });
+
+  expect(await pickers.pickPhotos('photos')).toMatchObject([
+    { fileName: 'a.heic', error },
+    { fileName: 'b.jpg', uri: 'file:///saved.jpg' },
+  ]);
+});
+
 it('limits the longer side of a large photo', async () => {
   const context = mockImage({ width: 3000, height: 4000 });
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///a.jpg' }] });

@@ -10,7 +10,7 @@ import { splitFileName } from '@/utils/attachments/fileNames';
 
 import { describeVideo } from './describeVideo';
 import { fileSystem } from './fileSystem';
-import type { LocalFile, PhotoSource, Pickers } from './MediaServices';
+import type { LocalFile, PhotoSource, PickedFile, Pickers } from './MediaServices';
 import { saveJpeg } from './saveJpeg';
 
 const maxPhotoCount = 10;
@@ -25,14 +25,16 @@ async function launchPicker(
   return (await launch(options)).assets ?? [];
 }
 
-/** Converts one photo at a time, because a decoded one takes tens of megabytes. */
-async function convertPhotos(assets: ImagePickerAsset[], maxSide: number): Promise<LocalFile[]> {
-  const photos: LocalFile[] = [];
-  for (const { uri, fileName } of assets) {
-    photos.push(await saveJpeg(uri, maxSide, `${splitFileName(fileName ?? 'Photo').stem}.jpg`));
-    fileSystem.discardFile(uri);
+function getPhotoName({ fileName }: ImagePickerAsset): string {
+  return fileName ?? 'Photo';
+}
+
+async function convertPhoto(asset: ImagePickerAsset, maxSide: number): Promise<LocalFile> {
+  try {
+    return await saveJpeg(asset.uri, maxSide, `${splitFileName(getPhotoName(asset)).stem}.jpg`);
+  } finally {
+    fileSystem.discardFile(asset.uri);
   }
-  return photos;
 }
 
 export const pickers: Pickers = {
@@ -53,7 +55,15 @@ export const pickers: Pickers = {
       orderedSelection: true,
       selectionLimit: maxPhotoCount,
     });
-    return convertPhotos(assets, maxPhotoSide);
+    const photos: PickedFile[] = [];
+    // One photo at a time, because a decoded one takes tens of megabytes.
+    for (const asset of assets) {
+      const conversion = convertPhoto(asset, maxPhotoSide);
+      photos.push(
+        await conversion.catch((error: Error) => ({ fileName: getPhotoName(asset), error })),
+      );
+    }
+    return photos;
   },
 
   pickVideos: async () => {
@@ -65,7 +75,7 @@ export const pickers: Pickers = {
   },
 
   pickAvatar: async (source) => {
-    const assets = await launchPicker(source, { allowsEditing: true, aspect: [1, 1] });
-    return convertPhotos(assets, maxAvatarSide);
+    const [asset] = await launchPicker(source, { allowsEditing: true, aspect: [1, 1] });
+    return asset ? [await convertPhoto(asset, maxAvatarSide)] : [];
   },
 };
