@@ -87,6 +87,24 @@ test.describe('without demo content', () => {
     await capture(page, 'feed-extreme');
   });
 
+  test('failed next page', async ({ openApp, apiUrl }) => {
+    const { ada, ben } = await createTeam();
+    await createTask(ben, ada, { title: 'Reprint the brochures' });
+    await createTask(ben, ada, { title: 'Review the hiring plan' });
+    const page = await openApp({ user: ada });
+    const feedUrl = `${apiUrl}/workspaces/${ada.workspaceId}/feed`;
+    await page.route(feedUrl, (route) => route.continue({ url: `${feedUrl}?limit=1` }));
+    await page.route(`${feedUrl}?cursor=*`, (route) => route.abort());
+    await page.reload();
+    const retryButton = page.getByRole('button', { name: 'Couldn’t load more · Retry' });
+    await expect(retryButton).toBeVisible();
+    await capture(page, 'feed-next-page-failed');
+
+    await page.unroute(`${feedUrl}?cursor=*`);
+    await retryButton.click();
+    await expect(getCard(page, /Reprint the brochures/)).toBeVisible();
+  });
+
   test('loading, error and empty feed', async ({ openApp, apiUrl }) => {
     const { ada } = await createTeam();
     const feedUrl = `${apiUrl}/workspaces/*/feed`;

@@ -95,8 +95,7 @@ export function ChatSearchResults({ query }: { query: string }): ReactElement {
         />
       )}
       ListFooterComponent={<MessageSearchFooter search={search} />}
-      isLoadingMore={search.isLoadingMore}
-      onEndReached={search.loadMore}
+      paging={search}
     />
   );
 }

@@ -45,8 +45,7 @@ export function ConversationList({
           ListHeaderComponent={header}
           hasFloatingButton={hasFloatingButton}
           keyboardDismissMode="on-drag"
-          isLoadingMore={list.isLoadingMore}
-          onEndReached={list.loadMore}
+          paging={list}
           onRefresh={list.refresh}
         />
       </ListStates>

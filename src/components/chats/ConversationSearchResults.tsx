@@ -30,8 +30,7 @@ export function ConversationSearchResults({
       data={search.items}
       keyExtractor={(result) => result.message.id}
       renderItem={({ item }) => <MessageResultRow result={item} query={query} subject="sender" />}
-      isLoadingMore={search.isLoadingMore}
-      onEndReached={search.loadMore}
+      paging={search}
     />
   );
 }

@@ -20,8 +20,7 @@ export function SharedDocList({ list }: { list: PagedList<Message> }): ReactElem
       data={list.items.filter(hasDoc)}
       keyExtractor={(message) => message.id}
       renderItem={({ item }) => <SharedDocRow message={item} />}
-      isLoadingMore={list.isLoadingMore}
-      onEndReached={list.loadMore}
+      paging={list}
       onRefresh={list.refresh}
     />
   );

@@ -32,8 +32,7 @@ export function FeedList({ feed }: { feed: PagedList<FeedItem> }): ReactElement 
       }
       maintainVisibleContentPosition={scrollAnchoring}
       onRefresh={feed.refresh}
-      onEndReached={feed.loadMore}
-      isLoadingMore={feed.isLoadingMore}
+      paging={feed}
     />
   );
 }

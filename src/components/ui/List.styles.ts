@@ -8,5 +8,5 @@ export const useStyles = buildStyles(() => ({
   cards: { paddingTop: spacing.xxs, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
   withFloatingButton: { paddingBottom: floatingButtonSize + 2 * spacing.lg },
   cardSeparator: { height: spacing.sm },
-  footer: { padding: spacing.lg },
+  footer: { padding: spacing.lg, alignItems: 'center' },
 }));

@@ -1,10 +1,12 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement, type Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/design/themes';
 
+import { Chip } from './Chip';
 import { useStyles } from './List.styles';
 import { useIsInsideSheet } from './Sheet/sheetStack';
 import { Spinner } from './Spinner';
@@ -12,21 +14,28 @@ import { Spinner } from './Spinner';
 // With FlashList's default, a row that is added or moved to the top lands above the viewport.
 const noScrollAnchoring = { disabled: true };
 
+export interface ListPaging {
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  /** Set while the next page has failed to load. */
+  retryLoadMore?: () => void;
+}
+
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
   ref?: Ref<FlashListRef<Item>>;
   /** `cards` adds the screen margin and a gap between items. */
   variant?: 'rows' | 'cards';
   /** Enables pull to refresh. The indicator shows until the returned promise settles. */
   onRefresh?: () => Promise<unknown>;
-  /** Shows a spinner in place of `ListFooterComponent`. */
-  isLoadingMore?: boolean;
+  /** Loads the next page at the end. Its spinner or Retry replaces `ListFooterComponent`. */
+  paging?: ListPaging;
   hasFloatingButton?: boolean;
 }
 
 export function List<Item>({
   variant = 'rows',
   onRefresh,
-  isLoadingMore = false,
+  paging,
   hasFloatingButton = false,
   contentContainerStyle,
   ListFooterComponent,
@@ -49,9 +58,10 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={noScrollAnchoring}
       ItemSeparatorComponent={variant === 'cards' ? CardSeparator : undefined}
+      onEndReached={paging?.loadMore}
       ListFooterComponent={
-        isLoadingMore ? (
-          <Spinner aria-label="Loading more" style={styles.footer} />
+        paging?.isLoadingMore || paging?.retryLoadMore ? (
+          <PagingFooter onRetry={paging.retryLoadMore} />
         ) : (
           ListFooterComponent
         )
@@ -74,6 +84,19 @@ export function List<Item>({
       ])}
       {...listProps}
     />
+  );
+}
+
+function PagingFooter({ onRetry }: { onRetry?: () => void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      {onRetry ? (
+        <Chip label="Couldn’t load more · Retry" icon={RotateCw} onPress={onRetry} />
+      ) : (
+        <Spinner aria-label="Loading more" />
+      )}
+    </View>
   );
 }
 

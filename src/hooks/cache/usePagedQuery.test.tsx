@@ -37,6 +37,16 @@ it('does not request a failed page again at once', async () => {
   expect(fetchPage).toHaveBeenCalledTimes(2);
 });
 
+it('offers a retry of a failed page until that page is loaded', async () => {
+  const { result, failNextPage, waitForPages } = await renderPagedQuery();
+  await failNextPage();
+
+  result.current.retryLoadMore();
+
+  await waitForPages(['first', 'second']);
+  expect(result.current.retryLoadMore).toBeUndefined();
+});
+
 it('loads a failed page after a refetch', async () => {
   const { result, rerender, failNextPage, waitForPages } = await renderPagedQuery();
   await failNextPage();

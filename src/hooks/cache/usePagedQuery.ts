@@ -6,14 +6,14 @@ import {
   type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 
-export interface PagingState {
+import type { ListPaging } from '@/components/ui/List';
+
+export interface PagingState extends ListPaging {
   /** The first page is not loaded, and has not failed. */
   isLoading: boolean;
   /** Why the first page is missing. Once a page is loaded, a failed refetch leaves it on screen. */
   error: Error | null;
   hasMore: boolean;
-  isLoadingMore: boolean;
-  loadMore: () => void;
   refresh: () => Promise<unknown>;
 }
 
@@ -60,9 +60,10 @@ export function usePagedQuery<Page extends { nextCursor?: string }>(
     ...options,
   });
   const { isRefetching } = query;
+  const isNextPageIdle = query.hasNextPage && !query.isFetchingNextPage;
   // A list reports its end again whenever its items change, so a page that failed would be
-  // requested in a loop. It waits for the next refetch.
-  const canLoadMore = query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
+  // requested in a loop. It waits for `retryLoadMore` or the next refetch.
+  const canLoadMore = isNextPageIdle && !query.isFetchNextPageError;
 
   async function loadNextPage(): Promise<void> {
     // `fetchNextPage` would cancel the refetch and leave the loaded pages outdated.
@@ -83,6 +84,8 @@ export function usePagedQuery<Page extends { nextCursor?: string }>(
         void loadNextPage();
       }
     },
+    // Unlike `isFetchNextPageError`, `isError` outlasts a catch-up that fails too.
+    retryLoadMore: isNextPageIdle && query.isError ? () => void loadNextPage() : undefined,
     refresh: () => query.refetch(),
   };
 }

@@ -47,8 +47,7 @@ export function SavedMessagesScreen({ navigation }: ScreenProps<'SavedMessages'>
           keyExtractor={(result) => result.message.id}
           renderItem={({ item }) => <SavedMessageCard result={item} />}
           contentContainerStyle={styles.content}
-          isLoadingMore={list.isLoadingMore}
-          onEndReached={list.loadMore}
+          paging={list}
           onRefresh={list.refresh}
         />
       </ListStates>

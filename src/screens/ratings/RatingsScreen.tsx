@@ -94,8 +94,7 @@ export function RatingsScreen({ navigation }: ScreenProps<'Ratings'>): ReactElem
             </Text>
           }
           onRefresh={() => Promise.all([ratedTasks.refresh(), refreshStatistics()])}
-          onEndReached={ratedTasks.loadMore}
-          isLoadingMore={ratedTasks.isLoadingMore}
+          paging={ratedTasks}
         />
       </ListStates>
     </Screen>

@@ -37,8 +37,7 @@ export function MediaGrid({ list }: { list: PagedList<Message> }): ReactElement 
         </View>
       )}
       contentContainerStyle={styles.grid}
-      isLoadingMore={list.isLoadingMore}
-      onEndReached={list.loadMore}
+      paging={list}
       onRefresh={list.refresh}
     />
   );

@@ -25,8 +25,7 @@ export function SharedFileList({ list }: { list: PagedList<Message> }): ReactEle
       data={list.items.filter(hasAttachment)}
       keyExtractor={(message) => message.id}
       renderItem={({ item }) => <SharedFileRow message={item} />}
-      isLoadingMore={list.isLoadingMore}
-      onEndReached={list.loadMore}
+      paging={list}
       onRefresh={list.refresh}
     />
   );

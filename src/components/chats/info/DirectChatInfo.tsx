@@ -79,8 +79,7 @@ export function DirectChatInfo({ conversation, partnerId }: DirectChatInfoProps)
         </ConversationOverview>
       }
       ListEmptyComponent={<SharedTasksPlaceholder list={tasks} />}
-      isLoadingMore={tasks.isLoadingMore}
-      onEndReached={tasks.loadMore}
+      paging={tasks}
       onRefresh={tasks.refresh}
     />
   );

@@ -48,8 +48,7 @@ export function TaskList({
           ListHeaderComponent={header}
           keyboardDismissMode="on-drag"
           onRefresh={list.refresh}
-          onEndReached={list.loadMore}
-          isLoadingMore={list.isLoadingMore}
+          paging={list}
           hasFloatingButton={hasFloatingButton}
         />
       </ListStates>

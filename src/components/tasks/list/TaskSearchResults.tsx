@@ -34,8 +34,7 @@ export function TaskSearchResults({ query }: { query: string }): ReactElement {
         renderItem={({ item }) => <TaskRow task={item} query={query} />}
         keyboardDismissMode="on-drag"
         onRefresh={results.refresh}
-        onEndReached={results.loadMore}
-        isLoadingMore={results.isLoading || results.isLoadingMore}
+        paging={{ ...results, isLoadingMore: results.isLoading || results.isLoadingMore }}
         ListFooterComponent={
           results.error && (
             <View style={styles.footer}>
