@@ -288,6 +288,21 @@ paths:
               schema: { $ref: '#/components/schemas/MemberPage' }
         default: { $ref: '#/components/responses/Refusal' }
 
+  /workspaces/{workspaceId}/member-checksum:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+    get:
+      operationId: getMemberChecksum
+      tags: [workspaces]
+      summary: Returns a number with which a client checks that its copy of the members is current.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberChecksum' }
+        default: { $ref: '#/components/responses/Refusal' }
+
   /workspaces/{workspaceId}/members/{userId}:
     parameters:
       - $ref: '#/components/parameters/WorkspaceId'
@@ -731,6 +746,25 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/TaskPage' }
+        default: { $ref: '#/components/responses/Refusal' }
+
+  /denied-conversations:
+    get:
+      operationId: listDeniedConversations
+      tags: [conversations]
+      summary: Returns those of ids in which the caller is no participant, whether they exist or not.
+      parameters:
+        - name: ids
+          in: query
+          required: true
+          explode: false
+          schema: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/Id' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeniedConversations' }
         default: { $ref: '#/components/responses/Refusal' }
 
   /conversations/{conversationId}:
@@ -1522,6 +1556,14 @@ components:
       properties:
         members: { type: array, items: { $ref: '#/components/schemas/Member' } }
         nextCursor: { type: string }
+    MemberChecksum:
+      type: object
+      required: [checksum]
+      properties:
+        checksum:
+          type: integer
+          format: int64
+          description: The sum, over all members, of updatedAt in epoch milliseconds modulo 2^32.
     MemberUpdate:
       type: object
       required: [role]
@@ -1858,6 +1900,11 @@ components:
       properties:
         conversations: { type: array, items: { $ref: '#/components/schemas/ConversationState' } }
         nextCursor: { type: string }
+    DeniedConversations:
+      type: object
+      required: [conversationIds]
+      properties:
+        conversationIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
     ConversationWriteResult:
       type: object
       required: [messages]

@@ -147,6 +147,17 @@ func TestRemovedParticipantReceivesNoFurtherEvent(t *testing.T) {
 	assert.Equal(t, []string{"conversation:removed"}, socket.takeEventNames())
 }
 
+func TestLeftAndUnknownConversationsAreDenied(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	chatID, groupID, unknownID := team.ana.createDirectChat(team.cai), team.ana.createGroup("Launch", team.ben, team.cai), uuid.New()
+	team.ana.removeParticipant(groupID, team.cai).requireSuccess()
+
+	response := team.cai.get("/denied-conversations?ids=" + chatID.String() + "," + groupID.String() + "," + unknownID.String())
+
+	assert.Equal(t, []uuid.UUID{groupID, unknownID}, decodeBody[openapi.DeniedConversations](response).ConversationIDs)
+}
+
 func TestRemovedParticipantCanReadNothing(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)

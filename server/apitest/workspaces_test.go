@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -108,6 +109,21 @@ func TestMembersArePagedByID(t *testing.T) {
 	actualIDs := mapList(slices.Concat(first.Members, second.Members), func(member openapi.Member) uuid.UUID { return member.UserID })
 	assert.Equal(t, collectUserIDs(team.ana, team.ben, team.cai, team.dee), actualIDs)
 	assert.Nil(t, second.NextCursor)
+}
+
+func TestMemberChecksumCoversTheListedMembers(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	team.ana.createInvitation("eve@example.com")
+	team.ana.removeMember(team.cai).requireSuccess()
+
+	actual := decodeBody[openapi.MemberChecksum](team.ben.get(team.ben.formatWorkspacePath("/member-checksum")))
+
+	var expected int64
+	for _, member := range decodeBody[openapi.MemberPage](team.ben.get(team.ben.formatWorkspacePath("/members"))).Members {
+		expected += time.Time(member.UpdatedAt).UnixMilli() % (1 << 32)
+	}
+	assert.Equal(t, expected, actual.Checksum)
 }
 
 func TestLastAdminOfAWorkspaceWithMembersMustStay(t *testing.T) {

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { BatonApi } from '@/services/api/generated';
 import { createSocket } from '@/services/device/createSocket';
 
+import { createFakeSocket } from '../../dev/fakes/createFakeSocket';
 import {
   dumpStorage,
   findHeading,
@@ -118,6 +120,25 @@ describe('workspaces', () => {
 
     expect(await screen.findByText(/^You’re no longer a member of Ops\./)).toBeOnTheScreen();
     expect(await dumpStorage(device)).not.toMatch(/Private|Cleo/);
+  });
+
+  it('reloads the members only in the catch-up after a missed event', async () => {
+    const { ben, cleo } = await createChat();
+    const device = await renderApp(ben, { createSocket: createFakeSocket });
+    await openTab('Chats');
+    await screen.findByText('Cleo Chandra');
+    const listMembers = jest.spyOn(BatonApi.prototype, 'listMembers');
+    const getMemberChecksum = jest.spyOn(BatonApi.prototype, 'getMemberChecksum');
+
+    await setOnline(device, false);
+    await setOnline(device, true);
+    await act(() => getMemberChecksum.mock.results.at(-1).value);
+    await cleo.api.updateProfile({ query: createWriteQuery(), body: { displayName: 'Cleo Cole' } });
+    await setOnline(device, false);
+    await setOnline(device, true);
+
+    expect(await screen.findByText('Cleo Cole')).toBeOnTheScreen();
+    expect(listMembers).toHaveBeenCalledTimes(1);
   });
 
   it('creates one workspace when the first response is lost', async () => {

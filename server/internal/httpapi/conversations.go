@@ -26,6 +26,12 @@ func (h *handler) GetConversation(c context.Context, request openapi.GetConversa
 	return openapi.GetConversation200JSONResponse(openapi.ConvertConversationState(state)), err
 }
 
+func (h *handler) ListDeniedConversations(c context.Context, request openapi.ListDeniedConversationsRequestObject) (openapi.ListDeniedConversationsResponseObject, error) {
+	ctx, userID := getViewer(c)
+	deniedIDs, err := h.services.Conversations.ListDeniedConversations(ctx, userID, request.Params.IDs)
+	return openapi.ListDeniedConversations200JSONResponse{ConversationIDs: deniedIDs}, err
+}
+
 func (h *handler) ListChanges(c context.Context, request openapi.ListChangesRequestObject) (openapi.ListChangesResponseObject, error) {
 	ctx, userID := getViewer(c)
 	changes, err := h.services.Messages.ListChanges(ctx, userID, request.ConversationID,

@@ -41,6 +41,12 @@ func (h *handler) ListMembers(c context.Context, request openapi.ListMembersRequ
 	return openapi.ListMembers200JSONResponse(openapi.ConvertMemberPage(members)), err
 }
 
+func (h *handler) GetMemberChecksum(c context.Context, request openapi.GetMemberChecksumRequestObject) (openapi.GetMemberChecksumResponseObject, error) {
+	ctx, userID := getViewer(c)
+	checksum, err := h.services.Workspaces.GetMemberChecksum(ctx, userID, request.WorkspaceID)
+	return openapi.GetMemberChecksum200JSONResponse{Checksum: checksum}, err
+}
+
 func (h *handler) UpdateMember(c context.Context, request openapi.UpdateMemberRequestObject) (openapi.UpdateMemberResponseObject, error) {
 	ctx, command := getCommand(c, request.Params.ClientID)
 	member, err := h.services.Workspaces.SetMemberRole(ctx, command, request.WorkspaceID, request.UserID, model.Role(request.Body.Role))

@@ -21,6 +21,15 @@ func (s *Conversations) GetConversation(ctx context.Context, userID, conversatio
 	})
 }
 
+// ListDeniedConversations returns those of conversationIDs in which a user is no participant.
+// It does not reveal which of them exist.
+func (s *Conversations) ListDeniedConversations(ctx context.Context, userID uuid.UUID, conversationIDs model.IDList) (model.IDList, error) {
+	return readSnapshot(ctx, s.deps, func(db *store.Store) (model.IDList, error) {
+		joinedIDs, err := db.ListJoinedConversationIDs(conversationIDs, userID)
+		return conversationIDs.Exclude(joinedIDs...), err
+	})
+}
+
 // ListConversations returns a page of a user's direct chats and groups, by last message.
 func (s *Conversations) ListConversations(
 	ctx context.Context, userID, workspaceID uuid.UUID, filter model.ConversationFilter, searchQuery string, page model.PageRequest,

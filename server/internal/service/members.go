@@ -16,6 +16,13 @@ func (s *Workspaces) ListMembers(ctx context.Context, userID, workspaceID uuid.U
 	})
 }
 
+// GetMemberChecksum returns a number that changes with every change of a member.
+func (s *Workspaces) GetMemberChecksum(ctx context.Context, userID, workspaceID uuid.UUID) (int64, error) {
+	return readAsMember(ctx, s.deps, userID, workspaceID, func(db *store.Store) (int64, error) {
+		return db.GetMemberChecksum(workspaceID)
+	})
+}
+
 // SetMemberRole changes a member's role as an admin.
 func (s *Workspaces) SetMemberRole(ctx context.Context, command Command, workspaceID, memberID uuid.UUID, role model.Role) (model.Membership, error) {
 	readMember := func(db *store.Store, userID, memberID uuid.UUID) (model.Membership, error) {

@@ -56,6 +56,16 @@ func (s *Store) ListMemberships(workspaceID uuid.UUID, page model.PageRequest) (
 	})
 }
 
+// GetMemberChecksum returns the contract's MemberChecksum of the rows that ListMemberships returns.
+func (s *Store) GetMemberChecksum(workspaceID uuid.UUID) (int64, error) {
+	var checksum int64
+	err := s.db.Model(&model.Membership{}).
+		Select("COALESCE(sum((extract(epoch FROM updated_at) * 1000)::bigint % 4294967296), 0)::bigint").
+		Where("workspace_id = ? AND user_id IS NOT NULL", workspaceID).
+		Scan(&checksum).Error
+	return checksum, err
+}
+
 // ListUserMemberships returns a user's active and removed memberships, by workspace id.
 func (s *Store) ListUserMemberships(userID uuid.UUID) ([]model.Membership, error) {
 	return findRows[model.Membership](s.db.Where("user_id = ?", userID).Order("workspace_id"))

@@ -19,6 +19,12 @@ func (s *Store) UpdateParticipant(participant model.Participant) error {
 	return s.update(&participant)
 }
 
+// ListJoinedConversationIDs returns those of conversationIDs in which a user is a participant.
+func (s *Store) ListJoinedConversationIDs(conversationIDs model.IDList, userID uuid.UUID) (model.IDList, error) {
+	query := s.db.Model(&model.Participant{}).Where("conversation_id = ANY(?) AND user_id = ?", conversationIDs, userID)
+	return pluckIDs(query, "conversation_id")
+}
+
 // UnarchiveConversation clears isArchived for userIDs.
 func (s *Store) UnarchiveConversation(conversationID uuid.UUID, userIDs model.IDList) error {
 	return s.db.Model(&model.Participant{}).

@@ -11,17 +11,31 @@ import type { MembersById } from '@/services/cache/updates/workspaces';
 
 import type { MemberDirectory } from './useMembers';
 
+/** The contract's `MemberChecksum`. `updatedAt` only increases, so every missed change alters it. */
+function computeChecksum(members: Member[]): number {
+  return members.reduce((sum, { updatedAt }) => sum + (Date.parse(updatedAt) % 2 ** 32), 0);
+}
+
+/** Loads the pages only if the cached members, which events keep current, differ from the server's. */
 async function fetchMembers(
   cache: CacheContext,
   workspaceId: string,
   signal: AbortSignal,
 ): Promise<MembersById> {
-  const pages = await fetchAllPages((query) =>
-    cache.api.listMembers({ path: { workspaceId }, query, signal }),
-  );
+  const request = { path: { workspaceId }, signal };
+  const getCachedMembers = (): MembersById =>
+    cache.queryClient.getQueryData(queryKeys.members(workspaceId)) ?? {};
+
+  if (Object.keys(getCachedMembers()).length > 0) {
+    const { data } = await cache.api.getMemberChecksum(request);
+    if (data.checksum === computeChecksum(Object.values(getCachedMembers()))) {
+      return getCachedMembers();
+    }
+  }
+  const pages = await fetchAllPages((query) => cache.api.listMembers({ ...request, query }));
   const members = pages.flatMap((page) => page.members);
   applyServerEvent(cache, { type: 'members:loaded', payload: { workspaceId, members } });
-  return cache.queryClient.getQueryData(queryKeys.members(workspaceId)) ?? {};
+  return getCachedMembers();
 }
 
 function createDirectory(
