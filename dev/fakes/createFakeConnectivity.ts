@@ -1,6 +1,5 @@
 import type { Connectivity } from '@/services/device/DeviceServices';
-
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '@/utils/createEmitter';
 
 export interface FakeConnectivity extends Connectivity {
   /** Changes the reported state only: it blocks no request and closes no socket. */

@@ -1,6 +1,5 @@
 import type { AppLifecycle } from '@/services/device/DeviceServices';
-
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '@/utils/createEmitter';
 
 export interface FakeLifecycle extends AppLifecycle {
   setForeground: (isForeground: boolean) => void;

@@ -1,6 +1,5 @@
 import type { Links } from '@/services/device/DeviceServices';
-
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '@/utils/createEmitter';
 
 export interface FakeLinks extends Links {
   /** Sets the URL that launches the app. Call it before rendering. */

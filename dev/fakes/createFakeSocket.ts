@@ -1,6 +1,5 @@
 import type { RealtimeSocket } from '@/services/device/DeviceServices';
-
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '@/utils/createEmitter';
 
 interface SocketEvent {
   eventName: string;

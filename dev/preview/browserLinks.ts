@@ -1,6 +1,5 @@
 import type { Links } from '@/services/device/DeviceServices';
-
-import { createEmitter } from '../fakes/createEmitter';
+import { createEmitter } from '@/utils/createEmitter';
 
 const hashPrefix = '#link=';
 

@@ -107,6 +107,26 @@ it('shows the current state and the reason when the task changed before an actio
   });
 });
 
+it('no longer finds a task that was reassigned while offline', async () => {
+  const { ada, ben, cleo } = await createTeam();
+  const task = await createTask(ada, ben);
+  await createTask(ada, ben, { title: 'Print brief' });
+  // The clock stands still, so the search is never sent and shows only cached matches.
+  const device = await renderApp(ben, { clock: createFakeClock(Date.now()) });
+  await openTab('Tasks');
+  await tapControl('Received, 2', 'radio');
+  await screen.findByLabelText(/^Draft brief, /);
+  await setOnline(device, false);
+  await performTaskAction(ada, task.id, { type: 'reassign', assigneeId: cleo.id });
+  await typeText('Search tasks', 'brief');
+  await screen.findByLabelText(/^Draft brief, /);
+
+  await setOnline(device, true);
+
+  await waitFor(() => expect(screen.queryAllByLabelText(/^Draft brief, /).length).toBe(0));
+  expect(screen.getByLabelText(/^Print brief, /)).toBeOnTheScreen();
+});
+
 it('keeps the text and the messages of a task whose deadline passed while offline', async () => {
   const { ada } = await createTeam();
   const threeHoursAgo = Date.now() - 3 * 3_600_000;

@@ -65,7 +65,7 @@ async function startSender(overrides = {}) {
       kind,
       attachment,
     };
-    return { attachment, clientId: services.outbox.enqueueCommand(command) };
+    return { ...command, clientId: services.outbox.enqueueCommand(command) };
   }
 
   return {
@@ -162,13 +162,13 @@ it('recovers by itself when a chunk reaches the server twice', async () => {
 });
 
 it('keeps a sent file only as a cached download', async () => {
-  const { device, userId, enqueueFile, waitUntilSent } = await startSender();
+  const { device, userId, conversationId, enqueueFile, waitUntilSent } = await startSender();
 
-  const { attachment } = await enqueueFile(randomBytes(10));
+  const { attachment, messageId } = await enqueueFile(randomBytes(10));
   await waitUntilSent();
 
   expect(device.fileSystem.listPaths()).toEqual([
-    `cache/attachments/${userId}/${attachment.id}/report.pdf`,
+    `cache/attachments/${userId}/conversations/${conversationId}/${messageId}/${attachment.id}/report.pdf`,
   ]);
 });
 

@@ -1,4 +1,5 @@
 import { createQueryClient } from '@/services/cache/createQueryClient';
+import { createEmitter } from '@/utils/createEmitter';
 
 import { buildConversation, buildSummary, viewerId } from './entityFactories';
 
@@ -16,5 +17,5 @@ export function createTestCache() {
     listMessages: jest.fn(),
     listChanges: jest.fn(),
   };
-  return { userId: viewerId, queryClient, api };
+  return { userId: viewerId, queryClient, api, purges: createEmitter() };
 }

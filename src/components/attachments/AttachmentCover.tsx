@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { maxFontScale } from '@/design/textStyles';
 import { useImageUri } from '@/hooks/attachments/useImageUri';
-import type { AttachmentReference } from '@/services/attachments/Transfers';
+import type { AttachmentReference } from '@/services/attachments/AttachmentFiles';
 import type { AttachmentMessage } from '@/utils/attachments/attachmentRules';
 import { formatDuration } from '@/utils/time/formatDuration';
 
@@ -26,14 +26,20 @@ export function AttachmentCover({ message }: { message: AttachmentMessage }): Re
   if (message.kind !== 'video') {
     return (
       <View style={styles.thumbnail}>
-        <CoverImage image={attachment} canDownload={sizeBytes <= maxAutomaticDownloadBytes} />
+        <CoverImage
+          image={{ ...attachment, message }}
+          canDownload={sizeBytes <= maxAutomaticDownloadBytes}
+        />
       </View>
     );
   }
   return (
     <View style={styles.thumbnail}>
       {posterAttachmentId && (
-        <CoverImage image={{ id: posterAttachmentId, fileName: 'Poster.jpg' }} canDownload />
+        <CoverImage
+          image={{ id: posterAttachmentId, fileName: 'Poster.jpg', message }}
+          canDownload
+        />
       )}
       <View style={styles.duration}>
         <Icon icon={Video} size="xs" color="onMedia" />

@@ -23,6 +23,6 @@ function PhotoAvatar({
   avatarKey,
   ...avatarProps
 }: UserAvatarProps & { avatarKey: string }): ReactElement {
-  const { data: uri } = useImageUri({ id: avatarKey, fileName: 'Avatar.jpg' });
+  const { data: uri } = useImageUri({ id: avatarKey, fileName: 'Avatar.jpg', message: null });
   return <Avatar source={uri ? { uri } : null} {...avatarProps} />;
 }

@@ -61,7 +61,7 @@ export function useMessageMenuItems(
     attachment !== undefined && {
       label: 'Share',
       icon: Share2,
-      onPress: () => shareFile(attachment),
+      onPress: () => shareFile({ ...message, attachment }),
     },
     allowed.pin && {
       label: isPinned ? 'Unpin' : 'Pin',

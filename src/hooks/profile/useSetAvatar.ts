@@ -16,7 +16,7 @@ export function useSetAvatar(): Mutation<Attachment | null> {
       }
       try {
         await transfers.uploadFile(photo, { kind: 'avatar' }, query);
-        await files.moveToCache(photo);
+        await files.moveToCache({ ...photo, message: null });
       } finally {
         files.deleteUnsent(photo.id);
         transfers.clearProgress(photo.id);

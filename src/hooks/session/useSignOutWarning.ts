@@ -9,7 +9,8 @@ import { useUserServices } from './useUserServices';
 /** Returns a sentence that names what a sign-out would delete, if anything. */
 export function useSignOutWarning(): string | undefined {
   const entryCount = useUnsentEntries().length;
-  const draftCount = useStore(useUserServices().drafts, countDrafts);
+  const { drafts, whiteboardDrafts } = useUserServices();
+  const draftCount = useStore(drafts, countDrafts) + whiteboardDrafts.listTargets().length;
   const labels = [
     entryCount > 0 && formatCount(entryCount, 'unsent item'),
     draftCount > 0 && formatCount(draftCount, 'draft'),

@@ -45,7 +45,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
       renderItem={({ item, index }) => (
         <View aria-hidden={index !== currentIndex}>
           <ZoomablePhoto
-            attachment={item.attachment}
+            message={item}
             viewport={viewport}
             isZoomed={isZoomed}
             onZoomChange={setIsZoomed}

@@ -25,7 +25,8 @@ export function VideoViewerScreen({ route }: ScreenProps<'VideoViewer'>): ReactE
     isError,
     mutate: resolveUri,
   } = useMutation({
-    mutationFn: async (id: string) => files.findUri(id) ?? transfers.fetchDownloadUrl(id),
+    mutationFn: async (id: string) =>
+      files.findUri({ ...message.attachment, message }) ?? transfers.fetchDownloadUrl(id),
     onMutate: () => setHasPlaybackFailed(false),
   });
 

@@ -3,12 +3,16 @@ import { createStore } from 'zustand';
 import type { Attachment, BatonApi, UploadRequest } from '@/services/api/generated';
 import type { DeviceServices } from '@/services/device/DeviceServices';
 
-import type { AttachmentFiles } from './AttachmentFiles';
+import type { AttachmentFiles, AttachmentReference } from './AttachmentFiles';
 
 /** Enough for one chunk at 100 kbit/s, at which the usual timeout would never let an upload advance. */
 const chunkTimeoutMs = 90_000;
 
-export type AttachmentReference = Pick<Attachment, 'id' | 'fileName'>;
+interface Download {
+  attachment: AttachmentReference;
+  uri: Promise<string>;
+  abort: () => void;
+}
 
 export interface UploadOptions {
   clientId: string;
@@ -21,7 +25,7 @@ export class Transfers {
   /** From 0 to 1, by attachment id, for each running download and each started upload. */
   readonly progress = createStore<Record<string, number | undefined>>(() => ({}));
 
-  private readonly downloads = new Map<string, { uri: Promise<string>; abort: () => void }>();
+  private readonly downloads = new Map<string, Download>();
 
   constructor(
     private readonly device: Pick<DeviceServices, 'apiUrl' | 'fileSystem'>,
@@ -57,8 +61,8 @@ export class Transfers {
 
   /** Returns the URI of the local copy, after downloading it if there is none. */
   async fetchFile(attachment: AttachmentReference): Promise<string> {
-    const { id } = attachment;
-    return this.downloads.get(id)?.uri ?? this.files.findUri(id) ?? this.startDownload(attachment);
+    const download = this.downloads.get(attachment.id);
+    return download?.uri ?? this.files.findUri(attachment) ?? this.startDownload(attachment);
   }
 
   /** Returns a short-lived URL that needs no session. */
@@ -72,8 +76,12 @@ export class Transfers {
     this.downloads.get(attachmentId)?.abort();
   }
 
-  cancelAllDownloads(): void {
-    this.downloads.forEach(({ abort }) => abort());
+  cancelDownloads(shouldCancel: (attachment: AttachmentReference) => boolean): void {
+    for (const { attachment, abort } of this.downloads.values()) {
+      if (shouldCancel(attachment)) {
+        abort();
+      }
+    }
   }
 
   clearProgress(attachmentId: string): void {
@@ -87,7 +95,7 @@ export class Transfers {
   private startDownload(attachment: AttachmentReference): Promise<string> {
     const controller = new AbortController();
     const uri = this.downloadFile(attachment, controller.signal);
-    this.downloads.set(attachment.id, { uri, abort: () => controller.abort() });
+    this.downloads.set(attachment.id, { attachment, uri, abort: () => controller.abort() });
     return uri;
   }
 

@@ -1,14 +1,17 @@
 import { createStore } from 'zustand';
 
+import type { MessageReference } from '@/services/cache/Purge';
 import type { DeviceServices } from '@/services/device/DeviceServices';
 import type { PlaybackStatus, SoundPlayer } from '@/services/device/media/MediaServices';
 
-import type { AttachmentReference, Transfers } from './Transfers';
+import type { AttachmentReference } from './AttachmentFiles';
+import type { Transfers } from './Transfers';
 
 const playbackRates = [1, 1.5, 2];
 
 interface Track {
   attachmentId: string;
+  message: MessageReference | null;
   state: 'loading' | 'playing' | 'paused' | 'failed';
   positionSec: number;
 }
@@ -57,6 +60,10 @@ export class VoicePlayback {
     this.player?.setRate(rate);
   }
 
+  getMessage(): MessageReference | null {
+    return this.store.getState().track?.message ?? null;
+  }
+
   stop(): void {
     this.generation += 1;
     this.releasePlayer();
@@ -67,7 +74,8 @@ export class VoicePlayback {
     this.stop();
     const { generation } = this;
     const isCurrent = (): boolean => generation === this.generation;
-    this.store.setState({ track: { attachmentId: attachment.id, state: 'loading', positionSec } });
+    const { id: attachmentId, message } = attachment;
+    this.store.setState({ track: { attachmentId, message, state: 'loading', positionSec } });
     try {
       const uri = await this.transfers.fetchFile(attachment);
       // Creating a player changes the audio mode, which would end a recording that started meanwhile.

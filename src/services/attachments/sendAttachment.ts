@@ -1,5 +1,4 @@
 import type { Attachment } from '@/services/api/generated';
-import { applyServerEvent } from '@/services/cache/applyServerEvent';
 import type { CacheContext } from '@/services/cache/CacheContext';
 import { queryKeys } from '@/services/cache/queryKeys';
 import type { Command } from '@/services/outbox/commands';
@@ -22,17 +21,17 @@ export async function sendAttachment(
   command: Command<'sendAttachment'>,
   options: UploadOptions,
 ): Promise<void> {
-  const { conversationId, kind, attachment, poster } = command;
+  const { conversationId, messageId, kind, attachment, poster } = command;
   if (poster) {
     await transfers.uploadFile(poster, { kind: 'poster', conversationId }, options);
   }
   await transfers.uploadFile(attachment, { kind, conversationId }, options);
-  const events = await sendCommand(cache.api, options.clientId, command);
-  events.forEach((event) => applyServerEvent(cache, event));
+  await sendCommand(cache, options.clientId, command);
 
+  const message = { id: messageId, conversationId };
   for (const sent of getCommandAttachments(command)) {
     // The message is sent either way. A file that cannot be moved is downloaded when it is needed.
-    await Promise.allSettled([files.moveToCache(sent)]);
+    await Promise.allSettled([files.moveToCache({ ...sent, message })]);
     void cache.queryClient.invalidateQueries({ queryKey: queryKeys.imageUri(sent.id) });
   }
 }

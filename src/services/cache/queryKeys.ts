@@ -4,6 +4,7 @@ import type { ConversationFilter, SharedItemCategory, TaskFilter } from '@/servi
 export const queryKeys = {
   profile: ['profile'],
   pushRegistration: ['transient', 'pushRegistration'],
+  accessCheck: ['transient', 'accessCheck'],
   workspaces: ['workspaces'],
   members: (workspaceId: string) => ['members', workspaceId],
   invitations: (workspaceId: string) => ['transient', workspaceId, 'invitations'],
@@ -27,6 +28,7 @@ export const queryKeys = {
   ],
   feedList: (workspaceId: string) => ['list', workspaceId, 'feed'],
 
+  histories: ['history'],
   history: (conversationId: string) => ['history', conversationId],
   taskRequest: (taskId: string) => ['transient', taskId, 'task'],
   docRequest: (docId: string) => ['transient', docId, 'doc'],

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@/services/device/DeviceServices';
+import { loadPrefixedValues } from '@/services/session/userStorage';
 
 import type { OutboxEntry } from './commands';
 
@@ -12,10 +13,8 @@ interface StoredEntry {
 }
 
 export async function loadEntries(storage: KeyValueStorage): Promise<OutboxEntry[]> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const values = await Promise.all(keys.map((key) => storage.getItem(key)));
-  return values
-    .flatMap((json) => (json ? [(JSON.parse(json) as StoredEntry).entry] : []))
+  return (await loadPrefixedValues<StoredEntry>(storage, keyPrefix))
+    .map(({ entry }) => entry)
     .sort((first, second) => first.sequence - second.sequence);
 }
 

@@ -5,6 +5,9 @@ import type {
   Message,
   TaskWriteResult,
 } from '@/services/api/generated';
+import { applyServerEvent } from '@/services/cache/applyServerEvent';
+import type { CacheContext } from '@/services/cache/CacheContext';
+import { discardIfAccessLost } from '@/services/cache/Purge';
 import type { ServerEvent } from '@/services/cache/ServerEvent';
 import { buildFirstVersion } from '@/utils/docs/docMessages';
 
@@ -171,11 +174,13 @@ const commandSenders: CommandSenders = {
   },
 };
 
-/** Sends a command and returns its response as events for `applyServerEvent`. */
-export function sendCommand<Type extends CommandType>(
-  api: BatonApi,
+/** Sends a command and applies its response to the cache. */
+export async function sendCommand<Type extends CommandType>(
+  cache: CacheContext,
   clientId: string,
-  command: Command<Type>,
-): Promise<ServerEvent[]> {
-  return commandSenders[command.type](api, { clientId }, command);
+  command: Command<Type> & { conversationId?: string },
+): Promise<void> {
+  const request = commandSenders[command.type](cache.api, { clientId }, command);
+  const events = await discardIfAccessLost(cache.purges, command.conversationId, request);
+  events?.forEach((event) => applyServerEvent(cache, event));
 }

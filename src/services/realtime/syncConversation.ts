@@ -11,6 +11,7 @@ import {
   type MessageHistory,
   type MessageRange,
 } from '@/services/cache/messageHistory';
+import { discardIfAccessLost } from '@/services/cache/Purge';
 import { queryKeys } from '@/services/cache/queryKeys';
 import { deleteRows } from '@/services/cache/tables';
 import { updateHistory } from '@/services/cache/updates/messages';
@@ -45,7 +46,11 @@ export async function loadHistoryPage(
   rangeKey: string,
   query: PageQuery,
 ): Promise<void> {
-  const { data: page } = await cache.api.listMessages({ path: { conversationId }, query });
+  const request = cache.api.listMessages({ path: { conversationId }, query });
+  const page = (await discardIfAccessLost(cache.purges, conversationId, request))?.data;
+  if (!page) {
+    return;
+  }
   const pageRange = getPageRange(page);
   storePage(cache, conversationId, page);
   updateHistory(cache, conversationId, (history) => {
@@ -70,7 +75,7 @@ async function loadLatestMessages(
     cache.api.listMessages(request),
   ]);
   applyServerEvent(cache, { type: 'conversations:loaded', payload: [state] });
-  updateHistory(cache, conversationId, (history) => ({
+  const newHistory = updateHistory(cache, conversationId, (history) => ({
     messages: history.messages.filter((message) => message.updatedAt > page.syncedAt),
     ranges: { [latestRangeKey]: getPageRange(page) },
     syncedAt: page.syncedAt,
@@ -82,6 +87,8 @@ async function loadLatestMessages(
     (doc) => doc.conversationId === conversationId && doc.updatedAt < page.syncedAt,
   );
   storePage(cache, conversationId, page);
+  const keptMessages = [...page.messages, ...(newHistory?.messages ?? [])];
+  cache.purges.emit({ type: 'historyReplaced', conversationId, keptMessages });
 }
 
 /** Applies the changes after `syncedAt`, and reports whether it reached the last of them. */

@@ -92,6 +92,9 @@ export function deleteDrafts(store: StoreApi<Drafts>, keys: string[]): void {
     return Object.fromEntries(Object.entries(record).filter(([key]) => !keys.includes(key)));
   }
 
+  if (keys.length === 0) {
+    return;
+  }
   store.setState((drafts): Drafts => ({
     conversations: omitKeys(drafts.conversations),
     taskForms: omitKeys(drafts.taskForms),

@@ -7,12 +7,12 @@ import { sendAttachment } from '@/services/attachments/sendAttachment';
 import { startUnsentFileCleanup } from '@/services/attachments/startUnsentFileCleanup';
 import { Transfers } from '@/services/attachments/Transfers';
 import { VoicePlayback } from '@/services/attachments/VoicePlayback';
-import { applyServerEvent } from '@/services/cache/applyServerEvent';
 import type { CacheContext } from '@/services/cache/CacheContext';
 import { restoreCache, startCachePersistence } from '@/services/cache/cachePersistence';
 import { createQueryClient } from '@/services/cache/createQueryClient';
 import { refreshQueries } from '@/services/cache/refreshQueries';
 import type { DeviceServices, RealtimeSocket } from '@/services/device/DeviceServices';
+import { WhiteboardDrafts } from '@/services/docs/WhiteboardDrafts';
 import {
   createNotificationStore,
   type NotificationStore,
@@ -26,10 +26,13 @@ import {
   type ConnectionStore,
 } from '@/services/realtime/connection';
 import { TypingTracker } from '@/services/realtime/TypingTracker';
+import { createEmitter } from '@/utils/createEmitter';
 import type { TabFilter } from '@/utils/tasks/taskFilters';
 
+import { applyPurge } from './applyPurge';
 import { emptyDrafts, type Drafts } from './drafts';
 import { loadPersistedStore } from './loadPersistedStore';
+import { startAccessCheck } from './startAccessCheck';
 import { startWorkspaceCleanup } from './startWorkspaceCleanup';
 import { openUserStorage, type UserStorage } from './userStorage';
 
@@ -58,6 +61,7 @@ export interface UserServices extends CacheContext {
   transfers: Transfers;
   voicePlayback: VoicePlayback;
   drafts: StoreApi<Drafts>;
+  whiteboardDrafts: WhiteboardDrafts;
   preferences: StoreApi<Preferences>;
   stop: () => void;
 }
@@ -70,11 +74,13 @@ export async function startUserServices(
   const storage = openUserStorage(device.storage, profile.id);
   const api = createApi(device.apiUrl, { sessionToken, onSessionExpired });
   const queryClient = createQueryClient();
-  const cache: CacheContext = { userId: profile.id, api, queryClient };
+  const cache: CacheContext = { userId: profile.id, api, queryClient, purges: createEmitter() };
+  const whiteboardDrafts = new WhiteboardDrafts(device, storage);
   const [entries, drafts, preferences] = await Promise.all([
     loadEntries(storage),
     loadPersistedStore(storage, 'drafts', emptyDrafts),
     loadPersistedStore<Preferences>(storage, 'preferences', {}),
+    whiteboardDrafts.restoreDrafts(),
     // The server holds everything in the cache, so an unreadable one must not block the start.
     restoreCache(queryClient, storage).catch(device.crashReporter.recordError),
   ]);
@@ -84,6 +90,7 @@ export async function startUserServices(
   const typing = new TypingTracker(socket, device.clock, profile.id);
   const files = new AttachmentFiles(device, profile.id);
   const transfers = new Transfers(device, api, files);
+  const voicePlayback = new VoicePlayback(device, transfers);
   const outbox = new Outbox(entries, {
     device,
     storage,
@@ -93,38 +100,43 @@ export async function startUserServices(
         const options = { clientId, signal, onChunkStored: clearFailure };
         return sendAttachment({ ...cache, files, transfers }, command, options);
       }
-      const events = await sendCommand(api, clientId, command);
-      events.forEach((event) => applyServerEvent(cache, event));
+      return sendCommand(cache, clientId, command);
     },
   });
+  const stores = {
+    ...cache,
+    outbox,
+    files,
+    transfers,
+    voicePlayback,
+    drafts,
+    whiteboardDrafts,
+    preferences,
+  };
 
   const stopFunctions = [
     // A refusal means that the cache is behind the server.
     outbox.subscribeToRefusals(() => void refreshQueries(queryClient)),
-    startWorkspaceCleanup({ queryClient, outbox, drafts, preferences, files }),
+    cache.purges.subscribe((purge) => applyPurge(stores, purge)),
+    startAccessCheck(stores),
+    startWorkspaceCleanup(stores),
     startUnsentFileCleanup(outbox, files, transfers),
     outbox.startSending(),
     startConnection(connection, socket, cache, device),
     startCachePersistence(queryClient, storage, device),
     storage.close,
     () => files.close(),
-    () => transfers.cancelAllDownloads(),
+    () => transfers.cancelDownloads(() => true),
     () => queryClient.clear(),
   ];
   return {
-    ...cache,
+    ...stores,
     initialProfile: profile,
     storage,
     socket,
     connection,
     typing,
     notifications: createNotificationStore(socket, device),
-    outbox,
-    files,
-    transfers,
-    voicePlayback: new VoicePlayback(device, transfers),
-    drafts,
-    preferences,
     stop: () => stopFunctions.forEach((stopFunction) => stopFunction()),
   };
 }

@@ -5,6 +5,16 @@ export interface UserStorage extends KeyValueStorage {
   close: () => void;
 }
 
+/** Returns the parsed JSON values of the keys that start with `keyPrefix`. */
+export async function loadPrefixedValues<Value>(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+): Promise<Value[]> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const values = await Promise.all(keys.map((key) => storage.getItem(key)));
+  return values.flatMap((json) => (json ? [JSON.parse(json) as Value] : []));
+}
+
 /** Returns the part of `storage` that belongs to one user. */
 export function openUserStorage(storage: KeyValueStorage, userId: string): UserStorage {
   const prefix = `users/${userId}/`;

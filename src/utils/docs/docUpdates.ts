@@ -1,4 +1,5 @@
 import type { Cells, DocContent, DocUpdate } from '@/services/api/generated';
+import { splitIntoBatches } from '@/utils/splitIntoBatches';
 
 /** This many cells stay within the server's body limit even if JSON escapes every character. */
 export const maxCellsPerRequest = 300;
@@ -19,12 +20,8 @@ export function applyDocUpdate<Target extends DocUpdate>(
 
 /** Splits `cells` into parts that each fit one request. */
 export function splitCells(cells: Cells): Cells[] {
-  const entries = Object.entries(cells);
-  const parts: Cells[] = [];
-  for (let index = 0; index < entries.length; index += maxCellsPerRequest) {
-    parts.push(Object.fromEntries(entries.slice(index, index + maxCellsPerRequest)));
-  }
-  return parts;
+  const batches = splitIntoBatches(Object.entries(cells), maxCellsPerRequest);
+  return batches.map((entries) => Object.fromEntries(entries));
 }
 
 export function isBlankContent({ strokes = [], cells = {} }: DocContent = {}): boolean {

@@ -50,7 +50,7 @@ export function FileContent(props: AttachmentContentProps): ReactElement {
         <Pressable
           aria-label={`Open ${attachment.fileName}`}
           accessibilityHint={details}
-          onPress={() => openFile(attachment)}
+          onPress={() => openFile(message)}
           onLongPress={onLongPress}
           style={styles.card}
         >

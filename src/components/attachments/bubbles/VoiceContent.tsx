@@ -20,7 +20,7 @@ import { rateButtonHeight, useStyles } from './VoiceContent.styles';
 
 export function VoiceContent(props: AttachmentContentProps): ReactElement {
   const { message, width, onCancelUpload } = props;
-  const { attachment } = message;
+  const attachment = { ...message.attachment, message };
   const { id, durationSec = 0, waveform = [] } = attachment;
   const styles = useStyles();
   const { voicePlayback } = useUserServices();

@@ -44,7 +44,7 @@ function SharedFileRow({ message }: { message: AttachmentMessage }): ReactElemen
       leading={
         <Avatar tint="orange" icon={getFileIcon(attachment.mime)} shape="square" size={44} />
       }
-      onPress={() => openFile(attachment)}
+      onPress={() => openFile(message)}
       action={
         <View style={styles.action}>
           <DownloadSwitch message={message}>
@@ -53,7 +53,7 @@ function SharedFileRow({ message }: { message: AttachmentMessage }): ReactElemen
               label={`Share ${attachment.fileName}`}
               iconSize="md"
               color="textSecondary"
-              onPress={() => shareFile(attachment)}
+              onPress={() => shareFile(message)}
             />
           </DownloadSwitch>
         </View>

@@ -44,7 +44,7 @@ export function ViewerHeader({ message, positionLabel }: ViewerHeaderProps): Rea
             />
           )}
           <DownloadSwitch message={message}>
-            <IconButton icon={Share2} label="Share" onPress={() => shareFile(message.attachment)} />
+            <IconButton icon={Share2} label="Share" onPress={() => shareFile(message)} />
           </DownloadSwitch>
         </>
       }

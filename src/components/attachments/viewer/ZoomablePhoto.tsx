@@ -7,7 +7,7 @@ import Animated from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useImageUri } from '@/hooks/attachments/useImageUri';
-import type { Attachment } from '@/services/api/generated';
+import type { AttachmentMessage } from '@/utils/attachments/attachmentRules';
 import { fitSize, type Size } from '@/utils/attachments/mediaLayout';
 
 import { useZoomGesture, type ZoomCallbacks } from './useZoomGesture';
@@ -18,18 +18,19 @@ import { useStyles } from './ZoomablePhoto.styles';
 const maxFullResolutionSide = 4096;
 
 interface ZoomablePhotoProps extends ZoomCallbacks {
-  attachment: Attachment;
+  message: AttachmentMessage;
   viewport: Size;
 }
 
 export function ZoomablePhoto({
-  attachment,
+  message,
   viewport,
   ...callbacks
 }: ZoomablePhotoProps): ReactElement {
+  const { attachment } = message;
   const { width = Infinity, height = Infinity } = attachment;
   const styles = useStyles();
-  const { data: uri, isError, refetch } = useImageUri(attachment);
+  const { data: uri, isError, refetch } = useImageUri({ ...attachment, message });
   const [aspectRatio, setAspectRatio] = useState(1);
   const [isUnreadable, setIsUnreadable] = useState(false);
   const { gesture, zoomStyle } = useZoomGesture(

@@ -5,6 +5,7 @@ import type {
   Participant,
   ReadReceiptEvent,
 } from '@/services/api/generated';
+import { isAccessError } from '@/services/api/requestFailure';
 import { getChatCountNames } from '@/utils/counts/counts';
 import { getLaterTimestamp, selectNewerVersion } from '@/utils/sorting/compare';
 
@@ -14,6 +15,7 @@ import { queryKeys } from '../queryKeys';
 import { refreshQueries } from '../refreshQueries';
 import { getRow, setRows } from '../tables';
 import { updateCounts } from './counts';
+import { purgeConversations } from './removals';
 
 /** Read receipts do not advance `updatedAt`, so each `lastReadAt` only ever increases. */
 function advanceReadState(conversation: Conversation, receipts: Participant[]): Conversation {
@@ -89,10 +91,18 @@ export function reloadConversation(
   void cache.queryClient.prefetchQuery({
     queryKey: [...queryKeys.conversationRequest(conversationId), changedAt],
     queryFn: async ({ signal }) => {
-      const { data } = await cache.api.getConversation({ path: { conversationId }, signal });
-      storeConversationStates(cache, [data]);
-      void refreshQueries(cache.queryClient, queryKeys.counts(data.conversation.workspaceId));
-      return null;
+      try {
+        const { data } = await cache.api.getConversation({ path: { conversationId }, signal });
+        storeConversationStates(cache, [data]);
+        void refreshQueries(cache.queryClient, queryKeys.counts(data.conversation.workspaceId));
+        return null;
+      } catch (error) {
+        // The events of an earlier write can arrive after `conversation:removed`.
+        if (isAccessError(error)) {
+          purgeConversations(cache, [conversationId]);
+        }
+        throw error;
+      }
     },
   });
 }

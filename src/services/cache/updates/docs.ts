@@ -1,10 +1,10 @@
-import type { Doc, Message } from '@/services/api/generated';
+import type { Doc } from '@/services/api/generated';
 import { selectNewerVersion } from '@/utils/sorting/compare';
 
 import type { CacheContext } from '../CacheContext';
 import type { MessageHistory } from '../messageHistory';
 import { queryKeys } from '../queryKeys';
-import { deleteRows, getRow, setRows } from '../tables';
+import { getRow, setRows } from '../tables';
 
 /** A response can arrive after the event that deleted its doc. */
 function isDeleted({ queryClient }: CacheContext, doc: Doc): boolean {
@@ -17,12 +17,4 @@ export function storeDocs(cache: CacheContext, docs: Doc[]): void {
     .filter((doc) => !isDeleted(cache, doc))
     .map((doc) => selectNewerVersion(getRow(cache.queryClient, 'docs', doc.id), doc));
   setRows(cache.queryClient, 'docs', newestDocs);
-}
-
-/** Erases the docs of those of `messages` that are deleted. */
-export function purgeDeletedDocs({ queryClient }: CacheContext, messages: Message[]): void {
-  const deletedIds = messages.filter(({ deletedAt }) => deletedAt).map(({ id }) => id);
-  if (deletedIds.length > 0) {
-    deleteRows(queryClient, 'docs', ({ messageId }) => deletedIds.includes(messageId));
-  }
 }

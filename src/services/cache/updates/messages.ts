@@ -6,16 +6,16 @@ import { queryKeys } from '../queryKeys';
 import { refreshQueries } from '../refreshQueries';
 import { getRow, setRows } from '../tables';
 import { reloadConversation, replaceSummary } from './conversations';
-import { purgeDeletedDocs } from './docs';
 import { updateMentionItem } from './feed';
+import { purgeDeletedMessages } from './removals';
 
-/** Does nothing for a conversation that was never opened, or that was purged. */
+/** Does nothing for a conversation that was never opened. */
 export function updateHistory(
   { queryClient }: CacheContext,
   conversationId: string,
   update: (history: MessageHistory) => MessageHistory,
-): void {
-  queryClient.setQueryData<MessageHistory>(
+): MessageHistory | undefined {
+  return queryClient.setQueryData<MessageHistory>(
     queryKeys.history(conversationId),
     (history) => history && update(history),
   );
@@ -30,7 +30,7 @@ export function storeMessages(
     ...history,
     messages: mergeMessages(history.messages, messages),
   }));
-  purgeDeletedDocs(cache, messages);
+  purgeDeletedMessages(cache, messages);
 }
 
 /** A rename does not set `editedAt`, so every change of a doc's message counts as one. */

@@ -1,7 +1,6 @@
-import type { Unsubscribe } from '@/services/device/DeviceServices';
-
-interface Emitter<Value> {
-  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+export interface Emitter<Value> {
+  /** Returns the function that unsubscribes `listener`. */
+  subscribe: (listener: (value: Value) => void) => () => void;
   emit: (value: Value) => void;
 }
 

@@ -1,0 +1,251 @@
+import { AxiosError } from 'axios';
+
+import { applyServerEvent } from '@/services/cache/applyServerEvent';
+import { createQuote, emptyHistory, latestRangeKey } from '@/services/cache/messageHistory';
+import { queryKeys } from '@/services/cache/queryKeys';
+import { getRow } from '@/services/cache/tables';
+import { createSyncQuery, loadHistoryPage } from '@/services/realtime/syncConversation';
+
+import { createFakeClock } from '../../../dev/fakes/createFakeClock';
+import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
+import {
+  buildConversation,
+  buildMessage,
+  buildSummary,
+  buildTask,
+  conversationId,
+  getTimestamp,
+  viewerId,
+  workspaceId,
+} from '../../../test/support/entityFactories';
+import { createDeferred, flushPromises } from '../../../test/support/promises';
+import { listDraftKeys, storeTaskForm, updateConversationDraft } from './drafts';
+import { startUserServices } from './userServices';
+
+const message = buildMessage(1);
+const deletedMessage = { ...message, body: undefined, deletedAt: getTimestamp(9) };
+const deletion = { type: 'message:state', payload: deletedMessage };
+const removal = { type: 'conversation:removed', payload: { conversationId } };
+const purgingEvents = [deletion, removal];
+const attachment = { id: 'attachment', fileName: 'Voice.m4a', message };
+
+let device;
+let services;
+
+beforeEach(async () => {
+  device = createFakeDevice({ clock: createFakeClock(0) });
+  services = await startUserServices(
+    device,
+    { token: 'token', profile: { id: viewerId } },
+    jest.fn(),
+  );
+});
+
+afterEach(() => services.stop());
+
+function storeDownload(reference) {
+  return services.files.storeDownload(
+    device.fileSystem.createTemporaryFile(new Uint8Array(1)),
+    reference,
+  );
+}
+
+describe('downloads', () => {
+  function listFileNames() {
+    return device.fileSystem.listPaths().map((path) => path.split('/').at(-1));
+  }
+
+  beforeEach(async () => {
+    const elsewhere = buildMessage(3, { conversationId: 'other' });
+    for (const [id, owner] of Object.entries({
+      first: message,
+      second: buildMessage(2),
+      elsewhere,
+    })) {
+      await storeDownload({ id, fileName: id, message: owner });
+    }
+  });
+
+  it('are erased with their message, although no history holds it', () => {
+    applyServerEvent(services, deletion);
+
+    expect(listFileNames()).toEqual(['second', 'elsewhere']);
+  });
+
+  it('are erased with their conversation', () => {
+    applyServerEvent(services, removal);
+
+    expect(listFileNames()).toEqual(['elsewhere']);
+  });
+
+  it('are erased if a history that is loaded anew lacks their message', async () => {
+    const state = { conversation: buildConversation(), summary: buildSummary() };
+    const page = { messages: [buildMessage(2)], tasks: [], syncedAt: getTimestamp(2) };
+    jest.spyOn(services.api, 'getConversation').mockResolvedValue({ data: state });
+    jest.spyOn(services.api, 'listMessages').mockResolvedValue({ data: page });
+
+    await services.queryClient.fetchQuery(createSyncQuery(services, conversationId));
+
+    expect(listFileNames()).toEqual(['second', 'elsewhere']);
+  });
+
+  it.each(purgingEvents)('are canceled by $type', (event) => {
+    const getDownload = jest
+      .spyOn(services.api, 'getDownload')
+      .mockReturnValue(createDeferred().promise);
+    void services.transfers.fetchFile(attachment);
+
+    applyServerEvent(services, event);
+
+    expect(getDownload.mock.lastCall[0].signal.aborted).toBe(true);
+  });
+
+  it.each(purgingEvents)('stop playing after $type', async (event) => {
+    await storeDownload(attachment);
+    services.voicePlayback.togglePlayback(attachment);
+    await flushPromises();
+
+    applyServerEvent(services, event);
+
+    expect(services.voicePlayback.store.getState().track).toBeUndefined();
+  });
+});
+
+describe('drafts', () => {
+  it('are deleted with their conversation', () => {
+    updateConversationDraft(services.drafts, conversationId, { text: 'Draft' });
+    updateConversationDraft(services.drafts, 'other', { text: 'Draft' });
+    storeTaskForm(services.drafts, `${workspaceId}:${conversationId}::Quoted`, { title: 'Quoted' });
+
+    applyServerEvent(services, removal);
+
+    expect(listDraftKeys(services.drafts.getState())).toEqual(['other']);
+  });
+
+  it('keep their text but lose that of a deleted message to which they reply', () => {
+    updateConversationDraft(services.drafts, conversationId, {
+      text: 'Draft',
+      replyTo: createQuote(message),
+    });
+
+    applyServerEvent(services, deletion);
+
+    expect(services.drafts.getState().conversations[conversationId]).toMatchObject({
+      text: 'Draft',
+      replyTo: { body: undefined },
+    });
+  });
+
+  it.each(purgingEvents)('of a whiteboard are deleted by $type', (event) => {
+    services.whiteboardDrafts.storeDraft({ target: message, baseStrokes: [], strokes: [] });
+
+    applyServerEvent(services, event);
+
+    expect(services.whiteboardDrafts.listTargets()).toEqual([]);
+  });
+});
+
+it.each(purgingEvents)('removes the search results that are not on screen after $type', (event) => {
+  const queryKey = queryKeys.messageSearch(workspaceId, { query: '1' });
+  services.queryClient.setQueryData(queryKey, { pages: [{ messages: [message] }] });
+
+  applyServerEvent(services, event);
+
+  expect(services.queryClient.getQueryData(queryKey)).toBeUndefined();
+});
+
+describe('after a removal', () => {
+  const task = buildTask();
+
+  it('ignores the response to an earlier write', async () => {
+    const response = createDeferred();
+    jest.spyOn(services.api, 'performTaskAction').mockReturnValue(response.promise);
+    services.outbox.enqueueCommand({
+      type: 'performTaskAction',
+      conversationId,
+      taskId: task.id,
+      action: { type: 'accept' },
+    });
+    await flushPromises();
+
+    applyServerEvent(services, removal);
+    response.resolve({ data: { task, messages: [] } });
+    await flushPromises();
+
+    expect(services.outbox.store.getState().entries).toEqual([]);
+    expect(getRow(services.queryClient, 'tasks', task.id)).toBeUndefined();
+  });
+
+  it('ignores a page of history that was requested earlier', async () => {
+    const queryKey = queryKeys.history(conversationId);
+    services.queryClient.setQueryData(queryKey, emptyHistory);
+    jest
+      .spyOn(services.api, 'listMessages')
+      .mockResolvedValue({ data: { messages: [message], tasks: [] } });
+    const request = loadHistoryPage(services, conversationId, latestRangeKey, {
+      before: 'message-2',
+    });
+
+    applyServerEvent(services, removal);
+    await request;
+
+    expect(services.queryClient.getQueryData(queryKey)).toEqual(emptyHistory);
+  });
+
+  it('cancels a prefetch', () => {
+    const listMessages = jest.spyOn(services.api, 'listMessages');
+    void services.queryClient.prefetchQuery(createSyncQuery(services, conversationId));
+
+    applyServerEvent(services, removal);
+
+    expect(listMessages.mock.lastCall[0].signal.aborted).toBe(true);
+  });
+
+  it('purges what the late events of an earlier write have stored', async () => {
+    const response = { status: 403, data: { code: 'not_participant' } };
+    jest
+      .spyOn(services.api, 'getConversation')
+      .mockRejectedValue(new AxiosError('refused', undefined, undefined, undefined, response));
+
+    applyServerEvent(services, removal);
+    applyServerEvent(services, { type: 'task:updated', payload: task });
+    applyServerEvent(services, { type: 'message:new', payload: message });
+    await flushPromises();
+
+    expect(getRow(services.queryClient, 'tasks', task.id)).toBeUndefined();
+  });
+});
+
+describe('the access check of a catch-up', () => {
+  async function denyEveryConversation() {
+    jest
+      .spyOn(services.api, 'listDeniedConversations')
+      .mockImplementation(async ({ query }) => ({ data: { conversationIds: query.ids } }));
+    device.clock.advance(60_000);
+    await flushPromises();
+  }
+
+  it('covers conversations that have only a draft or a download', async () => {
+    updateConversationDraft(services.drafts, 'other', { text: 'Draft' });
+    await storeDownload(attachment);
+
+    await denyEveryConversation();
+
+    expect(listDraftKeys(services.drafts.getState())).toEqual([]);
+    expect(device.fileSystem.listPaths()).toEqual([]);
+  });
+
+  it('keeps the draft of a chat whose creation is still queued', async () => {
+    services.outbox.enqueueCommand({
+      type: 'createDirectConversation',
+      workspaceId,
+      conversationId,
+    });
+    updateConversationDraft(services.drafts, conversationId, { text: 'Draft' });
+    updateConversationDraft(services.drafts, 'other', { text: 'Draft' });
+
+    await denyEveryConversation();
+
+    expect(listDraftKeys(services.drafts.getState())).toEqual([conversationId]);
+  });
+});
