@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getEmailedCode } from '../support/apiFactories';
 import { getField } from '../support/playwright/accountInteractions';
 import { getChatRow, openChatsTab } from '../support/playwright/chatList';
+import { getMessage } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 import { getButton, getVisibleText } from '../support/playwright/locators';
 
@@ -52,10 +53,10 @@ test('two people sign up, chat, hand off a task, complete it and rate it', async
     await getField(ada, 'Message').fill('Welcome aboard');
     await getButton(ada, 'Send').click();
     await getChatRow(await openChatsTab(ben), 'Ada Adler').click();
-    await expect(getVisibleText(ben, /^Welcome aboard/)).toBeVisible();
+    await expect(getMessage(ben, 'Welcome aboard')).toBeVisible();
     await getField(ben, 'Message').fill('Glad to be here');
     await getButton(ben, 'Send').click();
-    await expect(getVisibleText(ada, /^Glad to be here/)).toBeVisible();
+    await expect(getMessage(ada, 'Glad to be here')).toBeVisible();
     await Promise.all([getButton(ada, 'Back').click(), getButton(ben, 'Back').click()]);
   });
 
@@ -79,6 +80,8 @@ test('two people sign up, chat, hand off a task, complete it and rate it', async
       'aria-valuenow',
       '50',
     );
+    // Complete moves when this button disappears.
+    await expect(getButton(ben, 'Accepted')).toBeHidden();
     await getButton(ben, 'Complete').click();
   });
 
