@@ -69,7 +69,7 @@ func TestInvitationEmailKeepsAMultiLineNameOnOneLine(t *testing.T) {
 
 	email := server.mailer.GetLastEmail("ben@example.com")
 	assert.Equal(t, "Ana invited you to <b>Ops</b> Night shift on Baton", email.Subject)
-	assert.Equal(t, "baton://invitations", email.Link)
+	assert.Equal(t, publicURL+"/open/invitations", email.Link)
 }
 
 func TestInvitationReachesAConnectedInvitee(t *testing.T) {

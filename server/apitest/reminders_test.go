@@ -34,7 +34,7 @@ func TestReminderIsAlsoEmailed(t *testing.T) {
 	team.scanAt(2 * time.Hour)
 
 	assert.Equal(t, []string{"Draft brief · Due in 1 hour"}, team.ben.listNotificationSubjects())
-	assert.Equal(t, "baton://tasks/"+task.ID.String(), team.ben.listNotificationEmails()[0].Link)
+	assert.Equal(t, publicURL+"/open/tasks/"+task.ID.String(), team.ben.listNotificationEmails()[0].Link)
 }
 
 func TestReminderWhoseTimeHadPassedIsSkipped(t *testing.T) {

@@ -36,7 +36,7 @@ func TestWorkspaceNameStaysTextInTheHTMLEmail(t *testing.T) {
 	_, html := inbox.receiveBodies(t)
 	assert.Contains(t, html, "Join &lt;b&gt;R&amp;D&lt;/b&gt; Büro")
 	assert.NotContains(t, html, "<b>")
-	assert.Contains(t, html, `href="baton://invitations"`)
+	assert.Contains(t, html, `href="`+publicURL+`/open/invitations"`)
 }
 
 func TestMailerDoesNotFallBackToPlaintext(t *testing.T) {

@@ -96,7 +96,7 @@ func TestRelayAndRemindersResumeAfterRedisRestartsEmpty(t *testing.T) {
 		sendingServer.requireSuccess(team.buildMessage("Hello"))
 		return packets.countMatches(`"message:new"`) > 0
 	})
-	waitUntil(t, "the reminder is emailed", func() bool { return d.inbox.countMatches("Open the task: baton://") == 1 })
+	waitUntil(t, "the reminder is emailed", func() bool { return d.inbox.countMatches("Open the task: http://") == 1 })
 }
 
 func (d *deployment) emptyRedis() {

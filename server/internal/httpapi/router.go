@@ -36,7 +36,7 @@ func NewRouter(services *service.Services, logger *slog.Logger, trustedProxies [
 	router.NoRoute(func(c *gin.Context) {
 		writeError(c, model.NewError(model.CodeNotFound, "no operation matches the method and path"))
 	})
-	router.GET(service.SignInPagePath, serveSignInPage)
+	registerLinkPages(router)
 
 	api := &handler{services: services}
 	router.GET(service.DownloadPathPrefix+":attachmentId", api.serveDownload)

@@ -6,8 +6,13 @@ import (
 	"baton/server/internal/model"
 )
 
-// SignInPagePath is the path of the page that an emailed magic link opens.
-const SignInPagePath = "/sign-in"
+// The paths of the pages that emailed links open.
+const (
+	SignInPagePath      = "/sign-in"
+	AppPagePath         = "/open"
+	InvitationsPagePath = "/open/invitations"
+	TaskPagePathPrefix  = "/open/tasks/"
+)
 
 func buildMagicLinkEmail(address, publicURL, token, code string) model.Email {
 	return model.Email{
@@ -24,7 +29,7 @@ func buildMagicLinkEmail(address, publicURL, token, code string) model.Email {
 	}
 }
 
-func buildInvitationEmail(address, inviterName, workspaceName string) model.Email {
+func buildInvitationEmail(address, publicURL, inviterName, workspaceName string) model.Email {
 	return model.Email{
 		To:      address,
 		Subject: fmt.Sprintf("%s invited you to %s on Baton", inviterName, workspaceName),
@@ -34,7 +39,7 @@ func buildInvitationEmail(address, inviterName, workspaceName string) model.Emai
 			fmt.Sprintf("Open Baton on your phone and sign in as %s to accept.", address),
 		},
 		ActionLabel: "View invitation",
-		ActionURL:   "baton://invitations",
+		ActionURL:   publicURL + InvitationsPagePath,
 		Footer:      "If you were not expecting this invitation, you can ignore it.",
 	}
 }

@@ -47,7 +47,7 @@ func (s *Invitations) CreateInvitations(ctx context.Context, command Command, wo
 		if err != nil {
 			return result, err
 		}
-		if err := tx.sendInvitations(admin, emails); err != nil {
+		if err := tx.sendInvitations(admin, emails, s.deps.PublicURL); err != nil {
 			return result, err
 		}
 		return readResult(tx.store, tx.actorID, workspaceID)
@@ -66,7 +66,7 @@ func (s *Invitations) ResendInvitation(ctx context.Context, command Command, inv
 		if err != nil {
 			return invitation, err
 		}
-		if err := tx.sendInvitations(admin, []string{invitation.InvitedEmail}); err != nil {
+		if err := tx.sendInvitations(admin, []string{invitation.InvitedEmail}, s.deps.PublicURL); err != nil {
 			return invitation, err
 		}
 		return tx.store.GetInvitation(invitationID)
@@ -172,7 +172,7 @@ func (tx *transaction) lockInvitation(invitationID uuid.UUID) (model.Invitation,
 }
 
 // sendInvitations stores and emails an invitation for each of emails that belongs to no member.
-func (tx *transaction) sendInvitations(admin model.Membership, emails []string) error {
+func (tx *transaction) sendInvitations(admin model.Membership, emails []string, publicURL string) error {
 	workspace, err := tx.store.GetWorkspace(admin.WorkspaceID)
 	if err != nil {
 		return err
@@ -185,7 +185,7 @@ func (tx *transaction) sendInvitations(admin model.Membership, emails []string) 
 	for _, email := range emails {
 		if !slices.Contains(memberEmails, email) {
 			invitations = append(invitations, model.NewInvitation(workspace.ID, admin.UserID, email, tx.now))
-			tx.emails = append(tx.emails, buildInvitationEmail(email, admin.User.DisplayName, workspace.Name))
+			tx.emails = append(tx.emails, buildInvitationEmail(email, publicURL, admin.User.DisplayName, workspace.Name))
 		}
 	}
 	if len(invitations) == 0 {

@@ -89,14 +89,14 @@ func formatPreview(text string, users model.RecipientsByID) string {
 	return line
 }
 
-func buildNotificationEmail(address string, entries []model.Push) model.Email {
+func buildNotificationEmail(address, publicURL string, entries []model.Push) model.Email {
 	const maxEntryCount = 20
 	email := model.Email{
 		To:          address,
 		Subject:     fmt.Sprintf("%d updates are waiting in Baton", len(entries)),
 		Heading:     "Waiting for you in Baton",
 		ActionLabel: "Open Baton",
-		ActionURL:   "baton://",
+		ActionURL:   publicURL + AppPagePath,
 		Footer:      "Choose what you are notified about in Baton, under Profile.",
 	}
 	for _, entry := range entries[:min(len(entries), maxEntryCount)] {
@@ -108,7 +108,7 @@ func buildNotificationEmail(address string, entries []model.Push) model.Email {
 	if len(entries) == 1 {
 		email.Subject = email.Paragraphs[0]
 		if taskID := entries[0].Data.TaskID; taskID != nil {
-			email.ActionLabel, email.ActionURL = "Open the task", "baton://tasks/"+taskID.String()
+			email.ActionLabel, email.ActionURL = "Open the task", publicURL+TaskPagePathPrefix+taskID.String()
 		}
 	}
 	return email

@@ -55,7 +55,7 @@ func (s *Notifications) DeliverDue(ctx context.Context, userID uuid.UUID) error 
 		if user.EmailVerifiedAt == nil {
 			return nil
 		}
-		return s.deps.Mailer.SendEmails(ctx, []model.Email{buildNotificationEmail(user.Email, pushes)})
+		return s.deps.Mailer.SendEmails(ctx, []model.Email{buildNotificationEmail(user.Email, s.deps.PublicURL, pushes)})
 	})
 	return errors.Join(pushErr, emailErr)
 }
