@@ -5,10 +5,12 @@ import { version } from './package.json';
 
 const applicationId = 'app.baton.mobile';
 
-const cameraPermission = 'Baton uses the camera to take the photos and videos that you send.';
+const cameraPermission =
+  'Baton uses the camera for the photos and videos that you send, and for your profile photo.';
 const microphonePermission = 'Baton uses the microphone to record your voice and video messages.';
 const photosPermission =
-  'Baton opens your photos so that you can send one or add it to your profile.';
+  'Baton opens your library so that you can send a photo or a video, or choose a profile photo.';
+const savePhotosPermission = 'Baton adds the photos and videos that you save to your library.';
 
 const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/app',
@@ -29,6 +31,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: applicationId,
     config: { usesNonExemptEncryption: false },
+    // The share sheet's "Save Image" and "Save Video" run with the app's permissions.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: savePhotosPermission },
     googleServicesFile: hasFirebase ? firebaseFiles.ios : undefined,
   },
   android: {
@@ -40,8 +44,13 @@ const config: ExpoConfig = {
     },
     // The cache holds the team's messages, and the server restores it after sign-in.
     allowBackup: false,
-    // Expo's template requests this permission, which the app does not use.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Expo's template, NetInfo and expo-secure-store's androidx.biometric declare these unused ones.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
     googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
   },
   plugins: [
@@ -59,7 +68,8 @@ const config: ExpoConfig = {
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    'expo-localization',
+    // Android would mirror the English interface on a phone with a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     ...(hasFirebase ? firebasePlugins : []),
   ],
   extra: { apiUrl: process.env.API_URL, hasFirebase },
