@@ -1,8 +1,11 @@
-import { find as findLinks } from 'linkifyjs';
+import { find as findLinks, registerCustomProtocol } from 'linkifyjs';
 
+import { parseLink } from '../links/parseLink';
 import { formatMention, tokenizeBody, type DisplayNameLookup } from './messageBody';
 
 const ALLOWED_URL = /^(?:https?:\/\/|mailto:)/i;
+
+registerCustomProtocol('baton');
 
 export type BodySegment =
   | { kind: 'text'; text: string }
@@ -11,7 +14,7 @@ export type BodySegment =
 
 /**
  * Splits a message body for display. The segments' `text` concatenates to the body's plain text.
- * Only http, https and mailto URLs become links.
+ * Only http, https and mailto URLs and task links become links.
  */
 export function parseBodySegments(body: string, getDisplayName: DisplayNameLookup): BodySegment[] {
   return tokenizeBody(body).flatMap((token): BodySegment[] =>
@@ -25,9 +28,9 @@ function splitLinks(text: string): BodySegment[] {
   const segments: BodySegment[] = [];
   let index = 0;
   for (const { href, start, end } of findLinks(text, { defaultProtocol: 'https' })) {
-    if (!ALLOWED_URL.test(href)) continue;
+    if (!ALLOWED_URL.test(href) && parseLink(href)?.type !== 'task') continue;
     // Android matches an intent's scheme case-sensitively, and keyboards capitalize "Https".
-    const url = href.replace(ALLOWED_URL, (scheme) => scheme.toLowerCase());
+    const url = href.replace(/^\w+:/, (scheme) => scheme.toLowerCase());
     segments.push(
       { kind: 'text', text: text.slice(index, start) },
       { kind: 'link', text: text.slice(start, end), url },
