@@ -37,6 +37,14 @@ describe('reading', () => {
     );
   });
 
+  it('removes the unread divider when the user sends a message', async () => {
+    await renderConversation({ messages: [question], summary });
+    expect(screen.getByText('1 unread message')).toBeOnTheScreen();
+    await typeText('Message', 'I will.');
+    await tapControl('Send');
+    expect(screen.queryByText('1 unread message')).toBeNull();
+  });
+
   it('shows two ticks once the other participant has read a message', async () => {
     const { receiveEvent } = await renderConversation({ messages: [answer] });
     expect(screen.getByLabelText('Sent')).toBeOnTheScreen();

@@ -29,6 +29,7 @@ export interface MessageNavigation {
   scrollZone: ScrollZone;
   setScrollZone: Dispatch<SetStateAction<ScrollZone>>;
   showMessage: (messageId: string) => void;
+  /** Also removes the unread divider, since the user has answered or skipped its messages. */
   showLatest: () => void;
 }
 
@@ -55,7 +56,7 @@ export function useMessageNavigation(
   const endHighlight = useCallback(() => setExpiredRequest(scrollRequest), [scrollRequest]);
 
   // Each missed message replaces the marker, so that following them stops at the divider.
-  const unreadMarker = useUnreadMarker(conversationId);
+  const { unreadMarker, clearUnreadMarker } = useUnreadMarker(conversationId);
   const [handledMarker, setHandledMarker] = useState<UnreadMarker>();
   if (unreadMarker && unreadMarker !== handledMarker) {
     setHandledMarker(unreadMarker);
@@ -82,7 +83,10 @@ export function useMessageNavigation(
     void KeyboardController.dismiss();
     setScrollRequest({ kind: 'message', messageId });
   }, []);
-  const showLatest = useCallback(() => setScrollRequest({ kind: 'latest' }), []);
+  const showLatest = useCallback(() => {
+    clearUnreadMarker();
+    setScrollRequest({ kind: 'latest' });
+  }, [clearUnreadMarker]);
 
   return {
     messageWindow,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useConversationSummary } from '@/hooks/chats/useConversation';
 import {
@@ -9,12 +9,18 @@ import {
 
 import { useIsOnScreen } from './useIsOnScreen';
 
-export function useUnreadMarker(conversationId: string): UnreadMarker | undefined {
+interface UnreadMarkerControls {
+  unreadMarker: UnreadMarker | undefined;
+  clearUnreadMarker: () => void;
+}
+
+export function useUnreadMarker(conversationId: string): UnreadMarkerControls {
   const summary = useConversationSummary(conversationId);
   const isOnScreen = useIsOnScreen();
   const [state, setState] = useState<UnreadState>({});
   if (summary && summary.unreadCount !== state.unreadCount) {
     setState(applyUnreadChange(state, { ...summary, isOnScreen }));
   }
-  return state.marker;
+  const clearUnreadMarker = useCallback(() => setState(({ unreadCount }) => ({ unreadCount })), []);
+  return { unreadMarker: state.marker, clearUnreadMarker };
 }
