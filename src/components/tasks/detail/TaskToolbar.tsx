@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
@@ -71,6 +72,7 @@ export function TaskToolbar({
             {task.title}
           </Text>
           <TaskStatusTag status={task.status} />
+          <Icon icon={ChevronDown} size="sm" color="textSecondary" />
         </Pressable>
       ) : (
         <Text variant="callout" color="textSecondary" numberOfLines={1}>
