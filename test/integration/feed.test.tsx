@@ -1,14 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  createDirectChat,
   createTask,
   createTeam,
   createWriteQuery,
   getTask,
   performTaskAction,
+  sendMessage,
 } from '../support/apiFactories';
-import { setOnline, tapControl } from '../support/interactions';
+import { openTab, setOnline, tapControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { renderTaskDetail } from '../support/taskInteractions';
 
 async function listFeedItems({ api, workspaceId }) {
   return (await api.listFeedItems({ path: { workspaceId } })).data.feedItems;
@@ -29,6 +32,42 @@ it('accepts a task that arrives live with one tap, which also reads its card', a
   expect(screen.queryByRole('button', { name: 'Accept Draft brief' })).toBeNull();
   await waitFor(async () => expect((await getTask(ada, task.id)).status).toBe('in_progress'));
   await waitFor(async () => expect(await listUnreadTitles(ben)).toEqual([]));
+});
+
+it('reads the cards of the task that is opened', async () => {
+  const { ada, ben } = await createTeam();
+  const task = await createTask(ada, ben, { title: 'Draft brief' });
+  await createTask(ada, ben, { title: 'Book venue' });
+
+  await renderTaskDetail(ben, task);
+
+  await waitFor(async () => expect(await listUnreadTitles(ben)).toEqual(['Book venue']));
+});
+
+it('reads every update of a task that is rated, but not a mention in its chat', async () => {
+  const { ada, ben } = await createTeam();
+  const task = await createTask(ada, ben);
+  await sendMessage(ben, task.conversationId, `<@${ada.id}> which template?`);
+  await performTaskAction(ben, task.id, { type: 'accept' });
+  await performTaskAction(ben, task.id, { type: 'complete' });
+  await renderApp(ada);
+
+  await tapControl(/^4 stars/, 'radio');
+
+  expect(screen.getByLabelText(/, unread$/)).toHaveTextContent(/mentioned you/);
+});
+
+it('reads the card of a mention that is displayed in its chat', async () => {
+  const { ada, ben } = await createTeam();
+  const chat = await createDirectChat(ada, ben);
+  await sendMessage(ada, chat.id, `<@${ben.id}> which template?`);
+  await renderApp(ben);
+  await screen.findByRole('tab', { name: 'Feed, 1 new' });
+
+  await openTab('Chats');
+  await tapControl(/^Ada Adler,/);
+
+  await waitFor(async () => expect(await listUnreadTitles(ben)).toHaveLength(0));
 });
 
 it('reassigns a declined task from its card', async () => {

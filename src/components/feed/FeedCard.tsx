@@ -72,13 +72,7 @@ export const FeedCard = memo(function FeedCard({ feedItem }: { feedItem: FeedIte
           <FeedCardChange feedItem={feedItem} task={task} />
         </View>
       </Pressable>
-      {task && (
-        <FeedCardFooter
-          feedEvent={getFeedEvent(feedItem)}
-          task={task}
-          onAction={() => markRead(feedItem)}
-        />
-      )}
+      {task && <FeedCardFooter feedEvent={getFeedEvent(feedItem)} task={task} />}
     </Card>
   );
 });

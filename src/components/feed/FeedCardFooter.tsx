@@ -9,7 +9,7 @@ import { TaskStatusTag } from '@/components/tasks/TaskStatusTag';
 import { Button } from '@/components/ui/Button';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { usePerformTaskAction } from '@/hooks/tasks/usePerformTaskAction';
-import type { Task, TaskAction } from '@/services/api/generated';
+import type { Task } from '@/services/api/generated';
 import type { FeedEvent } from '@/utils/feed/feedLabels';
 import { canPerformAction, canRate } from '@/utils/tasks/taskRules';
 
@@ -18,26 +18,15 @@ import { minWidthForIndentedStars, useStyles } from './FeedCardFooter.styles';
 interface FeedCardFooterProps {
   feedEvent: FeedEvent;
   task: Task;
-  /** Called when the user accepts, reassigns or rates `task`. */
-  onAction: () => void;
 }
 
 /** Offers the action that follows `feedEvent`, for as long as `task` allows it. */
-export function FeedCardFooter({
-  feedEvent,
-  task,
-  onAction,
-}: FeedCardFooterProps): ReactElement | null {
+export function FeedCardFooter({ feedEvent, task }: FeedCardFooterProps): ReactElement | null {
   const styles = useStyles();
   const userId = useUserId();
   const performTaskAction = usePerformTaskAction();
   const { width } = useWindowDimensions();
   const isRatingFullWidth = width >= minWidthForRowHint && width < minWidthForIndentedStars;
-
-  function submitAction(action: TaskAction): void {
-    performTaskAction(task, action);
-    onAction();
-  }
 
   if (feedEvent === 'task_assigned') {
     return (
@@ -48,7 +37,7 @@ export function FeedCardFooter({
             <ActionButton
               label="Accept"
               task={task}
-              onPress={() => submitAction({ type: 'accept' })}
+              onPress={() => performTaskAction(task, { type: 'accept' })}
             />
           ) : (
             <TaskStatusTag status={task.status} />
@@ -63,7 +52,7 @@ export function FeedCardFooter({
         <ReassignButton
           key={task.id}
           task={task}
-          onSubmit={(assigneeId) => submitAction({ type: 'reassign', assigneeId })}
+          onSubmit={(assigneeId) => performTaskAction(task, { type: 'reassign', assigneeId })}
         />
       </View>
     );
@@ -71,7 +60,7 @@ export function FeedCardFooter({
   if (feedEvent === 'completed' && (canRate(task, userId) || task.rating)) {
     return (
       <View style={[styles.footer, isRatingFullWidth && styles.unindented]}>
-        <TaskRating task={task} variant="row" onRate={onAction} />
+        <TaskRating task={task} variant="row" />
       </View>
     );
   }

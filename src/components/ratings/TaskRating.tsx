@@ -19,7 +19,6 @@ interface TaskRatingProps {
   task: Task;
   /** `panel` is for Task detail, `card` for a chat, and `row` for the feed and the task list. */
   variant: 'panel' | 'card' | 'row';
-  onRate?: () => void;
 }
 
 /** Shows one-tap stars while the user can rate `task`, then the final rating. */
@@ -43,21 +42,14 @@ export function TaskRating(props: TaskRatingProps): ReactElement | null {
   );
 }
 
-function OneTapRating({ task, variant, onRate }: TaskRatingProps): ReactElement {
+function OneTapRating({ task, variant }: TaskRatingProps): ReactElement {
   const styles = useStyles();
   const { rateWithUndo } = useRatingCommands(task);
   const { width, fontScale } = useWindowDimensions();
   const hasRowHint = width / fontScale >= minWidthForRowHint;
   const value = task.rating?.stars ?? 0;
   const scoreWord = getScoreWord(value);
-  const inputProps = {
-    label: `Rate ${task.title}`,
-    value,
-    onChange: (stars: number) => {
-      rateWithUndo(stars);
-      onRate?.();
-    },
-  };
+  const inputProps = { label: `Rate ${task.title}`, value, onChange: rateWithUndo };
 
   switch (variant) {
     case 'panel':

@@ -1,3 +1,4 @@
+import { useFeedCommands } from '@/hooks/feed/useFeedCommands';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import type { RatingRequest, Task } from '@/services/api/generated';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -17,6 +18,7 @@ interface RatingCommands {
 export function useRatingCommands(task: Task): RatingCommands {
   const { outbox } = useUserServices();
   const { clock, screenReader } = useDevice();
+  const { markTaskUpdatesRead } = useFeedCommands();
 
   function createCommand(rating: RatingRequest): Command {
     return { type: 'rateTask', taskId: task.id, conversationId: task.conversationId, rating };
@@ -26,6 +28,7 @@ export function useRatingCommands(task: Task): RatingCommands {
     rateWithUndo: (stars) => {
       const delayMs = screenReader.isEnabled() ? screenReaderUndoWindowMs : undoWindowMs;
       outbox.enqueueCommand(createCommand({ stars }), { notBefore: clock.getNow() + delayMs });
+      markTaskUpdatesRead(task.id);
     },
     submitRating: (rating) => {
       outbox.enqueueCommand(createCommand(rating));

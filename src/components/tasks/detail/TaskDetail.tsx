@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { ConversationView } from '@/components/messages/ConversationView';
 import { Screen } from '@/components/ui/Screen';
+import { useMarkFeedItemsRead } from '@/hooks/feed/useMarkFeedItemsRead';
 import { useHeaderCollapse } from '@/hooks/tasks/useHeaderCollapse';
 import type { Task } from '@/services/api/generated';
+import { isTaskUpdate } from '@/utils/feed/feedRules';
 
 import { TaskHeader } from './TaskHeader';
 import type { TaskSheetName } from './TaskSectionProps';
@@ -17,6 +19,8 @@ interface TaskDetailProps {
 export function TaskDetail({ task, targetMessageId }: TaskDetailProps): ReactElement {
   const [sheetName, setSheetName] = useState<TaskSheetName>();
   const { isCollapsed, expandHeader, setIsScrolled } = useHeaderCollapse();
+  useMarkFeedItemsRead((feedItem) => isTaskUpdate(feedItem, task.id));
+
   return (
     <Screen
       edges={['top']}
