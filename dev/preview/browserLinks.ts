@@ -27,7 +27,11 @@ export const browserLinks: Links = {
   getInitialUrl: async () => initialUrl,
   subscribe: incomingUrls.subscribe,
   openUrl: async (url) => {
-    window.open(url, '_blank', 'noopener');
+    if (url.startsWith('baton:')) {
+      incomingUrls.emit(url);
+    } else {
+      window.open(url, '_blank', 'noopener');
+    }
   },
   openSettings: async () => window.alert("On a phone, this opens Baton's page in Settings."),
 };
