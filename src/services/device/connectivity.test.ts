@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { connectivity } from './connectivity';
 
@@ -16,6 +17,16 @@ function getReportedStates(nativeStates: (boolean | null)[]) {
 
 it('reports nothing while the state is unknown', () => {
   expect(getReportedStates([null])).toEqual([]);
+});
+
+it('reads the state again when the app returns to the foreground', () => {
+  connectivity.subscribe(jest.fn());
+  const [, nativeListener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  nativeListener('background');
+  nativeListener('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it('reports the first state and then only changes', () => {
