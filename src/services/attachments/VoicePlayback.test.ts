@@ -1,3 +1,4 @@
+import { createFakeLifecycle } from '../../../dev/fakes/createFakeLifecycle';
 import { createDeferred, flushPromises } from '../../../test/support/promises';
 import { VoicePlayback } from './VoicePlayback';
 
@@ -14,7 +15,8 @@ function createPlayback() {
     return players.at(-1);
   }
 
-  const playback = new VoicePlayback({ createSoundPlayer }, { fetchFile });
+  const lifecycle = createFakeLifecycle();
+  const playback = new VoicePlayback({ createSoundPlayer, lifecycle }, { fetchFile });
 
   async function togglePlayback(attachment) {
     playback.togglePlayback(attachment);
@@ -24,6 +26,7 @@ function createPlayback() {
   return {
     playback,
     players,
+    lifecycle,
     fetchFile,
     togglePlayback,
     getTrack: () => playback.store.getState().track,
@@ -62,6 +65,33 @@ it('starts a message at the sought position and the chosen rate', async () => {
 
   expect(players[0].seekTo).toHaveBeenCalledWith(7);
   expect(players[0].setRate).toHaveBeenCalledWith(1.5);
+});
+
+describe('after a visit to another app', () => {
+  async function interruptPlayback() {
+    const context = createPlayback();
+    await context.togglePlayback(first);
+    context.players[0].reportStatus({ state: 'playing', positionSec: 3 });
+    context.lifecycle.setForeground(false);
+    context.lifecycle.setForeground(true);
+    return context;
+  }
+
+  it('is paused, without a player that could resume', async () => {
+    const { players, getTrack } = await interruptPlayback();
+
+    expect(players[0].release).toHaveBeenCalledTimes(1);
+    expect(getTrack()).toEqual({ attachmentId: 'first', state: 'paused', positionSec: 3 });
+  });
+
+  it('continues at its position on request', async () => {
+    const { players, togglePlayback } = await interruptPlayback();
+
+    await togglePlayback(first);
+
+    expect(players[1].seekTo).toHaveBeenCalledWith(3);
+    expect(players[1].play).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('resumes after a pause by the system', async () => {

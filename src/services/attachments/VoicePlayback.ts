@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { MessageReference } from '@/services/cache/Purge';
-import type { DeviceServices } from '@/services/device/DeviceServices';
+import type { DeviceServices, Unsubscribe } from '@/services/device/DeviceServices';
 import type { PlaybackStatus, SoundPlayer } from '@/services/device/media/MediaServices';
 
 import type { AttachmentReference } from './AttachmentFiles';
@@ -21,23 +21,27 @@ export class VoicePlayback {
   readonly store = createStore<{ track?: Track; rate: number }>(() => ({ rate: 1 }));
 
   private player: SoundPlayer | undefined;
+  private unsubscribeFromLifecycle: Unsubscribe | undefined;
   /** Advances with each `stop`, so that a load in flight can tell that it was replaced. */
   private generation = 0;
 
   constructor(
-    private readonly device: Pick<DeviceServices, 'createSoundPlayer'>,
+    private readonly device: Pick<DeviceServices, 'createSoundPlayer' | 'lifecycle'>,
     private readonly transfers: Pick<Transfers, 'fetchFile'>,
   ) {}
 
   togglePlayback(attachment: AttachmentReference): void {
-    switch (this.getTrack(attachment.id)?.state) {
+    const track = this.getTrack(attachment.id);
+    switch (track?.state) {
       case 'loading':
         return this.stop();
       case 'playing':
         this.updateTrack({ state: 'paused' });
         return this.player?.pause();
       case 'paused':
-        return this.startPlayer();
+        return this.player
+          ? this.startPlayer()
+          : void this.loadTrack(attachment, track.positionSec);
       default:
         return void this.loadTrack(attachment, 0);
     }
@@ -76,6 +80,11 @@ export class VoicePlayback {
     const isCurrent = (): boolean => generation === this.generation;
     const { id: attachmentId, message } = attachment;
     this.store.setState({ track: { attachmentId, message, state: 'loading', positionSec } });
+    this.unsubscribeFromLifecycle = this.device.lifecycle.subscribe((isForeground) => {
+      if (!isForeground) {
+        this.suspendTrack();
+      }
+    });
     try {
       const uri = await this.transfers.fetchFile(attachment);
       // Creating a player changes the audio mode, which would end a recording that started meanwhile.
@@ -124,12 +133,21 @@ export class VoicePlayback {
     }
   }
 
+  /** Pauses without a player, which expo-audio would resume when the app is opened again. */
+  private suspendTrack(): void {
+    const { track } = this.store.getState();
+    this.stop();
+    this.store.setState({ track: track && { ...track, state: 'paused' } });
+  }
+
   private failTrack(): void {
     this.releasePlayer();
     this.updateTrack({ state: 'failed', positionSec: 0 });
   }
 
   private releasePlayer(): void {
+    this.unsubscribeFromLifecycle?.();
+    this.unsubscribeFromLifecycle = undefined;
     this.player?.release();
     this.player = undefined;
   }
