@@ -67,7 +67,7 @@ func readDoc(db *store.Store, userID, docID uuid.UUID) (model.Doc, error) {
 	if err != nil {
 		return doc, err
 	}
-	_, err = requireConversation(db, userID, doc.ConversationID)
+	_, err = requireParticipant(db, userID, doc.ConversationID)
 	return doc, err
 }
 

@@ -73,7 +73,7 @@ func checkDownloadAccess(db *store.Store, userID, attachmentID uuid.UUID) error 
 	case err != nil:
 		return err
 	case attachment.IsClaimed && attachment.ConversationID != nil:
-		_, err := requireConversation(db, userID, *attachment.ConversationID)
+		_, err := requireParticipant(db, userID, *attachment.ConversationID)
 		return err
 	case attachment.UploaderID == userID:
 		return attachment.CheckComplete()

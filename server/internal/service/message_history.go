@@ -27,14 +27,14 @@ func (s *Messages) ListMessages(ctx context.Context, userID, conversationID uuid
 		return model.MessagePage{}, model.NewError(model.CodeInvalidRequest, "at most one of before, after and around is allowed")
 	}
 	return readSnapshot(ctx, s.deps, func(db *store.Store) (page model.MessagePage, err error) {
-		conversation, err := requireConversation(db, userID, conversationID)
+		changedAt, err := requireParticipant(db, userID, conversationID)
 		if err != nil {
 			return page, err
 		}
 		if page, err = readHistory(db, conversationID, request); err != nil {
 			return page, err
 		}
-		page.SyncedAt = conversation.ChangedAt
+		page.SyncedAt = changedAt
 		page.Tasks, err = readCardTasks(db, userID, page.Messages)
 		return page, err
 	})
@@ -77,11 +77,11 @@ func (s *Messages) SearchMessages(
 	}
 	return readAsMember(ctx, s.deps, userID, workspaceID, func(db *store.Store) (results model.MessageResultPage, err error) {
 		if conversationID != nil {
-			if _, err := requireConversation(db, userID, *conversationID); err != nil {
+			if _, err := requireParticipant(db, userID, *conversationID); err != nil {
 				return results, err
 			}
 		}
-		messages, err := db.SearchMessages(workspaceID, userID, conversationID, searchQuery, page)
+		messages, err := db.ListMatchingMessages(workspaceID, userID, conversationID, searchQuery, page)
 		if err != nil {
 			return results, err
 		}
@@ -105,7 +105,7 @@ func (s *Messages) ListSharedItems(
 	ctx context.Context, userID, conversationID uuid.UUID, category model.SharedItemCategory, page model.PageRequest,
 ) (model.MessageResultPage, error) {
 	return readSnapshot(ctx, s.deps, func(db *store.Store) (results model.MessageResultPage, err error) {
-		if _, err := requireConversation(db, userID, conversationID); err != nil {
+		if _, err := requireParticipant(db, userID, conversationID); err != nil {
 			return results, err
 		}
 		messages, err := db.ListSharedItems(conversationID, category, page)

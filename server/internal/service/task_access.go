@@ -110,7 +110,7 @@ func readTask(db *store.Store, userID, taskID uuid.UUID) (model.Task, error) {
 	if err != nil {
 		return task, err
 	}
-	_, err = requireConversation(db, userID, task.ConversationID)
+	_, err = requireParticipant(db, userID, task.ConversationID)
 	return task.RedactFor(userID), err
 }
 

@@ -26,7 +26,8 @@ var chatConditions = map[model.ConversationFilter]string{
 		" AND (NOT participants.is_muted OR " + mentionsParticipant + ") LIMIT 1)",
 }
 
-// One statement reads the counts and changed_at, so they come from one snapshot.
+// One statement reads the counts and changed_at, so they come from one snapshot. The subqueries in
+// unnest hide the number of ids, so one cached plan looks up each participant by primary key.
 const summariesSQL = `
 	SELECT participants.*, unread.*,
 		conversations.workspace_id, conversations.kind, conversations.changed_at, conversations.last_message_at,
@@ -36,20 +37,23 @@ const summariesSQL = `
 		ARRAY(SELECT message_id FROM saved_messages
 			WHERE user_id = participants.user_id AND conversation_id = conversations.id
 			ORDER BY message_id) AS saved_message_ids
-	FROM participants
+	FROM unnest((SELECT CAST(@conversationIDs AS uuid[]))) WITH ORDINALITY AS listed (conversation_id, index)
+	CROSS JOIN unnest((SELECT CAST(@userIDs AS uuid[]))) AS viewers (user_id)
+	CROSS JOIN LATERAL (
+		SELECT * FROM participants WHERE conversation_id = listed.conversation_id AND user_id = viewers.user_id LIMIT 1
+	) AS participants
 	JOIN conversations ON conversations.id = participants.conversation_id
 	CROSS JOIN LATERAL (
 		SELECT count(*) AS unread_count, coalesce(bool_or(` + mentionsParticipant + `), false) AS has_unread_mention
 		` + fromUnreadMessages + `
 	) AS unread
-	WHERE participants.conversation_id = ANY(@conversationIDs) AND participants.user_id = ANY(@userIDs)
-	ORDER BY array_position(CAST(@conversationIDs AS uuid[]), conversations.id)`
+	ORDER BY listed.index`
 
 // ListSummaries returns the summary of each of conversationIDs, in that order, for each of userIDs
 // who participates in it.
 func (s *Store) ListSummaries(conversationIDs, userIDs model.IDList) ([]model.ConversationSummary, error) {
 	summaries, err := findRows[model.ConversationSummary](s.db.Raw(summariesSQL,
-		namedArgs{"conversationIDs": conversationIDs, "userIDs": userIDs}))
+		namedArgs{"conversationIDs": conversationIDs, "userIDs": userIDs.Deduplicate()}))
 	if err != nil {
 		return nil, err
 	}
@@ -67,7 +71,7 @@ func (s *Store) ListSummaries(conversationIDs, userIDs model.IDList) ([]model.Co
 // ListChatIDs returns a page of the ids of a user's direct chats and groups, by last message.
 func (s *Store) ListChatIDs(workspaceID, userID uuid.UUID, filter model.ConversationFilter, searchQuery string, page model.PageRequest) (model.Page[uuid.UUID], error) {
 	const searchText = `CASE conversations.kind
-		WHEN 'direct' THEN (SELECT search_text FROM users WHERE id = ANY(direct_user_ids) AND id <> participants.user_id)
+		WHEN 'direct' THEN (SELECT search_text FROM users WHERE id = (array_remove(direct_user_ids, participants.user_id))[1])
 		ELSE conversations.search_text END`
 	query := s.queryChats(userID).
 		Select("conversations.id, conversations.last_message_at AS time").
