@@ -150,6 +150,29 @@ func TestRatedTasksArePagedByNewestRating(t *testing.T) {
 	assert.Equal(t, []string{"rated by Ben"}, listTitlesInPagesOfOne(team.ben, team.ben.formatWorkspacePath("/ratings?direction=given")))
 }
 
+func TestStatisticsCountUnratedTasksAndRatingsOlderThanTheTrend(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	team.ana.createCompletedTask(team.ben, buildDeadline(time.Hour))
+	for range 2 {
+		team.ana.rateTask(team.ana.createCompletedTask(team.ben), 4).requireSuccess()
+	}
+	team.clock.Set(startTime.AddDate(0, 6, 0))
+
+	actual := decodeBody[openapi.RatingStatistics](team.ben.get(team.ben.formatWorkspacePath("/rating-statistics")))
+
+	assert.Equal(t, openapi.RatingStatistics{
+		RatingCount:       2,
+		AverageStars:      new(4.0),
+		Distribution:      []int{0, 0, 0, 2, 0},
+		DeadlineTaskCount: 1,
+		OnTimeTaskCount:   1,
+		Months: []openapi.MonthlyRating{
+			{Month: "2027-02"}, {Month: "2027-03"}, {Month: "2027-04"}, {Month: "2027-05"}, {Month: "2027-06"}, {Month: "2027-07"},
+		},
+	}, actual)
+}
+
 func TestStatisticsUseTheMonthsOfTheCallersTimezone(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)

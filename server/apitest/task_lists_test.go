@@ -37,6 +37,22 @@ func TestTaskFiltersAgreeWithTheirCounts(t *testing.T) {
 	}
 }
 
+func TestOnlyCountsOfFinishedTasksStopAt200(t *testing.T) {
+	t.Parallel()
+	ana := startTestServer(t).createAdmin("Ana", "Ops")
+	tasks := make([]openapi.Task, 201)
+	for index := range tasks {
+		tasks[index] = ana.createTask(ana)
+	}
+	assert.Equal(t, openapi.Counts{Sent: 201, Received: 201}, ana.getCounts())
+
+	for _, task := range tasks {
+		ana.performAction(task, "complete").requireSuccess()
+	}
+
+	assert.Equal(t, openapi.Counts{Completed: 200}, ana.getCounts())
+}
+
 // listTitlesInPagesOfOne follows nextCursor to the end.
 func listTitlesInPagesOfOne(user *testUser, path string) []string {
 	user.t.Helper()
@@ -114,6 +130,19 @@ func TestSharedTasksAreThoseAssignedBetweenTwoMembers(t *testing.T) {
 	page := decodeBody[openapi.TaskPage](team.ana.get(team.ana.formatWorkspacePath("/members/%s/tasks", team.ben.id)))
 
 	assert.Equal(t, []string{"from Ben", "to Ben"}, collectTitles(page.Tasks))
+}
+
+func TestReassignedTaskIsSharedWithTheNewAssigneeOnly(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	listSharedTitles := func(partner *testUser) []string {
+		return collectTitles(decodeBody[openapi.TaskPage](team.ana.get(team.ana.formatWorkspacePath("/members/%s/tasks", partner.id))).Tasks)
+	}
+
+	team.ana.reassignTask(team.ana.createTask(team.ben), team.cai).requireSuccess()
+
+	assert.Empty(t, listSharedTitles(team.ben))
+	assert.Equal(t, []string{"Draft brief"}, listSharedTitles(team.cai))
 }
 
 func TestTasksFeedAndCountsBelongToOneWorkspace(t *testing.T) {

@@ -16,7 +16,7 @@ CREATE TABLE tasks (
     updated_at      timestamptz NOT NULL,
     completed_at    timestamptz
 );
-CREATE INDEX tasks_parties ON tasks (creator_id, assignee_id);
+CREATE INDEX tasks_search ON tasks USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE task_watchers (
     task_id uuid NOT NULL REFERENCES tasks,
@@ -36,6 +36,7 @@ CREATE TABLE ratings (
 CREATE VIEW derived_task_entries AS
 SELECT conversation_id, user_id, workspace_id, tasks.id AS task_id, status, updated_at,
     user_id = creator_id AS is_creator, user_id = assignee_id AS is_assignee,
+    CASE user_id WHEN creator_id THEN assignee_id WHEN assignee_id THEN creator_id END AS partner_id,
     completed_at <= deadline_utc AS is_on_time, ratings.created_at AS rated_at, stars
 FROM tasks JOIN participants USING (conversation_id) LEFT JOIN ratings ON ratings.task_id = tasks.id;
 
@@ -50,6 +51,7 @@ CREATE TABLE task_entries (
     updated_at      timestamptz NOT NULL,
     is_creator      boolean NOT NULL,
     is_assignee     boolean NOT NULL,
+    partner_id      uuid,
     is_on_time      boolean,
     rated_at        timestamptz,
     stars           integer,
@@ -57,10 +59,12 @@ CREATE TABLE task_entries (
     FOREIGN KEY (conversation_id, user_id) REFERENCES participants ON DELETE CASCADE
 );
 CREATE INDEX task_entries_status ON task_entries (user_id, workspace_id, status, updated_at, task_id)
-    INCLUDE (is_creator, is_assignee, is_on_time, rated_at);
-CREATE INDEX task_entries_updated ON task_entries (user_id, workspace_id, updated_at, task_id) INCLUDE (status);
-CREATE INDEX task_entries_rated ON task_entries (user_id, workspace_id, rated_at, task_id)
-    INCLUDE (is_creator, is_assignee, stars) WHERE rated_at IS NOT NULL;
+    INCLUDE (conversation_id, is_creator, is_assignee, rated_at);
+CREATE INDEX task_entries_updated ON task_entries (user_id, workspace_id, updated_at, task_id) INCLUDE (conversation_id, status);
+CREATE INDEX task_entries_partner ON task_entries (user_id, workspace_id, partner_id, updated_at, task_id);
+CREATE INDEX task_entries_rated ON task_entries (user_id, workspace_id, rated_at, task_id) WHERE is_creator AND rated_at IS NOT NULL;
+CREATE INDEX task_entries_completed ON task_entries (user_id, workspace_id, rated_at, task_id)
+    INCLUDE (stars, is_on_time) WHERE is_assignee AND status = 'completed';
 
 -- The cascade deletes a user's items together with their access to the conversation.
 CREATE TABLE feed_items (

@@ -59,48 +59,68 @@ func (t *RatingTotal) AverageStars() *float64 {
 	return new(float64(t.StarCount) / float64(t.RatingCount))
 }
 
-func (t *RatingTotal) addRating(rating Rating) {
-	t.RatingCount++
-	t.StarCount += rating.Stars
+func (t *RatingTotal) addRatings(group CompletedTaskGroup) {
+	t.RatingCount += group.TaskCount
+	t.StarCount += group.TaskCount * group.Stars
 }
 
-// MonthlyRating is the total of the calendar month whose first date is Start.
+// MonthlyRating is the total of the calendar month that begins at Start.
 type MonthlyRating struct {
 	RatingTotal
 	Start time.Time
 }
 
-// DeadlineCounts counts a user's completed tasks that had a deadline, and those that met it.
-type DeadlineCounts struct {
-	DeadlineTaskCount int
-	OnTimeTaskCount   int
+// CompletedTaskGroup counts those of a user's completed tasks that are alike for the statistics.
+type CompletedTaskGroup struct {
+	// IsOnTime is nil for tasks without a deadline.
+	IsOnTime *bool
+	// Stars is 0 for unrated tasks.
+	Stars int
+	// MonthIndex is the month of the ratings, counted from the first month of the trend. It can be outside the trend.
+	MonthIndex int
+	TaskCount  int
 }
 
 // RatingStatistics summarizes the ratings that one user received.
 type RatingStatistics struct {
 	RatingTotal
-	DeadlineCounts
+	// DeadlineTaskCount counts the completed tasks that had a deadline, and OnTimeTaskCount those that met it.
+	DeadlineTaskCount, OnTimeTaskCount int
 	// Distribution holds the count of one-star ratings at index 0.
 	Distribution [maxStars]int
 	// Months ends with the current month.
 	Months [trendMonthCount]MonthlyRating
 }
 
-// SummarizeRatings computes the statistics, with calendar months in the location of now.
-func SummarizeRatings(ratings []Rating, deadlineCounts DeadlineCounts, now time.Time) RatingStatistics {
-	statistics := RatingStatistics{DeadlineCounts: deadlineCounts}
-	for index := range statistics.Months {
-		month := now.Month() - time.Month(trendMonthCount-1-index)
-		statistics.Months[index].Start = time.Date(now.Year(), month, 1, 0, 0, 0, 0, time.UTC)
+// ListTrendMonthStarts returns the start of each month of the trend and of the following month,
+// in the location of now.
+func ListTrendMonthStarts(now time.Time) []time.Time {
+	starts := make([]time.Time, trendMonthCount+1)
+	for index := range starts {
+		starts[index] = time.Date(now.Year(), now.Month()-time.Month(trendMonthCount-1-index), 1, 0, 0, 0, 0, now.Location())
 	}
-	for _, rating := range ratings {
-		statistics.addRating(rating)
-		statistics.Distribution[rating.Stars-1]++
-		year, month, _ := rating.CreatedAt.In(now.Location()).Date()
-		for index, total := range statistics.Months {
-			if total.Start.Year() == year && total.Start.Month() == month {
-				statistics.Months[index].addRating(rating)
-			}
+	return starts
+}
+
+// SummarizeRatings computes the statistics of groups, whose month indexes refer to monthStarts.
+func SummarizeRatings(groups []CompletedTaskGroup, monthStarts []time.Time) (statistics RatingStatistics) {
+	for index := range statistics.Months {
+		statistics.Months[index].Start = monthStarts[index]
+	}
+	for _, group := range groups {
+		if group.IsOnTime != nil {
+			statistics.DeadlineTaskCount += group.TaskCount
+		}
+		if group.IsOnTime != nil && *group.IsOnTime {
+			statistics.OnTimeTaskCount += group.TaskCount
+		}
+		if group.Stars == 0 {
+			continue
+		}
+		statistics.addRatings(group)
+		statistics.Distribution[group.Stars-1] += group.TaskCount
+		if group.MonthIndex >= 0 && group.MonthIndex < trendMonthCount {
+			statistics.Months[group.MonthIndex].addRatings(group)
 		}
 	}
 	return statistics

@@ -133,6 +133,9 @@ type Counts struct {
 	UnreadFeedItems int
 }
 
+// MaxFinishedTaskCount bounds the counts that grow with a workspace's history. The app shows "99+".
+const MaxFinishedTaskCount = 200
+
 // TaskCounts holds one count per TaskFilter.
 type TaskCounts struct {
 	Sent, Received, InProgress, Completed, Canceled, Watching, ToRate int

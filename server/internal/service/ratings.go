@@ -62,11 +62,8 @@ func (s *Ratings) GetStatistics(ctx context.Context, userID, workspaceID uuid.UU
 		if err != nil {
 			return statistics, fmt.Errorf("load timezone: userId=%s: %w", userID, err)
 		}
-		ratings, err := db.ListReceivedStars(workspaceID, userID)
-		if err != nil {
-			return statistics, err
-		}
-		deadlineCounts, err := db.CountDeadlines(workspaceID, userID)
-		return model.SummarizeRatings(ratings, deadlineCounts, s.deps.Now().In(location)), err
+		monthStarts := model.ListTrendMonthStarts(s.deps.Now().In(location))
+		groups, err := db.GroupCompletedTasks(workspaceID, userID, monthStarts)
+		return model.SummarizeRatings(groups, monthStarts), err
 	})
 }

@@ -2,14 +2,18 @@ package store
 
 import (
 	"errors"
+	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm/clause"
 
 	"baton/server/internal/model"
 )
 
+const isCompletedByUser = isAssignee + " AND " + isCompleted
+
 var ratingConditions = map[model.RatingDirection]string{
-	model.RatingsReceived: isAssignee + " AND rated_at IS NOT NULL",
+	model.RatingsReceived: isCompletedByUser + " AND rated_at IS NOT NULL",
 	model.RatingsGiven:    isCreator + " AND rated_at IS NOT NULL",
 }
 
@@ -27,14 +31,10 @@ func (s *Store) ListRatedTasks(workspaceID, userID uuid.UUID, direction model.Ra
 	})
 }
 
-// ListReceivedStars returns the stars and the createdAt of every rating that a user received.
-func (s *Store) ListReceivedStars(workspaceID, userID uuid.UUID) ([]model.Rating, error) {
-	return findRows[model.Rating](s.queryTaskEntries(workspaceID, userID).Where(ratingConditions[model.RatingsReceived]).Select("stars, rated_at AS created_at"))
-}
-
-// CountDeadlines counts the tasks with a deadline that a user completed, and those completed on time.
-func (s *Store) CountDeadlines(workspaceID, userID uuid.UUID) (model.DeadlineCounts, error) {
-	return takeRow[model.DeadlineCounts](s.queryTaskEntries(workspaceID, userID).
-		Select("count(is_on_time) AS deadline_task_count, count(*) FILTER (WHERE is_on_time) AS on_time_task_count").
-		Where(isAssignee + " AND " + isCompleted))
+// GroupCompletedTasks counts the tasks that a user completed, by the fields of model.CompletedTaskGroup.
+func (s *Store) GroupCompletedTasks(workspaceID, userID uuid.UUID, monthStarts []time.Time) ([]model.CompletedTaskGroup, error) {
+	thresholds := clause.Expr{SQL: "(SELECT CAST(ARRAY[?] AS timestamptz[]))", Vars: []any{monthStarts}, WithoutParentheses: true}
+	return findRows[model.CompletedTaskGroup](s.queryTaskEntries(workspaceID, userID).Where(isCompletedByUser).
+		Select("is_on_time, stars, width_bucket(rated_at, ?) - 1 AS month_index, count(*) AS task_count", thresholds).
+		Group("is_on_time, stars, month_index"))
 }

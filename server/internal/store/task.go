@@ -2,6 +2,10 @@ package store
 
 import (
 	"errors"
+	"fmt"
+	"maps"
+	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -43,7 +47,7 @@ func (s *Store) refreshTaskEntries(taskID uuid.UUID) error {
 	return s.enqueueWrite(s.dryRun.Exec(`
 		INSERT INTO task_entries SELECT * FROM derived_task_entries WHERE task_id = ?
 		ON CONFLICT (conversation_id, user_id) DO UPDATE SET
-			status = excluded.status, updated_at = excluded.updated_at, is_assignee = excluded.is_assignee,
+			status = excluded.status, updated_at = excluded.updated_at, is_assignee = excluded.is_assignee, partner_id = excluded.partner_id,
 			is_on_time = excluded.is_on_time, rated_at = excluded.rated_at, stars = excluded.stars`, taskID))
 }
 
@@ -91,7 +95,10 @@ func (s *Store) ListTasks(workspaceID, userID uuid.UUID, filter model.TaskFilter
 	if filter != "" {
 		query = query.Where(taskConditions[filter])
 	}
-	query = matchWords(query, "tasks.search_text", searchQuery)
+	if searchQuery != "" {
+		s.forceCustomPlans()
+		query = matchWords(query, "tasks.search_text", searchQuery)
+	}
 	if filter.IsUnfinished() {
 		return findTasksByDeadline(query, page)
 	}
@@ -100,8 +107,7 @@ func (s *Store) ListTasks(workspaceID, userID uuid.UUID, filter model.TaskFilter
 
 // ListSharedTasks returns a page of the tasks that a user and partnerID assigned to each other.
 func (s *Store) ListSharedTasks(workspaceID, userID, partnerID uuid.UUID, page model.PageRequest) (model.Page[model.Task], error) {
-	query := s.queryWorkspaceTasks(workspaceID, userID).
-		Where("(tasks.creator_id, tasks.assignee_id) IN ((?, ?), (?, ?))", userID, partnerID, partnerID, userID)
+	query := s.queryWorkspaceTasks(workspaceID, userID).Where("task_entries.partner_id = ?", partnerID)
 	return findTasksByUpdate(preloadTaskDetails(query), page)
 }
 
@@ -113,9 +119,19 @@ func (s *Store) ListTasksAffectedByRemoval(workspaceID, userID uuid.UUID) ([]mod
 		Where("(" + isAssignee + " AND " + isUnfinished + ") OR " + isWatcher))
 }
 
-// CountTasks counts a user's tasks per filter.
+// CountTasks counts a user's tasks per filter. A count of finished tasks stops at model.MaxFinishedTaskCount.
 func (s *Store) CountTasks(workspaceID, userID uuid.UUID) (model.TaskCounts, error) {
-	return takeRow[model.TaskCounts](selectFilterCounts(s.queryTaskEntries(workspaceID, userID), taskConditions))
+	var columns []string
+	var subqueries []any
+	for _, filter := range slices.Sorted(maps.Keys(taskConditions)) {
+		entries := s.queryTaskEntries(workspaceID, userID).Select("1").Where(taskConditions[filter])
+		if !filter.IsUnfinished() {
+			entries = entries.Limit(model.MaxFinishedTaskCount)
+		}
+		columns = append(columns, fmt.Sprintf("(SELECT count(*) FROM (?) AS entries) AS %q", filter))
+		subqueries = append(subqueries, entries)
+	}
+	return takeRow[model.TaskCounts](s.db.Raw("SELECT "+strings.Join(columns, ", "), subqueries...))
 }
 
 // queryTaskEntries selects an entry for each task that a user may open. Being the creator or the
@@ -125,7 +141,7 @@ func (s *Store) queryTaskEntries(workspaceID, userID uuid.UUID) *gorm.DB {
 }
 
 func (s *Store) queryWorkspaceTasks(workspaceID, userID uuid.UUID) *gorm.DB {
-	return s.queryTaskEntries(workspaceID, userID).Select("tasks.*").Joins("JOIN tasks ON tasks.id = task_entries.task_id")
+	return s.queryTaskEntries(workspaceID, userID).Select("tasks.*").Joins("JOIN tasks USING (conversation_id)")
 }
 
 // preloadTaskDetails loads the rating for every viewer; the service applies Task.RedactFor.
