@@ -81,7 +81,8 @@ func (s *Store) IsUserVisible(viewerID, userID uuid.UUID) (bool, error) {
 	return isVisible, err
 }
 
-const isPhotoCondition = "EXISTS (SELECT FROM attachments WHERE attachments.id = messages.attachment_id AND mime IN ?)"
+// With EXISTS, PostgreSQL may read every attachment into a hash table.
+const isPhotoCondition = "(SELECT mime IN ? FROM attachments WHERE attachments.id = messages.attachment_id)"
 
 var sharedItemConditions = map[model.SharedItemCategory]clause.Expr{
 	model.SharedMedia: {SQL: "(kind = 'video' OR kind = 'file' AND " + isPhotoCondition + ")", Vars: []any{model.PhotoMimes}},
