@@ -118,13 +118,13 @@ describe('a deleted message', () => {
     });
   });
 
-  it('loses its mention in the feed', () => {
+  it.each([
+    ['message:state', buildMessage(1, deletion)],
+    ['messages:loaded', { conversationId, messages: [buildMessage(1, deletion)] }],
+  ])('loses its mention in the feed through %s', (type, payload) => {
     const feedItem = buildFeedItem({ messageId: 'message-1' });
 
-    const queryClient = applyEvents(
-      ['feed:new', feedItem],
-      ['message:state', buildMessage(1, deletion)],
-    );
+    const queryClient = applyEvents(['feed:new', feedItem], [type, payload]);
 
     expect(getRow(queryClient, 'feedItems', feedItem.id)).toBeUndefined();
   });

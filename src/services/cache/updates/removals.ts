@@ -7,6 +7,7 @@ import { emptyHistory } from '../messageHistory';
 import { queryKeys } from '../queryKeys';
 import { refreshQueries } from '../refreshQueries';
 import { deleteRows, getTable, getValues } from '../tables';
+import { updateMentionItem } from './feed';
 
 /** Stale results would otherwise be displayed while they are refetched, and offline. */
 function removeHiddenMessageResults(queryClient: QueryClient): void {
@@ -14,12 +15,11 @@ function removeHiddenMessageResults(queryClient: QueryClient): void {
 }
 
 /** Erases what the cache holds, outside the history, of those of `messages` that are deleted. */
-export function purgeDeletedMessages(
-  { queryClient, purges }: CacheContext,
-  messages: Message[],
-): void {
+export function purgeDeletedMessages(cache: CacheContext, messages: Message[]): void {
+  const { queryClient, purges } = cache;
   for (const message of messages.filter(({ deletedAt }) => deletedAt)) {
     deleteRows(queryClient, 'docs', ({ messageId }) => messageId === message.id);
+    updateMentionItem(cache, message);
     removeHiddenMessageResults(queryClient);
     purges.emit({ type: 'messageDeleted', conversationId: message.conversationId, message });
   }
