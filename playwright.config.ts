@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import type { CaptureSettings } from './test/support/playwright/capture';
 import { findChromium } from './test/support/playwright/findChromium';
 import { standardPhone } from './test/support/playwright/phones';
 import { previewPort } from './test/support/playwright/ports';
@@ -32,13 +33,23 @@ export default defineConfig({
     { name: 'benchmark', testDir: 'test/benchmark', workers: 1, timeout: 300_000 },
     {
       name: 'screenshots',
-      // A test captures up to eleven states, each in three variants.
+      metadata: {
+        variantNames: ['light', 'dark', 'large-text', 'small'],
+        writesScreenshots: true,
+        checksAccessibility: false,
+      } satisfies CaptureSettings,
+      // A test captures up to eleven states, each in four variants.
       timeout: 360_000,
       testDir: 'test/screenshots',
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
     },
     {
       name: 'accessibility',
+      metadata: {
+        variantNames: ['light', 'dark'],
+        writesScreenshots: false,
+        checksAccessibility: true,
+      } satisfies CaptureSettings,
       timeout: 360_000,
       testDir: 'test/screenshots',
       use: { contextOptions: { reducedMotion: 'reduce' } },

@@ -7,7 +7,8 @@ import {
   holdVoiceButton,
   imagePath,
 } from '../support/playwright/attachments';
-import { capture } from '../support/playwright/capture';
+import { capture, captureWithText } from '../support/playwright/capture';
+import { holdTimers } from '../support/playwright/holdTimers';
 import { getButton } from '../support/playwright/locators';
 import { openChat } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
@@ -58,14 +59,19 @@ test('attachment sheet, permissions and uploads', async ({ openApp, apiUrl }) =>
   const largeFilePath = test.info().outputPath('footage.zip');
   await writeFile(largeFilePath, '');
   await truncate(largeFilePath, 120 * 1024 * 1024);
+  await holdTimers(page);
   await chooseFiles(page, ['Attach', 'File'], largeFilePath);
   await expect(page.getByText(/^Files can be up to 100 MB/).first()).toBeVisible();
   await capture(page, 'attachments-too-large');
 });
 
-test('voice messages', async ({ openApp }) => {
+test('voice messages', async ({ openApp, apiUrl }) => {
   const page = await openChat(await openApp({ user: 'lena' }), 'Priya Nair');
   await capture(page, 'attachments-voice-and-file');
+  await page.route(`${apiUrl}/downloads/*`, (route) => route.abort());
+  await getButton(page, 'Play voice message').click();
+  await captureWithText(page, 'Can’t play', 'attachments-voice-error');
+  await page.unrouteAll();
   await getButton(page, 'Play voice message').click();
   await getButton(page, 'Pause voice message').click();
   await page.getByRole('slider').tap();
@@ -106,6 +112,8 @@ test('video messages', async ({ openApp }) => {
   await getButton(page, 'Play video').click();
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 360);
   await capture(page, 'attachments-video-player');
+  await page.locator('video').dispatchEvent('error');
+  await captureWithText(page, 'This video didn’t load', 'attachments-video-error');
 });
 
 test('shared items and the photo viewer', async ({ openApp, apiUrl }) => {

@@ -11,6 +11,7 @@ import {
 } from '../support/apiFactories';
 import { capture } from '../support/playwright/capture';
 import { expect, test } from '../support/playwright/fixtures';
+import { holdTimers } from '../support/playwright/holdTimers';
 import { getButton, getVisibleText } from '../support/playwright/locators';
 import { getTaskRow, openTask } from '../support/playwright/taskInteractions';
 
@@ -27,8 +28,10 @@ test('task detail for the assignee', async ({ openApp }) => {
   await page.getByRole('radio', { name: '50%' }).click();
   await expect(getButton(page, 'Accepted')).toBeHidden();
   await capture(page, 'task-assignee-in-progress');
+  await holdTimers(page);
   await page.getByRole('button', { name: /^Deadline/ }).click({ delay: 700 });
   await capture(page, 'task-creator-zone');
+  await page.getByRole('button', { name: /^Deadline/ }).click();
 
   await page.getByRole('radio', { name: '100%' }).click();
   await capture(page, 'task-complete');

@@ -24,3 +24,17 @@ export async function emulateInsets(page: Page, insets: Phone['insets']): Promis
   sessionsByPage.set(page, session);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
+
+/** Sets the phone's text size. The preview reads it from the root font size on each resize. */
+export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate(
+    (fontSize) => {
+      const { style } = document.documentElement;
+      if (style.fontSize !== fontSize) {
+        style.fontSize = fontSize;
+        window.visualViewport?.dispatchEvent(new Event('resize'));
+      }
+    },
+    `${fontScale * 100}%`,
+  );
+}
