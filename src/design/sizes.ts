@@ -4,6 +4,9 @@ export type IconSize = keyof typeof iconSizes;
 
 export const minTouchTarget = 44;
 
+/** Below this window width in dp, a row of several controls needs smaller labels. */
+export const minRegularWidth = 375;
+
 /** Returns the `hitSlop` that extends a control of `sizeDp` to the minimum touch target. */
 export function getHitSlop(sizeDp: number): number {
   return Math.max(0, (minTouchTarget - sizeDp) / 2);

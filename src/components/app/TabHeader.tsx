@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { getHitSlop } from '@/design/sizes';
-import { textStyles } from '@/design/textStyles';
+import { maxFontScale, textStyles } from '@/design/textStyles';
 import { useCurrentWorkspace } from '@/hooks/workspaces/useCurrentWorkspace';
 import { useStackNavigation } from '@/navigation/routes';
 
@@ -43,7 +43,12 @@ export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
           <Icon icon={ChevronDown} size="xs" color="textSecondary" />
         </Pressable>
         <View style={styles.titleRow}>
-          <Text role="heading" variant="display" style={styles.shrinking}>
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={maxFontScale.compact}
+            style={styles.shrinking}
+          >
             {title}
           </Text>
           {action}

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
@@ -10,6 +11,7 @@ export function DiscardRecordingGuard(): ReactElement {
     <ConfirmationSheet
       isOpen={isLeavePending}
       onClose={cancelLeave}
+      icon={Trash}
       title="Discard this recording?"
       description="It hasn’t been sent."
       confirmLabel="Discard"

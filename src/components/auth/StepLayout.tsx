@@ -9,6 +9,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { maxFontScale } from '@/design/textStyles';
 
 import { useStyles } from './StepLayout.styles';
 
@@ -40,7 +41,13 @@ export function StepLayout({
       <FormScrollView contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           {icon ? <IconCircle icon={icon} size={symbolSize} /> : <Logo size={symbolSize} />}
-          <Text role="heading" variant="display" align="center" style={styles.title}>
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={maxFontScale.compact}
+            align="center"
+            style={styles.title}
+          >
             {title}
           </Text>
           <Text color="textSecondary" align="center" style={styles.description}>

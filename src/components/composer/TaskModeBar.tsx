@@ -1,17 +1,21 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AssigneeLocalTime } from '@/components/taskComposer/AssigneeLocalTime';
 import { Button } from '@/components/ui/Button';
+import { buttonHeights } from '@/components/ui/Button.styles';
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { MemberPickerSheet } from '@/components/workspaces/MemberPickerSheet';
+import { useScaledWindowSize } from '@/design/useScaledWindowSize';
 import { useShortName } from '@/hooks/composer/useShortName';
 import { useTaskComposer } from '@/hooks/tasks/useTaskComposer';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
@@ -27,6 +31,8 @@ import { useStyles } from './TaskModeBar.styles';
 
 /** In a narrower window, the icon would push the deadline chip onto a second row. */
 const minWidthForDeadlineIcon = 390;
+/** In a narrower window, the label would leave too little room for the assignee's local time. */
+const minWidthForOptionsLabel = 360;
 
 interface TaskModeBarProps {
   conversationId: string;
@@ -47,6 +53,7 @@ export function TaskModeBar({
 }: TaskModeBarProps): ReactElement {
   const styles = useStyles();
   const { expandTaskMode } = useTaskComposer();
+  const isNarrow = useScaledWindowSize().width < minWidthForOptionsLabel;
   const watcherCount = task.watcherIds.length;
 
   function openMoreOptions(): void {
@@ -84,7 +91,18 @@ export function TaskModeBar({
             </Text>
           )}
         </View>
-        <Button label="More options" variant="text" size="small" onPress={openMoreOptions} />
+        {isNarrow ? (
+          <IconButton
+            icon={SlidersHorizontal}
+            label="More options"
+            color="primaryText"
+            size={buttonHeights.small}
+            iconSize="md"
+            onPress={openMoreOptions}
+          />
+        ) : (
+          <Button label="More options" variant="text" size="small" onPress={openMoreOptions} />
+        )}
       </View>
     </Animated.View>
   );
@@ -131,7 +149,7 @@ function DeadlineChip({ deadlineUtc, onSelect, onDismiss }: DeadlineChipProps): 
   const timeContext = useTimeContext();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const label = deadlineUtc && formatDeadline(deadlineUtc, timeContext);
-  const hasIcon = useWindowDimensions().width >= minWidthForDeadlineIcon;
+  const hasIcon = useScaledWindowSize().width >= minWidthForDeadlineIcon;
   useAnnouncement(label && `Deadline: ${label}`);
   return (
     <>

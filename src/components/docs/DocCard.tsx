@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
+import { maxFontScale } from '@/design/textStyles';
 import { useDoc, useDocRequest } from '@/hooks/docs/useDoc';
 import { useDocNavigation } from '@/hooks/docs/useDocNavigation';
 import { useEditorName } from '@/hooks/docs/useEditorName';
@@ -75,7 +76,12 @@ function DocPreview({ doc, hasError }: { doc: Doc | undefined; hasError: boolean
   if (hasError) {
     return (
       <View style={styles.placeholder}>
-        <Text variant="footnote" color="textSecondary" align="center">
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={maxFontScale.compact}
+        >
           The preview didn’t load
         </Text>
       </View>

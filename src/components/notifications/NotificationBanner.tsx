@@ -86,7 +86,7 @@ function BannerContent({ notification, onDismiss }: BannerContentProps): ReactEl
           <Text variant="callout" weight="semibold" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="callout" color="textSecondary" numberOfLines={2}>
+          <Text variant="callout" color="textSecondary" numberOfLines={3}>
             {body}
           </Text>
         </View>

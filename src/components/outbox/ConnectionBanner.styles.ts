@@ -10,7 +10,7 @@ export const useStyles = buildStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: bannerHeight,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
   offline: { backgroundColor: colors.inverseSurface },

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -60,6 +61,7 @@ function DeleteButton({ entry }: { entry: OutboxEntry }): ReactElement {
       <ConfirmationSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
+        icon={Trash}
         title="Delete everything in it?"
         description={`${formatCount(dependentCount, 'unsent item')} will be lost with it.`}
         confirmLabel="Delete all"

@@ -2,7 +2,7 @@ import { buildStyles } from '@/design/buildStyles';
 import { spacing } from '@/design/spacing';
 
 export const useStyles = buildStyles(() => ({
-  card: { gap: spacing.md },
+  stack: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
 }));

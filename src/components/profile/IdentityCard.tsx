@@ -6,6 +6,7 @@ import { ConfirmEmailSheet } from '@/components/auth/ConfirmEmailSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 import { useProfile } from '@/hooks/session/useProfile';
 
 import { AvatarButton } from './AvatarButton';
@@ -14,12 +15,13 @@ import { useStyles } from './IdentityCard.styles';
 export function IdentityCard(): ReactElement {
   const styles = useStyles();
   const { displayName, email, isEmailVerified } = useProfile();
+  const hasLargeText = useHasLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Card style={styles.card}>
-      <View style={styles.identity}>
+    <Card style={styles.stack}>
+      <View style={hasLargeText ? styles.stack : styles.identity}>
         <AvatarButton />
-        <View style={styles.labels}>
+        <View style={!hasLargeText && styles.labels}>
           <Text variant="title">{displayName}</Text>
           <Text variant="callout" color="textSecondary">
             {email}

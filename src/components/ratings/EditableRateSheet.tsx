@@ -1,3 +1,4 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
@@ -52,6 +53,7 @@ export function EditableRateSheet({ task, onClose }: EditableRateSheetProps): Re
       <ConfirmationSheet
         isOpen={form.isConfirmingClose}
         onClose={form.cancelClose}
+        icon={MessageSquareText}
         title="Send your comment too?"
         description="It can’t be added once the stars are sent."
         confirmLabel="Send with comment"

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
@@ -28,7 +28,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       isOpen
       isDestructive
       onClose={onClose}
-      icon={Trash2}
+      icon={Trash}
       title="Delete your account?"
       description={`Your name and ${email} are erased, and you leave every workspace. Your messages stay under the name “Deleted user”. This can’t be undone.`}
       confirmLabel="Delete my account"

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { MemberPickerSheet } from '@/components/workspaces/MemberPickerSheet';
 import { maxFontScale } from '@/design/textStyles';
+import { useScaledWindowSize } from '@/design/useScaledWindowSize';
 import { useRecentAssigneeIds } from '@/hooks/composer/useRecentAssigneeIds';
 import { useShortName } from '@/hooks/composer/useShortName';
 import { useUserId } from '@/hooks/session/useUserServices';
@@ -35,7 +36,7 @@ export function AssigneeField({ assigneeId, error, onSelect }: AssigneeFieldProp
   const { getDisplayName } = useMembers();
   const getShortName = useShortName();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const columnCount = useWindowDimensions().width < minWidthForSixColumns ? 5 : 6;
+  const columnCount = useScaledWindowSize().width < minWidthForSixColumns ? 5 : 6;
   const recentIds = useRecentAssigneeIds(columnCount - fixedColumnCount, assigneeId);
   const optionStyle = [styles.option, { width: `${100 / columnCount}%` as const }];
 

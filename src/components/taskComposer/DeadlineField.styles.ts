@@ -18,7 +18,8 @@ export const useStyles = buildStyles(() => ({
     alignItems: 'center',
     columnGap: spacing.xs,
     rowGap: spacing.md,
-    // The extra width keeps the calendar button from wrapping alone at 320 and 360 dp.
-    marginRight: -spacing.sm,
   },
+  lastChipGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  chip: { flexShrink: 1 },
+  growing: { flexGrow: 1 },
 }));

@@ -9,10 +9,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { getHitSlop } from '@/design/sizes';
+import { getHitSlop, minRegularWidth } from '@/design/sizes';
 import { textStyles } from '@/design/textStyles';
+import { useScaledWindowSize } from '@/design/useScaledWindowSize';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
-import { getDeadlineOptions } from '@/utils/taskDraft/getDeadlineOptions';
+import { getDeadlineOptions, type DeadlineOption } from '@/utils/taskDraft/getDeadlineOptions';
 
 import { AssigneeLocalTime } from './AssigneeLocalTime';
 import { useStyles } from './DeadlineField.styles';
@@ -36,11 +37,26 @@ export function DeadlineField({
 }: DeadlineFieldProps): ReactElement {
   const styles = useStyles();
   const timeContext = useTimeContext();
+  const isNarrow = useScaledWindowSize().width < minRegularWidth;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const options = useMemo(
     () => getDeadlineOptions(deadlineUtc, timeContext),
     [deadlineUtc, timeContext],
   );
+
+  function renderChip(option: DeadlineOption): ReactElement {
+    const isSelected = option.deadlineUtc === deadlineUtc;
+    return (
+      <Chip
+        key={option.deadlineUtc}
+        label={option.label}
+        isSelected={isSelected}
+        isCompact={isNarrow}
+        onPress={() => (isSelected ? setIsPickerOpen(true) : onSelect(option.deadlineUtc))}
+        style={[styles.chip, isNarrow && styles.growing]}
+      />
+    );
+  }
 
   return (
     <View style={styles.field}>
@@ -64,25 +80,19 @@ export function DeadlineField({
         )}
       </View>
       <View style={styles.chips}>
-        {options.map((option) => {
-          const isSelected = option.deadlineUtc === deadlineUtc;
-          return (
-            <Chip
-              key={option.deadlineUtc}
-              label={option.label}
-              isSelected={isSelected}
-              onPress={() => (isSelected ? setIsPickerOpen(true) : onSelect(option.deadlineUtc))}
-            />
-          );
-        })}
-        <IconButton
-          icon={Calendar}
-          label="Pick date and time"
-          variant="outlined"
-          size={buttonHeights.small}
-          iconSize="sm"
-          onPress={() => setIsPickerOpen(true)}
-        />
+        {options.slice(0, -1).map(renderChip)}
+        {/* The calendar button wraps together with the last chip, never alone. */}
+        <View style={[styles.lastChipGroup, isNarrow && styles.growing]}>
+          {options.slice(-1).map(renderChip)}
+          <IconButton
+            icon={Calendar}
+            label="Pick date and time"
+            variant="outlined"
+            size={buttonHeights.small}
+            iconSize="sm"
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </View>
       </View>
       <FieldError message={error} />
       {isPickerOpen && (

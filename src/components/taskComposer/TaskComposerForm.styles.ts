@@ -14,5 +14,7 @@ export const useStyles = buildStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.primaryBackground,
   },
+  footer: { flexWrap: 'wrap', rowGap: spacing.xs },
+  sendButton: { marginLeft: 'auto' },
   shrinking: { flexShrink: 1 },
 }));

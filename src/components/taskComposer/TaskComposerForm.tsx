@@ -88,7 +88,7 @@ export function TaskComposerForm({ request, onSubmit }: TaskComposerFormProps): 
       />
       <FieldError message={errors.watcherIds?.message} />
       {isNewTask ? (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.footer]}>
           <WatcherButton
             watcherIds={task.watcherIds}
             assigneeId={task.assigneeId}
@@ -100,6 +100,7 @@ export function TaskComposerForm({ request, onSubmit }: TaskComposerFormProps): 
             aria-label="Send task"
             trailingIcon={SendHorizontal}
             onPress={submitForm}
+            style={styles.sendButton}
           />
         </View>
       ) : (

@@ -28,6 +28,7 @@ export const useStyles = buildStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.round,
   },
+  compact: { paddingHorizontal: spacing.xs },
   withLeading: { paddingLeft: spacing.xs },
   withDismiss: { paddingRight: 0 },
   label: { flexShrink: 1 },

@@ -24,6 +24,8 @@ interface ChipProps {
   variant?: 'outlined' | 'tonal';
   /** When set, to either value, the chip has the `radio` role. Otherwise it is a `button`. */
   isSelected?: boolean;
+  /** Uses smaller text and padding, for a row of chips on a narrow screen. */
+  isCompact?: boolean;
   count?: number;
   icon?: IconComponent;
   /** An element before the label, such as an avatar. */
@@ -41,6 +43,7 @@ export function Chip({
   onPress,
   variant = 'outlined',
   isSelected,
+  isCompact = false,
   count,
   icon,
   leading,
@@ -64,6 +67,7 @@ export function Chip({
         onPress={() => onPress()}
         style={[
           styles.content,
+          isCompact && styles.compact,
           Boolean(leading) && styles.withLeading,
           onDismiss && styles.withDismiss,
         ]}
@@ -71,7 +75,7 @@ export function Chip({
         {leading}
         {icon && <Icon icon={icon} size="sm" color={color} />}
         <Text
-          variant="callout"
+          variant={isCompact ? 'footnote' : 'callout'}
           weight="semibold"
           color={color}
           numberOfLines={1}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { floatingButtonSize, useStyles } from './FloatingButton.styles';
+import { floatingButtonMargin, floatingButtonSize, useStyles } from './FloatingButton.styles';
 import type { IconComponent } from './Icon';
 import { IconButton } from './IconButton';
+import { useSnackbarOffset } from './Snackbar/useSnackbarOffset';
 
 interface FloatingButtonProps {
   icon: IconComponent;
@@ -11,9 +12,10 @@ interface FloatingButtonProps {
   onPress: () => void;
 }
 
-/** Positions itself in the bottom right corner of its parent. */
+/** Positions itself in the bottom right corner of its parent, and keeps snackbars above it. */
 export function FloatingButton(buttonProps: FloatingButtonProps): ReactElement {
   const styles = useStyles();
+  useSnackbarOffset(floatingButtonSize + floatingButtonMargin);
   return (
     <IconButton
       variant="primary"

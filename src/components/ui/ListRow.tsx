@@ -47,7 +47,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.labels}>
-        <HighlightedText text={title} ranges={titleRanges} weight="semibold" numberOfLines={2} />
+        <HighlightedText text={title} ranges={titleRanges} weight="semibold" numberOfLines={3} />
         {subtitle !== undefined && (
           <Text variant="footnote" color="textSecondary" numberOfLines={2}>
             {subtitle}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/design/palette';
+import { maxFontScale } from '@/design/textStyles';
 
 import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
@@ -66,12 +67,22 @@ function HeaderTitle({
       {leading}
       <View style={styles.labels}>
         {Boolean(title) && (
-          <Text role="heading" variant="title" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="footnote" color={subtitleColor} numberOfLines={1}>
+          <Text
+            variant="footnote"
+            color={subtitleColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {subtitle}
           </Text>
         )}

@@ -3,6 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { maxFontScale } from '@/design/textStyles';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useStyles } from './SearchField.styles';
@@ -29,6 +31,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={maxFontScale.compact}
         style={styles.input}
         {...inputProps}
       />

@@ -7,6 +7,8 @@ import { Text } from './Text';
 
 export interface SettingLabelProps {
   label: string;
+  /** Shown at the end of the label's line, or under the label if both do not fit. */
+  value?: string;
   description?: string;
   icon?: IconComponent;
   isDestructive?: boolean;
@@ -15,6 +17,7 @@ export interface SettingLabelProps {
 /** The leading part of a `SettingRow` or a `SwitchRow`. */
 export function SettingLabel({
   label,
+  value,
   description,
   icon,
   isDestructive = false,
@@ -24,7 +27,16 @@ export function SettingLabel({
     <>
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       <View style={styles.labels}>
-        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+        <View style={styles.labelLine}>
+          <Text color={isDestructive ? 'danger' : 'text'} style={styles.text}>
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text variant="callout" color="textSecondary" numberOfLines={2} style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </View>
         {description !== undefined && (
           <Text variant="footnote" color="textSecondary">
             {description}

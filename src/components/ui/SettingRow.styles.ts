@@ -11,6 +11,13 @@ export const useStyles = buildStyles(() => ({
     paddingVertical: spacing.sm,
   },
   labels: { flex: 1 },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '50%' },
-  value: { flexShrink: 1, textAlign: 'right' },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 }));

@@ -6,35 +6,25 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { SettingLabel, type SettingLabelProps } from './SettingLabel';
 import { useStyles } from './SettingRow.styles';
-import { Text } from './Text';
 
 interface SettingRowProps extends SettingLabelProps {
-  value?: string;
   onPress?: () => void;
   /** By default, a row has a chevron if it is pressable and not destructive. */
   hasChevron?: boolean;
 }
 
-export function SettingRow({
-  value,
-  onPress,
-  hasChevron,
-  ...labelProps
-}: SettingRowProps): ReactElement {
+export function SettingRow({ onPress, hasChevron, ...labelProps }: SettingRowProps): ReactElement {
   const styles = useStyles();
-  const { label, description, isDestructive } = labelProps;
+  const { label, value, description, isDestructive } = labelProps;
   const isChevronVisible = hasChevron ?? (onPress !== undefined && !isDestructive);
   const content = (
     <>
       <SettingLabel {...labelProps} />
-      <View style={styles.trailing}>
-        {value !== undefined && (
-          <Text variant="callout" color="textSecondary" numberOfLines={2} style={styles.value}>
-            {value}
-          </Text>
-        )}
-        {isChevronVisible && <Icon icon={ChevronRight} color="textSecondary" />}
-      </View>
+      {isChevronVisible && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} color="textSecondary" />
+        </View>
+      )}
     </>
   );
   if (!onPress) {

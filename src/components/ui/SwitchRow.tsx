@@ -9,7 +9,7 @@ import { SettingLabel, type SettingLabelProps } from './SettingLabel';
 import { useStyles as useRowStyles } from './SettingRow.styles';
 import { checkedThumbOffset, useStyles } from './SwitchRow.styles';
 
-interface SwitchRowProps extends Omit<SettingLabelProps, 'isDestructive'> {
+interface SwitchRowProps extends Omit<SettingLabelProps, 'value' | 'isDestructive'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
   isDisabled?: boolean;

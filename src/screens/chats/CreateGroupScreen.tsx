@@ -1,4 +1,5 @@
 import { joiResolver } from '@hookform/resolvers/joi';
+import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -97,6 +98,7 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): R
         <ConfirmationSheet
           isOpen
           onClose={cancelLeave}
+          icon={Trash}
           title="Discard this group?"
           description="The name and the people that you chose won’t be kept."
           confirmLabel="Discard"

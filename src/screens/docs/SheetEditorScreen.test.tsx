@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { CellText } from '@/components/docs/sheet/CellText';
+import { SnackbarSpacer } from '@/components/ui/Snackbar/SnackbarSpacer';
 import { listIndexes } from '@/utils/docs/cells';
 
 import { tapControl, typeText } from '../../../test/support/interactions';
@@ -99,6 +101,17 @@ it('restores the overwritten cells when a paste is undone', async () => {
 
   expect(screen.getByLabelText('A1, empty')).toBeOnTheScreen();
   expect(screen.getByLabelText('B1, Jan')).toBeOnTheScreen();
+});
+
+it('reserves the space of the paste snackbar below the grid', async () => {
+  await renderDocEditor({ cells: {} });
+  await typeText('Cell A1', 'a\tb');
+
+  fireEvent(screen.getByText('Undo'), 'layout', { nativeEvent: { layout: { height: 48 } } });
+
+  expect(screen.UNSAFE_getByType(SnackbarSpacer).findByType(View).props.style).toEqual({
+    height: 64,
+  });
 });
 
 it('keeps the text of a cell that would exceed 500 characters, and says so', async () => {

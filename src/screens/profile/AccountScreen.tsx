@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Building2 from 'lucide-react-native/icons/building-2';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -99,7 +99,7 @@ export function AccountScreen(): ReactElement {
           />
           <SettingRow
             isDestructive
-            icon={Trash2}
+            icon={Trash}
             label="Delete account"
             onPress={() => setOpenSheet('delete')}
           />

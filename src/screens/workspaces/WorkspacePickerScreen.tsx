@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -20,6 +20,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { DirectorySections } from '@/components/workspaces/picker/DirectorySections';
 import { WorkspaceNameSheet } from '@/components/workspaces/WorkspaceNameSheet';
+import { maxFontScale } from '@/design/textStyles';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import { useCurrentWorkspace } from '@/hooks/workspaces/useCurrentWorkspace';
 import { useWorkspaceDirectory } from '@/hooks/workspaces/useWorkspaceDirectory';
@@ -60,7 +61,12 @@ export function WorkspacePickerScreen({ navigation }: ScreenProps<'Workspaces'>)
   return (
     <Screen>
       <View style={styles.header}>
-        <Text role="heading" variant="display" style={styles.title}>
+        <Text
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={maxFontScale.compact}
+          style={styles.title}
+        >
           Workspaces
         </Text>
         {hasOpenWorkspace ? (
@@ -105,7 +111,7 @@ export function WorkspacePickerScreen({ navigation }: ScreenProps<'Workspaces'>)
           { label: 'Sign out', icon: LogOut, onPress: () => setOpenSheet('signOut') },
           {
             label: 'Delete account',
-            icon: Trash2,
+            icon: Trash,
             isDestructive: true,
             onPress: () => setOpenSheet('delete'),
           },

@@ -3,7 +3,7 @@ import { getDayKey } from '@/utils/time/formatDate';
 import { formatDeadline } from '@/utils/time/formatDeadline';
 import type { TimeContext } from '@/utils/time/TimeContext';
 
-interface DeadlineOption {
+export interface DeadlineOption {
   label: string;
   deadlineUtc: string;
 }

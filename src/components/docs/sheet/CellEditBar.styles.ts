@@ -1,9 +1,8 @@
 import { buildStyles } from '@/design/buildStyles';
 import { radius } from '@/design/radius';
-import { minTouchTarget } from '@/design/sizes';
 import { cardPadding, spacing } from '@/design/spacing';
 
-export const editBarHeight = minTouchTarget + 2 * spacing.sm;
+export const maxValueHeight = 110;
 
 export const useStyles = buildStyles(({ colors }) => ({
   bar: {
@@ -21,6 +20,7 @@ export const useStyles = buildStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.primaryBackground,
   },
+  readOnlyValue: { flex: 1, maxHeight: maxValueHeight, marginLeft: spacing.xs },
   field: {
     flex: 1,
     paddingHorizontal: cardPadding,

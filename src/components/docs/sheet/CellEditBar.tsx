@@ -1,18 +1,17 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { HighlightedInput } from '@/components/composer/HighlightedInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
-import { useSnackbarOffset } from '@/components/ui/Snackbar/useSnackbarOffset';
 import { Text } from '@/components/ui/Text';
 import type { TextInputHandle } from '@/components/ui/TextInput';
 import { maxFontScale } from '@/design/textStyles';
 import { useCellInput } from '@/hooks/docs/useCellInput';
 import type { SheetStore } from '@/services/docs/sheetStore';
 
-import { editBarHeight, useStyles } from './CellEditBar.styles';
+import { maxValueHeight, useStyles } from './CellEditBar.styles';
 
 interface CellEditBarProps {
   store: SheetStore;
@@ -24,7 +23,6 @@ export function CellEditBar({ store, inputRef, isReadOnly }: CellEditBarProps): 
   const styles = useStyles();
   const { cellName, text, error, caret, releaseCaret, changeText, selectNextRow } =
     useCellInput(store);
-  useSnackbarOffset(editBarHeight);
   return (
     <View style={styles.bar}>
       <InlineError message={error} />
@@ -39,31 +37,40 @@ export function CellEditBar({ store, inputRef, isReadOnly }: CellEditBarProps): 
             {cellName}
           </Text>
         </View>
-        <View style={styles.field}>
-          {/* A single-line input would turn the line breaks of pasted rows into spaces. */}
-          <HighlightedInput
-            ref={inputRef}
-            aria-label={`Cell ${cellName}`}
-            placeholder={isReadOnly ? undefined : 'Text or number'}
-            readOnly={isReadOnly}
-            autoCorrect={false}
-            submitBehavior="submit"
-            value={text}
-            selection={caret}
-            onSelectionChange={releaseCaret}
-            onChangeText={changeText}
-            onSubmitEditing={selectNextRow}
-            paddingVertical={10}
-            maxHeight={110}
-          />
-        </View>
-        <IconButton
-          icon={CornerDownLeft}
-          label="Next row"
-          variant="primary"
-          iconSize="md"
-          onPress={selectNextRow}
-        />
+        {isReadOnly ? (
+          <ScrollView style={styles.readOnlyValue}>
+            <Text selectable color={text === '' ? 'textSecondary' : 'text'}>
+              {text || 'Empty cell'}
+            </Text>
+          </ScrollView>
+        ) : (
+          <>
+            <View style={styles.field}>
+              {/* A single-line input would turn the line breaks of pasted rows into spaces. */}
+              <HighlightedInput
+                ref={inputRef}
+                aria-label={`Cell ${cellName}`}
+                placeholder="Text or number"
+                autoCorrect={false}
+                submitBehavior="submit"
+                value={text}
+                selection={caret}
+                onSelectionChange={releaseCaret}
+                onChangeText={changeText}
+                onSubmitEditing={selectNextRow}
+                paddingVertical={10}
+                maxHeight={maxValueHeight}
+              />
+            </View>
+            <IconButton
+              icon={CornerDownLeft}
+              label="Next row"
+              variant="primary"
+              iconSize="md"
+              onPress={selectNextRow}
+            />
+          </>
+        )}
       </View>
     </View>
   );

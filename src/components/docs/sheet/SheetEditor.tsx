@@ -1,10 +1,13 @@
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReadOnlyNotice } from '@/components/messages/ReadOnlyNotice';
 import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
+import { SnackbarSpacer } from '@/components/ui/Snackbar/SnackbarSpacer';
+import { useSnackbarOffset } from '@/components/ui/Snackbar/useSnackbarOffset';
 import type { TextInputHandle } from '@/components/ui/TextInput';
 import type { DocEditor } from '@/hooks/docs/useDocEditor';
 import { useSheetStore } from '@/hooks/docs/useSheetStore';
@@ -20,6 +23,8 @@ export function SheetEditor({ editor }: { editor: DocEditor }): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const store = useSheetStore(editor);
   const inputRef = useRef<TextInputHandle>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSnackbarOffset(footerHeight);
   const selectCell = useCallback(
     (selection: CellPosition) => {
       store.setState({ selection });
@@ -37,8 +42,11 @@ export function SheetEditor({ editor }: { editor: DocEditor }): ReactElement {
       <Screen background="surface" header={<SheetEditorHeader editor={editor} store={store} />}>
         <ConnectionBanner />
         <SheetGrid store={store} onSelect={selectCell} />
-        <CellEditBar store={store} inputRef={inputRef} isReadOnly={editor.isReadOnly} />
-        {editor.isReadOnly && <ReadOnlyNotice />}
+        <SnackbarSpacer />
+        <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          <CellEditBar store={store} inputRef={inputRef} isReadOnly={editor.isReadOnly} />
+          {editor.isReadOnly && <ReadOnlyNotice />}
+        </View>
       </Screen>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,5 @@
 import History from 'lucide-react-native/icons/history';
+import Save from 'lucide-react-native/icons/save';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactElement } from 'react';
 
@@ -96,6 +97,7 @@ export function WhiteboardHeader({ editor, history }: WhiteboardHeaderProps): Re
       <ConfirmationSheet
         isOpen={isLeavePending && !conflict}
         onClose={resumeDrawing}
+        icon={Save}
         title="Save your changes?"
         description={`Your changes to “${doc.title}” aren’t saved yet.`}
         confirmLabel="Save changes"

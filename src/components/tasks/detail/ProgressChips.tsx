@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { getHitSlop } from '@/design/sizes';
+import { maxFontScale } from '@/design/textStyles';
 import { progressSteps } from '@/utils/tasks/taskRules';
 
 import { progressChipHeight, useStyles } from './ProgressChips.styles';
@@ -29,7 +30,12 @@ export function ProgressChips({ progress, onSelect }: ProgressChipsProps): React
             onPress={() => onSelect(step)}
             style={[styles.chip, isSelected && styles.selectedChip]}
           >
-            <Text variant="callout" weight="semibold" color={isSelected ? 'onPrimary' : 'text'}>
+            <Text
+              variant="callout"
+              weight="semibold"
+              color={isSelected ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={maxFontScale.compact}
+            >
               {`${step}%`}
             </Text>
           </Pressable>

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -54,6 +55,7 @@ export function RefusedCreationNotice({ task, refusal }: RefusedCreationNoticePr
       <ConfirmationSheet
         isOpen={isConfirmingDeletion}
         onClose={() => setIsConfirmingDeletion(false)}
+        icon={Trash}
         title="Delete this task?"
         description={`“${task.title}” and the messages in its chat were never sent, and will be lost.`}
         confirmLabel="Delete task"

@@ -11,6 +11,8 @@ export const useStyles = buildStyles(({ colors, elevation }) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: cardPadding },
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  controlsViewport: { flexShrink: 0 },
+  controls: { paddingTop: spacing.md, paddingBottom: cardPadding },
   texts: { gap: spacing.xs },
 }));

@@ -11,7 +11,11 @@ import { TaskTitle } from './TaskTitle';
 import { TaskToolbar, type TaskToolbarProps } from './TaskToolbar';
 
 /** Past this share of the window's height the details scroll, so that the chat stays usable. */
-const maxDetailsHeightRatio = 0.55;
+const maxDetailsHeightRatio = 0.6;
+/** The controls stay in view below the text that scrolls, in up to this share of the details. */
+const maxControlsHeightRatio = 0.8;
+
+const scrollProps = { alwaysBounceVertical: false, persistentScrollbar: true };
 
 export function TaskHeader(props: TaskToolbarProps): ReactElement {
   const { task, isCollapsed, onOpenSheet } = props;
@@ -23,20 +27,23 @@ export function TaskHeader(props: TaskToolbarProps): ReactElement {
     <View style={[styles.header, !isCollapsed && styles.expandedHeader]}>
       <TaskToolbar {...props} />
       <Collapsible isCollapsed={isCollapsed}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          style={{ maxHeight }}
-          contentContainerStyle={styles.details}
-        >
-          <View style={styles.texts}>
-            <TaskTitle task={task} />
-            {task.description !== undefined && <TaskDescription text={task.description} />}
-          </View>
-          <TaskFields task={task} />
-          <TaskProgress {...progressProps} />
-          <TaskControls task={task} onOpenSheet={onOpenSheet} />
-        </ScrollView>
+        <View style={{ maxHeight }}>
+          <ScrollView {...scrollProps} contentContainerStyle={styles.details}>
+            <View style={styles.texts}>
+              <TaskTitle task={task} />
+              {task.description !== undefined && <TaskDescription text={task.description} />}
+            </View>
+            <TaskFields task={task} />
+          </ScrollView>
+          <ScrollView
+            {...scrollProps}
+            style={[styles.controlsViewport, { maxHeight: maxHeight * maxControlsHeightRatio }]}
+            contentContainerStyle={[styles.details, styles.controls]}
+          >
+            <TaskProgress {...progressProps} />
+            <TaskControls task={task} onOpenSheet={onOpenSheet} />
+          </ScrollView>
+        </View>
       </Collapsible>
       {isCollapsed && <TaskProgress {...progressProps} variant="thin" />}
     </View>

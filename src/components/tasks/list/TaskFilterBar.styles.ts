@@ -15,7 +15,6 @@ export const useStyles = buildStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
-  narrowBar: { marginHorizontal: spacing.sm },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
@@ -26,6 +25,15 @@ export const useStyles = buildStyles(({ colors }) => ({
     borderRadius: radius.control - barPadding,
   },
   regularSegment: { minWidth: 52 },
+  wrappedSegment: {
+    minWidth: '30%',
+    minHeight: minTouchTarget,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 6,
+    paddingBottom: spacing.xs,
+  },
   selectedSegment: { backgroundColor: colors.primary },
+  narrowLabel: { letterSpacing: -0.3 },
   regularLabel: { fontSize: 12, lineHeight: 16 },
 }));

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatBadgeCount } from '@/components/ui/formatBadgeCount';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { minRegularWidth } from '@/design/sizes';
 import { maxFontScale } from '@/design/textStyles';
+import { useHasLargeText, useScaledWindowSize } from '@/design/useScaledWindowSize';
 import { useCounts } from '@/hooks/workspaces/useCounts';
 import { tabFilters, type TabFilter } from '@/utils/tasks/taskFilters';
 
@@ -18,9 +20,6 @@ const filterLabels: Record<TabFilter, string> = {
   canceled: 'Canceled',
 };
 
-/** Below this window width in dp, one line of filters needs smaller margins and labels. */
-const minRegularWidth = 375;
-
 interface TaskFilterBarProps {
   selectedFilter: TabFilter;
   onSelect: (filter: TabFilter) => void;
@@ -30,10 +29,11 @@ interface TaskFilterBarProps {
 export function TaskFilterBar({ selectedFilter, onSelect }: TaskFilterBarProps): ReactElement {
   const styles = useStyles();
   const counts = useCounts();
-  const isNarrow = useWindowDimensions().width < minRegularWidth;
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useScaledWindowSize().width < minRegularWidth;
 
   return (
-    <View role="radiogroup" aria-label="Filter" style={[styles.bar, isNarrow && styles.narrowBar]}>
+    <View role="radiogroup" aria-label="Filter" style={styles.bar}>
       {tabFilters.map((filter) => {
         const label = filterLabels[filter];
         const isSelected = filter === selectedFilter;
@@ -47,6 +47,7 @@ export function TaskFilterBar({ selectedFilter, onSelect }: TaskFilterBarProps):
             style={[
               styles.segment,
               !isNarrow && styles.regularSegment,
+              hasLargeText && styles.wrappedSegment,
               isSelected && styles.selectedSegment,
             ]}
           >
@@ -62,7 +63,7 @@ export function TaskFilterBar({ selectedFilter, onSelect }: TaskFilterBarProps):
               weight="medium"
               color={isSelected ? 'onPrimary' : 'textSecondary'}
               maxFontSizeMultiplier={maxFontScale.compact}
-              style={!isNarrow && styles.regularLabel}
+              style={isNarrow ? styles.narrowLabel : styles.regularLabel}
             >
               {label}
             </Text>

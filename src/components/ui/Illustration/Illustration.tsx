@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/design/themes';
+import { useScaledWindowSize } from '@/design/useScaledWindowSize';
 
 import { IllustrationCard, type IllustrationCardContent } from './IllustrationCard';
 
@@ -47,12 +48,12 @@ const cardsByIllustration = {
 
 export type IllustrationName = keyof typeof cardsByIllustration;
 
-/** In a lower window, the full size would push an empty state's button off the screen. */
+/** With less room, the full size would push an empty state's button off the screen. */
 const minWindowHeightForFullSize = 680;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactElement {
   const { colors } = useTheme();
-  const scale = useWindowDimensions().height < minWindowHeightForFullSize ? 0.55 : 1;
+  const scale = useScaledWindowSize().height < minWindowHeightForFullSize ? 0.55 : 1;
   const [upperCard, lowerCard] = cardsByIllustration[name];
   return (
     <View aria-hidden>

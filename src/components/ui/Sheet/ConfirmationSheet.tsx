@@ -12,7 +12,7 @@ import { Sheet, type SheetVisibilityProps } from './Sheet';
 interface ConfirmationSheetProps extends SheetVisibilityProps {
   title: string;
   description?: string;
-  icon?: IconComponent;
+  icon: IconComponent;
   confirmLabel: string;
   cancelLabel?: string;
   /** Does not close the sheet, so that a request can show `isLoading` and `error` in it. */
@@ -43,11 +43,9 @@ export function ConfirmationSheet({
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={title}>
       <View style={styles.summary}>
-        {icon && (
-          <View style={styles.icon}>
-            <IconCircle icon={icon} size={72} tone={tone} />
-          </View>
-        )}
+        <View style={styles.icon}>
+          <IconCircle icon={icon} size={72} tone={tone} />
+        </View>
         <Text role="heading" variant="headline" style={styles.text}>
           {title}
         </Text>

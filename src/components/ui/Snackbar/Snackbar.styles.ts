@@ -3,12 +3,14 @@ import { radius } from '@/design/radius';
 import { minTouchTarget } from '@/design/sizes';
 import { spacing } from '@/design/spacing';
 
+export const snackbarMargin = spacing.sm;
+
 export const useStyles = buildStyles(({ colors, elevation }) => ({
   container: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    marginBottom: spacing.sm,
+    left: snackbarMargin,
+    right: snackbarMargin,
+    marginBottom: snackbarMargin,
   },
   snackbar: {
     flexDirection: 'row',

@@ -9,7 +9,7 @@ import { durationsMs } from '@/design/motion';
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
-import { useStyles } from './Snackbar.styles';
+import { snackbarMargin, useStyles } from './Snackbar.styles';
 
 const enteringAnimation = FadeInDown.duration(durationsMs.normal);
 
@@ -21,10 +21,17 @@ export interface SnackbarContent {
 interface SnackbarProps extends SnackbarContent {
   /** The distance to keep from the keyboard or the bottom inset. */
   offsetDp: number;
+  onHeightChange: (heightDp: number) => void;
   onHide: () => void;
 }
 
-export function Snackbar({ message, actions = [], offsetDp, onHide }: SnackbarProps): ReactElement {
+export function Snackbar({
+  message,
+  actions = [],
+  offsetDp,
+  onHeightChange,
+  onHide,
+}: SnackbarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement([message, ...actions.map((action) => action.label)].join('. '));
@@ -33,7 +40,13 @@ export function Snackbar({ message, actions = [], offsetDp, onHide }: SnackbarPr
       offset={{ opened: insets.bottom }}
       style={[styles.container, { bottom: insets.bottom + offsetDp }]}
     >
-      <Animated.View entering={enteringAnimation} style={styles.snackbar}>
+      <Animated.View
+        entering={enteringAnimation}
+        onLayout={({ nativeEvent }) =>
+          onHeightChange(nativeEvent.layout.height + 2 * snackbarMargin)
+        }
+        style={styles.snackbar}
+      >
         <Text role="status" variant="callout" color="inverseText" style={styles.message}>
           {message}
         </Text>

@@ -27,17 +27,21 @@ interface SnackbarEntry extends SnackbarContent {
 interface SnackbarController {
   /** Returns a function that hides the snackbar. Pressing one of its actions also hides it. */
   showSnackbar: (options: SnackbarOptions) => () => void;
-  /** Keeps snackbars `heightDp` above the bottom inset, until the returned function is called. */
+  /** Raises snackbars by `heightDp`, until the returned function is called. */
   addOffset: (heightDp: number) => () => void;
 }
 
 const SnackbarContext = createContext<SnackbarController | null>(null);
+
+/** The height in dp of the visible snackbar with its margins, or 0 without one. */
+export const SnackbarHeightContext = createContext(0);
 
 /** Shows the newest snackbar that has not been hidden, over `children`. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const { clock } = useDevice();
   const [entries, setEntries] = useState<SnackbarEntry[]>([]);
   const [offsets, setOffsets] = useState<{ heightDp: number }[]>([]);
+  const [heightDp, setHeightDp] = useState(0);
   const nextIdRef = useRef(0);
 
   const controller = useMemo<SnackbarController>(
@@ -57,8 +61,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
         setEntries((current) => [...current, { ...content, id, hide: hideSnackbar }]);
         return hideSnackbar;
       },
-      addOffset(heightDp) {
-        const addedOffset = { heightDp };
+      addOffset(offsetDp) {
+        const addedOffset = { heightDp: offsetDp };
         setOffsets((current) => [...current, addedOffset]);
         return () => setOffsets((current) => current.filter((offset) => offset !== addedOffset));
       },
@@ -69,13 +73,14 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   const visibleEntry = entries.at(-1);
   return (
     <SnackbarContext value={controller}>
-      {children}
+      <SnackbarHeightContext value={visibleEntry ? heightDp : 0}>{children}</SnackbarHeightContext>
       {visibleEntry && (
         <Snackbar
           key={visibleEntry.id}
           message={visibleEntry.message}
           actions={visibleEntry.actions}
-          offsetDp={Math.max(0, ...offsets.map((offset) => offset.heightDp))}
+          offsetDp={offsets.reduce((sum, offset) => sum + offset.heightDp, 0)}
+          onHeightChange={setHeightDp}
           onHide={visibleEntry.hide}
         />
       )}

@@ -5,7 +5,7 @@ import { useSnackbar } from './SnackbarProvider';
 
 /**
  * Keeps snackbars above a bottom bar while the caller's screen is focused.
- * `heightDp` is the bar's height without the bottom safe-area inset. The largest offset applies.
+ * `heightDp` is the bar's height without the bottom safe-area inset. Offsets add up.
  */
 export function useSnackbarOffset(heightDp: number): void {
   const { addOffset } = useSnackbar();

@@ -8,6 +8,7 @@ import { InlineError } from '@/components/ui/InlineError';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { TextField } from '@/components/ui/TextField';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 import { useCreateInvitations } from '@/hooks/workspaces/useSentInvitations';
 import { getErrorMessage } from '@/services/api/errorMessages';
 import { parseEmailList } from '@/utils/text/emails';
@@ -18,6 +19,7 @@ import { useStyles } from './InviteForm.styles';
 
 export function InviteForm(): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { showSnackbar } = useSnackbar();
   const { mutate: createInvitations, isPending, error } = useCreateInvitations();
   const { control, handleSubmit, getValues, reset } = useForm({ defaultValues: { text: '' } });
@@ -45,7 +47,7 @@ export function InviteForm(): ReactElement {
   return (
     <>
       <SectionLabel>Invite by email</SectionLabel>
-      <View style={styles.row}>
+      <View style={hasLargeText ? styles.stack : styles.row}>
         <TextField
           ref={ref}
           label="Emails to invite"
@@ -61,7 +63,7 @@ export function InviteForm(): ReactElement {
           onSubmitEditing={() => submitForm()}
           hint={emails.length > 1 ? formatCount(emails.length, 'address', 'addresses') : undefined}
           error={fieldState.error?.message}
-          style={styles.field}
+          style={!hasLargeText && styles.field}
         />
         <Button label="Invite" size="large" isLoading={isPending} onPress={submitForm} />
       </View>

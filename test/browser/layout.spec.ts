@@ -1,0 +1,63 @@
+import type { Locator } from '@playwright/test';
+
+import { openChat } from '../support/playwright/conversation';
+import { expect, test } from '../support/playwright/fixtures';
+import { getButton } from '../support/playwright/locators';
+import { emulateFontScale, smallPhone } from '../support/playwright/phones';
+import { openTask } from '../support/playwright/taskInteractions';
+
+/** The size in px by which the content of `locator` exceeds its box. */
+function getOverflow(locator: Locator) {
+  return locator.evaluate((element) => ({
+    x: element.scrollWidth - element.clientWidth,
+    y: element.scrollHeight - element.clientHeight,
+  }));
+}
+
+async function getTop(locator: Locator) {
+  return locator.evaluate((element) => Math.round(element.getBoundingClientRect().top));
+}
+
+test('the preview scales each text up to its own limit', async ({ openApp }) => {
+  const page = await openApp({ user: 'lena' });
+
+  await emulateFontScale(page, 2);
+
+  await expect(page.getByRole('heading', { name: 'Feed' })).toHaveCSS('font-size', '39.2px');
+  await expect(page.getByText('Mark all read')).toHaveCSS('font-size', '28px');
+  await expect(page.getByText('MR', { exact: true }).first()).toHaveCSS('font-size', '14px');
+});
+
+test('task mode truncates no name and no local time at 200% text size', async ({ openApp }) => {
+  const page = await openChat(await openApp({ user: 'lena' }), 'Marcus Reed');
+  await emulateFontScale(page, 2);
+
+  await getButton(page, 'Task mode').click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Review the deck tomorrow 6pm');
+
+  const title = page.getByRole('heading', { name: 'Marcus Reed' });
+  expect(await getOverflow(title)).toEqual({ x: 0, y: 0 });
+  expect(await getOverflow(page.getByText(/ for Marcus$/))).toEqual({ x: 0, y: 0 });
+});
+
+test('Accept is in view in Task detail at 200% text size', async ({ openApp }) => {
+  const page = await openApp({ user: 'lena' });
+  await emulateFontScale(page, 2);
+
+  await openTask(page, 'Approve the vendor contract');
+
+  await expect(getButton(page, 'Accept')).toBeInViewport({ ratio: 1 });
+});
+
+test('the deadline presets and the calendar button share a row at 320 dp', async ({ openApp }) => {
+  const page = await openApp({ user: 'lena' });
+  await page.setViewportSize(smallPhone.viewport);
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await getButton(page, 'New task').click();
+
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+
+  const preset = page.getByRole('radio', { name: 'Tomorrow' }).locator('..');
+  const calendarButton = getButton(page, 'Pick date and time');
+  await expect.poll(async () => (await getTop(calendarButton)) - (await getTop(preset))).toBe(0);
+});
