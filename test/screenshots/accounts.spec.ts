@@ -39,10 +39,7 @@ test('signing in and signing up', async ({ openApp, apiUrl }) => {
 
   await page.route(
     `${apiUrl}/auth/magic/verify`,
-    async (route) => {
-      await captureWithText(page, 'Signing you in', 'accounts-link-loading');
-      await route.fulfill({ status: 422, json: { code: 'link_expired' } });
-    },
+    (route) => route.fulfill({ status: 422, json: { code: 'link_expired' } }),
     { times: 1 },
   );
   await openLink(page, 'baton://sign-in?token=EXPIRED');
@@ -65,6 +62,14 @@ test('signing in and signing up', async ({ openApp, apiUrl }) => {
     'This link was already used',
     'accounts-link-used',
   );
+});
+
+test('a sign-in link that is being verified', async ({ openApp, apiUrl }) => {
+  const page = await openApp();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await page.route(`${apiUrl}/auth/magic/verify`, () => undefined);
+  await openLink(page, 'baton://sign-in?token=PENDING');
+  await captureWithText(page, 'Signing you in', 'accounts-link-loading');
 });
 
 test('the end of a session', async ({ openApp }) => {

@@ -36,6 +36,7 @@ export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
             weight="semibold"
             color="textSecondary"
             numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale.compact}
             style={styles.shrinking}
           >
             {workspaceName}

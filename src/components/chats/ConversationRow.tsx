@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { maxFontScale } from '@/design/textStyles';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 import { useConversation, useConversationSummary } from '@/hooks/chats/useConversation';
 import {
   useConversationPreview,
@@ -66,6 +67,7 @@ function RowContent({
   ...pressableProps
 }: RowContentProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const title = useConversationTitle()(conversation);
   const preview = useConversationPreview(conversation, summary);
   const time = formatChatListTime(
@@ -89,7 +91,7 @@ function RowContent({
             ranges={findMatchRanges(title, query)}
             weight="semibold"
             align="left"
-            numberOfLines={1}
+            numberOfLines={hasLargeText ? 2 : 1}
             style={styles.title}
           />
           <Text

@@ -14,6 +14,7 @@ import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { Text } from '@/components/ui/Text';
 import { useScrollResetRef } from '@/components/ui/useScrollResetRef';
 import { MemberRow } from '@/components/workspaces/MemberRow';
+import { maxFontScale } from '@/design/textStyles';
 import { useChatMatches } from '@/hooks/chats/useChatMatches';
 import { useForwardMessage } from '@/hooks/chats/useForwardMessage';
 import { useUserId } from '@/hooks/session/useUserServices';
@@ -118,7 +119,13 @@ function ForwardForm({ message, onClose }: ForwardFormProps): ReactElement {
         />
       )}
       <View style={styles.footer}>
-        <Text variant="callout" color="textSecondary" numberOfLines={2} style={styles.recipients}>
+        <Text
+          variant="callout"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScale.compact}
+          style={styles.recipients}
+        >
           {recipientNames || 'Choose one or more'}
         </Text>
         <Button

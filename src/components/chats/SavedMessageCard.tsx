@@ -40,7 +40,7 @@ export function SavedMessageCard({ result }: { result: MessageResult }): ReactEl
             <Text weight="semibold" numberOfLines={1}>
               {senderName}
             </Text>
-            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
               {`${time} · ${source}`}
             </Text>
           </View>

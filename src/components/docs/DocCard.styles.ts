@@ -19,5 +19,5 @@ export const useStyles = buildStyles(({ colors }) => ({
   placeholder: { flex: 1, justifyContent: 'center', backgroundColor: colors.surfaceMuted },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 6 },
   title: { flexShrink: 1 },
-  footer: { flexDirection: 'row', gap: spacing.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

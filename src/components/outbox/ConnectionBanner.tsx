@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { getHitSlop } from '@/design/sizes';
+import { maxFontScale } from '@/design/textStyles';
 import { useUnsentEntries } from '@/hooks/outbox/useUnsentEntries';
 import { useIsOffline } from '@/hooks/session/useIsOffline';
 import { isRefusal } from '@/services/api/requestFailure';
@@ -41,7 +42,13 @@ function OfflineBanner({ entries, style }: BannerProps): ReactElement {
   return (
     <View accessible role="status" style={[styles.banner, styles.offline, style]}>
       <Icon icon={WifiOff} size="xs" color="inverseText" />
-      <Text variant={textVariant} weight="semibold" color="inverseText" style={styles.text}>
+      <Text
+        variant={textVariant}
+        weight="semibold"
+        color="inverseText"
+        maxFontSizeMultiplier={maxFontScale.compact}
+        style={styles.text}
+      >
         {formatOfflineText(entries)}
       </Text>
     </View>
@@ -59,7 +66,13 @@ function FailureBanner({ entries, style }: BannerProps): ReactElement {
         style={[styles.banner, styles.failure, style]}
       >
         <Icon icon={CircleAlert} size="xs" color="danger" />
-        <Text variant="footnote" weight="semibold" color="danger" style={styles.text}>
+        <Text
+          variant="footnote"
+          weight="semibold"
+          color="danger"
+          maxFontSizeMultiplier={maxFontScale.compact}
+          style={styles.text}
+        >
           {`${formatCount(entries.length, 'item')} not sent · Review`}
         </Text>
       </Pressable>

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/design/palette';
 import { getHitSlop } from '@/design/sizes';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 
 import { buttonHeights, useStyles } from './Button.styles';
 import { Icon, type IconComponent } from './Icon';
@@ -23,6 +24,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof contentColors;
   size?: keyof typeof buttonHeights;
+  /** Omitted with large text, which needs the width for the label. */
   icon?: IconComponent;
   trailingIcon?: IconComponent;
   /** Shows a spinner and ignores presses. The button keeps its width. */
@@ -45,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const color = contentColors[variant];
   const hasSmallContent = size === 'small' || (variant === 'text' && size === 'medium');
   const iconSize = hasSmallContent ? 'sm' : 'md';
@@ -58,7 +61,7 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], isLoading && styles.loading, style]}
     >
       <View style={[styles.content, isLoading && styles.hiddenContent]}>
-        {icon && <Icon icon={icon} size={iconSize} color={color} />}
+        {icon && !hasLargeText && <Icon icon={icon} size={iconSize} color={color} />}
         <Text
           variant={hasSmallContent ? 'callout' : 'body'}
           weight="semibold"

@@ -4,6 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/design/palette';
 import { getHitSlop } from '@/design/sizes';
+import { maxFontScale } from '@/design/textStyles';
 
 import { chipHeight, useStyles } from './Chip.styles';
 import { formatBadgeCount } from './formatBadgeCount';
@@ -79,12 +80,18 @@ export function Chip({
           weight="semibold"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale.compact}
           style={styles.label}
         >
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="callout" weight="medium" color={isSelected ? color : 'textSecondary'}>
+          <Text
+            variant="callout"
+            weight="medium"
+            color={isSelected ? color : 'textSecondary'}
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {formatBadgeCount(count)}
           </Text>
         )}

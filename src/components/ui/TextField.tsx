@@ -3,6 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useHasLargeText } from '@/design/useScaledWindowSize';
+
 import { CharacterCounter } from './CharacterCounter';
 import { FieldError } from './FieldError';
 import { Icon, type IconComponent } from './Icon';
@@ -17,6 +19,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTe
   /** The accessible name, and the default placeholder unless `isLabelVisible` is set. */
   label: string;
   isLabelVisible?: boolean;
+  /** Omitted with large text, which needs the width for the value. */
   icon?: IconComponent;
   error?: string | null;
   /** Shown under the field while there is no error. */
@@ -41,6 +44,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { multiline, value = '' } = inputProps;
@@ -60,7 +64,7 @@ export function TextField({
         ]}
       >
         <View style={[styles.inputRow, !multiline && styles.singleLineRow]}>
-          {icon && (
+          {icon && !hasLargeText && (
             <View style={styles.icon}>
               <Icon icon={icon} color="textSecondary" />
             </View>

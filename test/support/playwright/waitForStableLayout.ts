@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const limits = { stableFrameCount: 12, maximumFrameCount: 180 };
+const limits = { stableFrameCount: 12, maximumFrameCount: 90 };
 
 /**
  * Waits until fonts and images have loaded and the DOM has stopped changing. A page that changes

@@ -26,7 +26,7 @@ export function FileContent(props: AttachmentContentProps): ReactElement {
   const details = formatFileDetails(attachment);
   const labels = (
     <View style={styles.labels}>
-      <Text variant="callout" weight="semibold" numberOfLines={2}>
+      <Text variant="callout" weight="semibold" numberOfLines={3}>
         {attachment.fileName}
       </Text>
       <Text variant="footnote" color="textSecondary">

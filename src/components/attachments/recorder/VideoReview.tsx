@@ -32,9 +32,9 @@ export function VideoReview({ uri, onRetake, onSend }: VideoReviewProps): ReactE
           variant="secondary"
           size="large"
           onPress={onRetake}
-          style={styles.fill}
+          style={styles.action}
         />
-        <Button label="Send video" size="large" onPress={onSend} style={styles.fill} />
+        <Button label="Send video" size="large" onPress={onSend} style={styles.action} />
       </View>
       <DiscardRecordingGuard />
     </>

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import { maxFontScale } from '@/design/textStyles';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 import { useStackNavigation } from '@/navigation/routes';
@@ -46,7 +47,11 @@ export function TaskToolbar({
         >
           <Icon icon={Eye} color="textSecondary" />
           {watcherCount > 0 && (
-            <Text variant="callout" color="textSecondary">
+            <Text
+              variant="callout"
+              color="textSecondary"
+              maxFontSizeMultiplier={maxFontScale.compact}
+            >
               {watcherCount}
             </Text>
           )}
@@ -68,14 +73,24 @@ export function TaskToolbar({
           onPress={() => onExpand()}
           style={styles.summary}
         >
-          <Text variant="title" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale.compact}
+            style={styles.title}
+          >
             {task.title}
           </Text>
           <TaskStatusTag status={task.status} />
           <Icon icon={ChevronDown} size="sm" color="textSecondary" />
         </Pressable>
       ) : (
-        <Text variant="callout" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="callout"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale.compact}
+        >
           {`Task from ${creatorName}`}
         </Text>
       )}
