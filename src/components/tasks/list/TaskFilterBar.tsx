@@ -42,7 +42,7 @@ export function TaskFilterBar({ selectedFilter, onSelect }: TaskFilterBarProps):
             key={filter}
             role="radio"
             aria-checked={isSelected}
-            aria-label={counts ? `${label}, ${counts[filter]}` : label}
+            aria-label={counts ? `${label}, ${formatBadgeCount(counts[filter])}` : label}
             onPress={() => onSelect(filter)}
             style={[
               styles.segment,
