@@ -26,7 +26,7 @@ function StartScreen({ route }) {
 }
 
 /** Opens the editor of a cached doc of Ben's, or of a new one. The device is offline. */
-export async function renderDocEditor(content: DocContent, { isNew = false } = {}) {
+export async function renderDocEditor(content: DocContent, { isNew = false, ...overrides } = {}) {
   const doc = buildDoc(content);
   const connectivity = createFakeConnectivity();
   connectivity.setOnline(false);
@@ -38,7 +38,7 @@ export async function renderDocEditor(content: DocContent, { isNew = false } = {
         <Stack.Screen name="SheetEditor" component={SheetEditorScreen} />
       </Stack.Navigator>
     </GestureHandlerRootView>,
-    { connectivity },
+    { connectivity, ...overrides },
   );
   const { services } = workspace;
   for (const methodName of ['getConversation', 'listMessages']) {

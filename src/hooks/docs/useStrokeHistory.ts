@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Stroke } from '@/services/api/generated';
+import type { WhiteboardDraft } from '@/services/docs/WhiteboardDrafts';
 import { mergeStrokes } from '@/utils/docs/strokeRules';
 
 export interface StrokeHistory {
@@ -28,9 +29,19 @@ function listAppliedVersions(
   return index > 0 ? versions.slice(0, index + 1) : [savedStrokes];
 }
 
-/** Holds a whiteboard's unsaved changes. While there are none, it follows `savedStrokes`. */
-export function useStrokeHistory(savedStrokes = noStrokes): StrokeHistory {
-  const [{ versions, index }, setHistory] = useState({ versions: [savedStrokes], index: 0 });
+/**
+ * Holds a whiteboard's unsaved changes, of which `initialDraft` is the first. While there are none,
+ * it follows `savedStrokes`.
+ */
+export function useStrokeHistory(
+  savedStrokes = noStrokes,
+  initialDraft?: WhiteboardDraft,
+): StrokeHistory {
+  const [{ versions, index }, setHistory] = useState<HistoryState>(
+    initialDraft
+      ? { versions: [initialDraft.baseStrokes, initialDraft.strokes], index: 1 }
+      : { versions: [savedStrokes], index: 0 },
+  );
   const appliedVersions = listAppliedVersions({ versions, index }, savedStrokes);
   const strokes = appliedVersions.at(-1) ?? savedStrokes;
 

@@ -17,8 +17,8 @@ jest.mock('@/utils/docs/strokeGeometry', () => {
 });
 
 /** One dp is two board units. */
-async function renderWhiteboard(strokes) {
-  const editor = await renderDocEditor({ strokes });
+async function renderWhiteboard(strokes, options) {
+  const editor = await renderDocEditor({ strokes }, options);
   const layout = { width: 500, height: 800 };
   fireEvent(screen.getByTestId('whiteboard-area'), 'layout', { nativeEvent: { layout } });
   return editor;
@@ -110,6 +110,44 @@ it('leaves without saving after Discard changes', async () => {
 
   expect(await screen.findByRole('button', { name: 'Open' })).toBeOnTheScreen();
   expect(getCommands()).toEqual([]);
+});
+
+describe('after the app is terminated', () => {
+  function relaunchWhiteboard({ services, device }, strokes, options) {
+    services.stop();
+    screen.unmount();
+    return renderWhiteboard(strokes, { storage: device.storage, ...options });
+  }
+
+  it.each([false, true])('restores unsaved strokes: isNew=%s', async (isNew) => {
+    const editor = await renderWhiteboard([], { isNew });
+    await drawLine(500);
+
+    await relaunchWhiteboard(editor, [], { isNew });
+
+    expect(screen.getByLabelText('Whiteboard with 1 stroke')).toBeOnTheScreen();
+    expect(screen.getByText('Unsaved changes')).toBeOnTheScreen();
+  });
+
+  it('reports a version that was saved meanwhile', async () => {
+    const editor = await renderWhiteboard([]);
+    await drawLine(500);
+
+    await relaunchWhiteboard(editor, [buildStroke(100)]);
+
+    expect(screen.getByText('Newer version by Ben')).toBeOnTheScreen();
+  });
+
+  it.each(['Save changes', 'Discard changes'])('restores nothing after %s', async (answer) => {
+    const editor = await renderWhiteboard([], { isNew: true });
+    await drawLine(500);
+    await tapControl('Back');
+    await tapControl(answer);
+
+    await relaunchWhiteboard(editor, [], { isNew: true });
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
 });
 
 it('asks before the Android back action leaves unsaved strokes', async () => {

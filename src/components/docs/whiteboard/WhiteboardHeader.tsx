@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
 import type { DocEditor } from '@/hooks/docs/useDocEditor';
 import { useEditorName } from '@/hooks/docs/useEditorName';
-import type { StrokeHistory } from '@/hooks/docs/useStrokeHistory';
+import type { StoredStrokeHistory } from '@/hooks/docs/useStoredStrokeHistory';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { Stroke } from '@/services/api/generated';
@@ -20,7 +20,7 @@ import { useStyles } from './WhiteboardHeader.styles';
 
 interface WhiteboardHeaderProps {
   editor: DocEditor;
-  history: StrokeHistory;
+  history: StoredStrokeHistory;
 }
 
 /** The header with Save, and the questions before leaving and before replacing a newer version. */
@@ -40,10 +40,15 @@ export function WhiteboardHeader({ editor, history }: WhiteboardHeaderProps): Re
   );
   const changesStatus = isOutdated ? `Newer version by ${editorName}` : 'Unsaved changes';
 
+  function closeEditor(): void {
+    history.deleteDraft();
+    leaveScreen();
+  }
+
   function saveAndLeave(newStrokes: Stroke[]): void {
     saveDoc({ content: { strokes: newStrokes }, baseEditedAt: doc.editedAt });
     playHaptic();
-    leaveScreen();
+    closeEditor();
   }
 
   function requestSave(): void {
@@ -104,7 +109,7 @@ export function WhiteboardHeader({ editor, history }: WhiteboardHeaderProps): Re
         cancelLabel="Keep drawing"
         onConfirm={requestSave}
       >
-        <Button label="Discard changes" variant="tonal" size="large" onPress={leaveScreen} />
+        <Button label="Discard changes" variant="tonal" size="large" onPress={closeEditor} />
       </ConfirmationSheet>
       <ConfirmationSheet
         isOpen={conflict !== undefined}
