@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/design/palette';
@@ -20,7 +20,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 'md',
   color = 'text',
@@ -45,4 +45,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

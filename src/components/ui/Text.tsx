@@ -2,14 +2,9 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/design/palette';
-import {
-  fontFamilies,
-  maxFontScale,
-  textStyles,
-  type FontWeight,
-  type TextVariant,
-} from '@/design/textStyles';
-import { useTheme } from '@/design/themes';
+import { maxFontScale, type FontWeight, type TextVariant } from '@/design/textStyles';
+
+import { layoutStyles, useColorStyles, variantStyles, weightStyles } from './Text.styles';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,18 +24,18 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const isNested = useContext(IsInsideTextContext);
   return (
     <IsInsideTextContext value>
       <NativeText
         maxFontSizeMultiplier={isNested ? undefined : maxFontScale.default}
         style={[
-          !isNested && { ...textStyles.body, minWidth: 0, color: colors.text },
-          variant && textStyles[variant],
-          weight && { fontFamily: fontFamilies[weight] },
-          color && { color: colors[color] },
-          align && { textAlign: align },
+          !isNested && [layoutStyles.outermost, variantStyles.body, colorStyles.text],
+          variant && variantStyles[variant],
+          weight && weightStyles[weight],
+          color && colorStyles[color],
+          align && layoutStyles[align],
           style,
         ]}
         {...textProps}
