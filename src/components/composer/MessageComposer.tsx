@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -9,8 +8,8 @@ import { RecordingBar } from '@/components/attachments/composer/RecordingBar';
 import { VoiceButton } from '@/components/attachments/composer/VoiceButton';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
+import { ScreenBackHandler } from '@/components/ui/ScreenBackHandler';
 import { useSnackbarOffset } from '@/components/ui/Snackbar/useSnackbarOffset';
-import { useBackHandler } from '@/components/ui/useBackHandler';
 import { MemberPickerSheet } from '@/components/workspaces/MemberPickerSheet';
 import { useAttachmentQueuedListener } from '@/hooks/attachments/useAttachmentQueuedListener';
 import { useVoiceSession } from '@/hooks/attachments/useVoiceSession';
@@ -67,7 +66,6 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
   const canRecord = canAttach && content.text === '';
   useAttachmentQueuedListener(conversation.id, onSend);
   useSnackbarOffset(height);
-  useBackHandler(useIsFocused() && mode !== 'message', exitMode);
 
   return (
     <View
@@ -150,6 +148,7 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
           />
         )}
       </View>
+      {mode !== 'message' && <ScreenBackHandler onBack={exitMode} />}
       <MemberPickerSheet
         title="Send this task to"
         isOpen={isAskingForAssignee}

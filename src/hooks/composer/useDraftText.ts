@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useUserServices } from '@/hooks/session/useUserServices';
@@ -10,10 +10,22 @@ import { selectConversationDraft } from '@/services/session/drafts';
  */
 export function useDraftText(conversationId: string): string {
   const { drafts } = useUserServices();
-  const isFocused = useIsFocused();
+  // `useIsFocused` would render every row of the list whenever a conversation opens.
+  const navigation = useNavigation();
   const subscribeToDrafts = useCallback(
-    (listener: () => void) => (isFocused ? drafts.subscribe(listener) : () => undefined),
-    [drafts, isFocused],
+    (listener: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      const unsubscribeFromDrafts = drafts.subscribe(() => {
+        if (navigation.isFocused()) {
+          listener();
+        }
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromDrafts();
+      };
+    },
+    [drafts, navigation],
   );
   return useSyncExternalStore(subscribeToDrafts, () =>
     selectConversationDraft(drafts.getState(), conversationId).text.trim(),

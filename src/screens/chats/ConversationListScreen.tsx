@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -16,9 +15,9 @@ import { ConversationList } from '@/components/chats/ConversationList';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { KeyboardAvoidingScreen } from '@/components/ui/KeyboardAvoidingScreen';
+import { ScreenBackHandler } from '@/components/ui/ScreenBackHandler';
 import { SearchField } from '@/components/ui/SearchField';
 import { MenuSheet } from '@/components/ui/Sheet/MenuSheet';
-import { useBackHandler } from '@/components/ui/useBackHandler';
 import { useChatList } from '@/hooks/chats/useChatList';
 import { useCounts } from '@/hooks/workspaces/useCounts';
 import { useStackNavigation } from '@/navigation/routes';
@@ -49,7 +48,6 @@ export function ConversationListScreen(): ReactElement {
   const archivedCount = counts?.archivedChats ?? 0;
   const hasArchiveLink = filter === 'all' && archivedCount > 0;
   const isSearching = query.trim() !== '';
-  useBackHandler(useIsFocused() && isSearching, () => setQuery(''));
 
   return (
     <KeyboardAvoidingScreen edges={['top']}>
@@ -96,6 +94,7 @@ export function ConversationListScreen(): ReactElement {
           onPress={() => navigation.navigate('StartChat')}
         />
       )}
+      {isSearching && <ScreenBackHandler onBack={() => setQuery('')} />}
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

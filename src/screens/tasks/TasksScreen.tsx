@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -9,8 +8,8 @@ import { TaskFilterBar } from '@/components/tasks/list/TaskFilterBar';
 import { TaskSearchResults } from '@/components/tasks/list/TaskSearchResults';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenBackHandler } from '@/components/ui/ScreenBackHandler';
 import { SearchField } from '@/components/ui/SearchField';
-import { useBackHandler } from '@/components/ui/useBackHandler';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import { useTaskComposer } from '@/hooks/tasks/useTaskComposer';
 import { usePrefetchTaskLists } from '@/hooks/tasks/useTaskList';
@@ -26,7 +25,6 @@ export function TasksScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
   usePrefetchTaskLists();
-  useBackHandler(useIsFocused() && searchText !== '', () => setSearchText(''));
 
   return (
     <Screen edges={['top']}>
@@ -50,6 +48,7 @@ export function TasksScreen(): ReactElement {
         </>
       )}
       <FloatingButton icon={Plus} label="New task" onPress={openTaskComposer} />
+      {searchText !== '' && <ScreenBackHandler onBack={() => setSearchText('')} />}
     </Screen>
   );
 }
