@@ -7,7 +7,7 @@ import {
   listMessages,
   sendMessage,
 } from '../support/apiFactories';
-import { getButton } from '../support/playwright/locators';
+import { getChatRow } from '../support/playwright/chatList';
 import {
   getMessage,
   getMessageList,
@@ -16,6 +16,9 @@ import {
 } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 import { swipeElement } from '../support/playwright/gestures';
+import { getButton } from '../support/playwright/locators';
+import { findDisplayedTexts, measureTap } from '../support/playwright/measureTap';
+import { smallPhone } from '../support/playwright/phones';
 import { waitForStableLayout } from '../support/playwright/waitForStableLayout';
 import { createDeferred } from '../support/promises';
 
@@ -55,6 +58,36 @@ async function expectCentered(page: Page, position: number) {
   await expect
     .poll(async () => Math.abs((await getMessageTop(page, position)) - list.y - list.height / 2))
     .toBeLessThan(30);
+}
+
+test('the first frame of a cached chat has every message in its final position', async ({
+  openApp,
+}) => {
+  const { ada } = await createHistory(40);
+  const page = await openChat(await openApp({ user: ada }), 'Ben Brooks');
+  await getButton(page, 'Back').click();
+
+  const { frameCount, displayedTexts } = await measureTap(getChatRow(page, 'Ben Brooks'), 'Note 3');
+
+  expect(frameCount).toBe(1);
+  expect(displayedTexts).toEqual(await findDisplayedTexts(page, 'Note 3'));
+});
+
+for (const messageCount of [9, 40]) {
+  test(`a list of ${messageCount} messages stays at its end when it shrinks`, async ({
+    openApp,
+  }) => {
+    const { ada, ben, conversationId } = await createHistory(messageCount - 1);
+    const page = await openChat(await openApp({ user: ada }), 'Ben Brooks');
+    await sendMessage(ben, conversationId, 'This line wraps on a small phone\n'.repeat(3));
+    await expect(getMessage(page, /^This line wraps/)).toBeInViewport({ ratio: 1 });
+    await waitForStableLayout(page);
+
+    await page.setViewportSize(smallPhone.viewport);
+    await waitForStableLayout(page);
+
+    await expect(getMessage(page, /^This line wraps/)).toBeInViewport({ ratio: 1 });
+  });
 }
 
 test('a swipe to the right replies, unless it is short', async ({ openApp }) => {

@@ -14,12 +14,7 @@ export const inputPadding = (inputHeight - textStyles.body.lineHeight) / 2;
 export const maxInputHeight = Math.round(inputHeight + 5.5 * textStyles.body.lineHeight);
 
 export const useStyles = buildStyles(({ colors, elevation }) => ({
-  composer: {
-    gap: 6,
-    paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
+  composer: { gap: 6, padding: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   pill: {
     flex: 1,

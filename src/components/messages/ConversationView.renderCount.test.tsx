@@ -8,6 +8,7 @@ import {
 } from '../../../test/support/entityFactories';
 import { typeText } from '../../../test/support/interactions';
 import { renderConversation } from '../../../test/support/renderConversation';
+import { ModeButton } from '../composer/ModeButton';
 import { Timestamp } from './MessageRow/Timestamp';
 
 // The timestamp is a row's innermost component, so it renders whenever any part above it does.
@@ -15,6 +16,10 @@ jest.mock('./MessageRow/Timestamp', () => {
   const actual = jest.requireActual('./MessageRow/Timestamp');
   return { ...actual, Timestamp: jest.fn(actual.Timestamp) };
 });
+
+jest.mock('../composer/ModeButton', () => ({
+  ModeButton: jest.fn(jest.requireActual('../composer/ModeButton').ModeButton),
+}));
 
 const timestampMock = jest.mocked(Timestamp);
 const messages = Array.from({ length: 10_000 }, (_, index) =>
@@ -52,4 +57,12 @@ it('renders two message rows for an incoming message', async () => {
   await receiveEvent('message:new', buildMessage(10_002));
   await screen.findByText('10002');
   expect(getRenderedBodies()).toEqual(['10001', '10002']);
+});
+
+it('does not render the composer for an incoming message', async () => {
+  const { receiveEvent } = await renderLongConversation();
+  jest.mocked(ModeButton).mockClear();
+  await receiveEvent('message:new', buildMessage(10_002));
+  await screen.findByText('10002');
+  expect(ModeButton).not.toHaveBeenCalled();
 });

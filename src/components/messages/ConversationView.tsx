@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -63,18 +63,17 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
             request={request}
             navigation={navigation}
           />
-          {conversation &&
-            (isReadOnly(conversation) ? (
-              <ReadOnlyNotice />
-            ) : (
-              <MessageComposer conversation={conversation} onSend={navigation.showLatest} />
-            ))}
+          {conversation && <Footer conversation={conversation} onSend={navigation.showLatest} />}
         </KeyboardStickyView>
         {conversation?.kind === 'task' && <TypingPill conversation={conversation} />}
       </View>
     </MessageInteractionsProvider>
   );
 }
+
+const Footer = memo(function Footer(props: ComponentProps<typeof MessageComposer>): ReactElement {
+  return isReadOnly(props.conversation) ? <ReadOnlyNotice /> : <MessageComposer {...props} />;
+});
 
 /** A task's header has no subtitle, which is where other chats show who is typing. */
 function TypingPill({ conversation }: { conversation: Conversation }): ReactElement | null {

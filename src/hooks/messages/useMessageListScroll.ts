@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
@@ -10,12 +10,13 @@ import { useScrollRequest } from './useScrollRequest';
 
 /** FlashList 2.0.2 reapplies its initial position for 100 ms after the first layout. */
 const initialScrollDurationMs = 120;
-/** A row that grows by more than this was expanded by the user, who is reading its start. */
-const maxFollowedGrowthDp = 160;
+const drawDistanceDp = 500;
 
 interface MessageListScroll {
   /** The list has the requested message, and accepts scroll commands. */
   isReady: boolean;
+  /** Keeps the list from following a growing row, until the next scroll event. */
+  holdPosition: () => void;
   listProps: Partial<FlashListProps<DisplayedMessage>>;
 }
 
@@ -37,6 +38,9 @@ export function useMessageListScroll(
   const previousContentRef = useRef({ widthDp: 0, heightDp: 0, rowCount: 0 });
   // Scrolling up measures more rows. That resizes the content, and must not pull the user back.
   const isLeavingEndRef = useRef(false);
+  const holdPosition = useCallback(() => {
+    isLeavingEndRef.current = true;
+  }, []);
 
   const foundIndex = messages.findIndex((message) => message.id === scrollRequest.messageId);
   const requestedIndex = foundIndex >= 0 ? foundIndex : undefined;
@@ -82,16 +86,22 @@ export function useMessageListScroll(
 
   return {
     isReady,
+    holdPosition,
     listProps: {
       initialScrollIndex,
+      // The first frame mounts only the rows in view.
+      drawDistance: phase === 'idle' ? drawDistanceDp : 0,
       maintainVisibleContentPosition: { startRenderingFromBottom: true },
-      onLoad: () => {
-        setPhase('positioning');
-        updateScrollZone(initialScrollIndex !== undefined);
-      },
+      // The first layout lacks the rows above the initial one. This render adds them before paint.
+      onCommitLayoutEffect: phase === 'measuring' ? () => setPhase('positioning') : undefined,
+      onLoad: () => updateScrollZone(initialScrollIndex !== undefined),
       onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
         const endOffset = Math.floor(contentSize.height - layoutMeasurement.height);
-        isLeavingEndRef.current = contentOffset.y < Math.min(previousOffsetRef.current, endOffset);
+        // When the content shrinks, the list lowers the offset without the user having scrolled.
+        if (Math.round(contentSize.height - previousContentRef.current.heightDp) >= 0) {
+          isLeavingEndRef.current =
+            contentOffset.y < Math.min(previousOffsetRef.current, endOffset);
+        }
         updateScrollZone(isLeavingEndRef.current);
         previousOffsetRef.current = contentOffset.y;
       },
@@ -100,10 +110,10 @@ export function useMessageListScroll(
       onContentSizeChange: (widthDp, heightDp) => {
         const previous = previousContentRef.current;
         previousContentRef.current = { widthDp, heightDp, rowCount: messages.length };
-        const isMinorChange =
-          heightDp - previous.heightDp <= maxFollowedGrowthDp && !isLeavingEndRef.current;
         const canFollow =
-          messages.length > previous.rowCount || widthDp !== previous.widthDp || isMinorChange;
+          messages.length > previous.rowCount ||
+          widthDp !== previous.widthDp ||
+          !isLeavingEndRef.current;
         handleResize({ canFollow, animated: isAnimated });
       },
     },

@@ -4,6 +4,7 @@ import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-n
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useHighlightTimeout } from '@/hooks/messages/useHighlightTimeout';
+import { HoldScrollPositionContext } from '@/hooks/messages/useHoldScrollPosition';
 import { useIncomingAnnouncement } from '@/hooks/messages/useIncomingAnnouncement';
 import { useMarkRead } from '@/hooks/messages/useMarkRead';
 import { useMessageListScroll } from '@/hooks/messages/useMessageListScroll';
@@ -25,7 +26,6 @@ import { PagingIndicator } from './PagingIndicator';
 
 /** A message counts as displayed once about a line of it has stayed in view for a moment. */
 const viewabilityConfig = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 200 };
-const drawDistanceDp = 500;
 
 interface MessageListProps {
   conversation: Conversation;
@@ -60,7 +60,7 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
   const newMessage = hasNewMessage ? lastMessage : undefined;
   useIncomingAnnouncement(newMessage);
 
-  const { isReady, listProps } = useMessageListScroll(listRef, rows, navigation);
+  const { isReady, holdPosition, listProps } = useMessageListScroll(listRef, rows, navigation);
   useHighlightTimeout(navigation, isReady);
   const [displayedUntil, setDisplayedUntil] = useState<string>();
   useMarkRead(conversation.id, isReady ? displayedUntil : undefined);
@@ -90,30 +90,31 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
 
   return (
     <View style={styles.list}>
-      <FlashList
-        {...listProps}
-        ref={listRef}
-        testID="message-list"
-        data={rows}
-        renderItem={({ item, index }) => renderRow(item, index)}
-        keyExtractor={(message) => message.id}
-        getItemType={(message) => (isNotice(message) ? 'notice' : message.kind)}
-        drawDistance={drawDistanceDp}
-        ListHeaderComponent={<PagingIndicator paging={older} label="earlier messages" />}
-        ListHeaderComponentStyle={older.error ? undefined : styles.overlayHeader}
-        ListFooterComponent={
-          newer.hasMore ? <PagingIndicator paging={newer} label="newer messages" /> : null
-        }
-        onStartReached={older.loadMore}
-        onStartReachedThreshold={pagingThreshold}
-        onEndReached={newer.loadMore}
-        onEndReachedThreshold={pagingThreshold}
-        viewabilityConfig={viewabilityConfig}
-        onViewableItemsChanged={({ viewableItems }) => handleViewableItems(viewableItems)}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        onScrollEndDrag={dismissKeyboardAtTop}
-      />
+      <HoldScrollPositionContext value={holdPosition}>
+        <FlashList
+          {...listProps}
+          ref={listRef}
+          testID="message-list"
+          data={rows}
+          renderItem={({ item, index }) => renderRow(item, index)}
+          keyExtractor={(message) => message.id}
+          getItemType={(message) => (isNotice(message) ? 'notice' : message.kind)}
+          ListHeaderComponent={<PagingIndicator paging={older} label="earlier messages" />}
+          ListHeaderComponentStyle={older.error ? undefined : styles.overlayHeader}
+          ListFooterComponent={
+            newer.hasMore ? <PagingIndicator paging={newer} label="newer messages" /> : null
+          }
+          onStartReached={older.loadMore}
+          onStartReachedThreshold={pagingThreshold}
+          onEndReached={newer.loadMore}
+          onEndReachedThreshold={pagingThreshold}
+          viewabilityConfig={viewabilityConfig}
+          onViewableItemsChanged={({ viewableItems }) => handleViewableItems(viewableItems)}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          onScrollEndDrag={dismissKeyboardAtTop}
+        />
+      </HoldScrollPositionContext>
       {scrollZone !== 'bottom' && (
         <JumpButton conversationId={conversation.id} onPress={showLatest} />
       )}

@@ -1,11 +1,6 @@
-import { memo, useLayoutEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  FadeOut,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { FadeOut, useReducedMotion } from 'react-native-reanimated';
 
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { durationsMs } from '@/design/motion';
@@ -23,6 +18,12 @@ import { ReactionChips } from './ReactionChips';
 import { ReplySwipe } from './ReplySwipe';
 import { SendFailure } from './SendFailure';
 import { UnreadDivider } from './UnreadDivider';
+
+// An entering animation would not run, because the list reuses a mounted row.
+const fadeInStyle = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: durationsMs.normal,
+};
 
 /** Apart from `message`, every prop is a primitive, so a row renders only when it changes. */
 interface MessageRowProps extends MessageGrouping {
@@ -42,36 +43,33 @@ interface MessageRowProps extends MessageGrouping {
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
   const { message, startsDay, startsGroup, unreadCount, isHighlighted, isNew } = props;
   const styles = useStyles();
-  const opacity = useSharedValue(1);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  // An entering animation would not run, because the list reuses a mounted row.
-  useLayoutEffect(() => {
-    if (isNew) {
-      opacity.set(0);
-      opacity.set(withTiming(1, { duration: durationsMs.normal }));
-    }
-  }, [isNew, message.id, opacity]);
+  const fadeStyle = !useReducedMotion() && isNew ? fadeInStyle : undefined;
 
   return (
     <>
       {startsDay && <DayPill timestamp={message.createdAt} />}
       {unreadCount !== undefined && <UnreadDivider count={unreadCount} />}
-      <Animated.View
+      <View
         testID={isHighlighted ? 'highlighted-message' : undefined}
-        style={[styles.row, startsGroup && !isNotice(message) && styles.groupStart, fadeStyle]}
+        style={[styles.row, startsGroup && !isNotice(message) && styles.groupStart]}
       >
         {isHighlighted && (
           <Animated.View exiting={FadeOut.duration(durationsMs.slow)} style={styles.highlight} />
         )}
-        {isNotice(message) ? <NoticePill message={message} /> : <BubbleLine {...props} />}
-      </Animated.View>
+        {isNotice(message) ? (
+          <Animated.View style={fadeStyle}>
+            <NoticePill message={message} />
+          </Animated.View>
+        ) : (
+          <BubbleLine {...props} fadeStyle={fadeStyle} />
+        )}
+      </View>
     </>
   );
 });
 
-function BubbleLine(props: MessageRowProps): ReactElement {
-  const { message, sendState, startsGroup, showsSenders, isReadOnly } = props;
+function BubbleLine(props: MessageRowProps & { fadeStyle?: typeof fadeInStyle }): ReactElement {
+  const { message, sendState, startsGroup, showsSenders, isReadOnly, fadeStyle } = props;
   const styles = useStyles();
   const userId = useUserId();
   const { startReply } = useMessageInteractions();
@@ -81,7 +79,11 @@ function BubbleLine(props: MessageRowProps): ReactElement {
 
   return (
     <>
-      <ReplySwipe isEnabled={allowed.reply} onReply={() => startReply(message)}>
+      <ReplySwipe
+        isEnabled={allowed.reply}
+        onReply={() => startReply(message)}
+        contentStyle={fadeStyle}
+      >
         <View style={[styles.line, isOutgoing && styles.outgoingLine]}>
           {showsSender && (
             <View style={styles.avatar}>

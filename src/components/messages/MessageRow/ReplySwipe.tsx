@@ -1,5 +1,5 @@
 import Reply from 'lucide-react-native/icons/reply';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -7,6 +7,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -26,13 +27,18 @@ const overshootRatio = 0.3;
 interface ReplySwipeProps {
   isEnabled: boolean;
   onReply: () => void;
+  /** The style of the animated view around `children`. */
+  contentStyle: ComponentProps<typeof Animated.View>['style'];
   children: ReactNode;
 }
 
-export function ReplySwipe({ isEnabled, onReply, children }: ReplySwipeProps): ReactElement {
+export function ReplySwipe(props: ReplySwipeProps): ReactElement {
+  const { isEnabled, onReply, contentStyle, children } = props;
   const styles = useStyles();
   const { playHaptic } = useDevice();
   const distance = useSharedValue(0);
+  // Few rows are ever swiped, so a row mounts its indicator with its first swipe.
+  const [hasIndicator, setHasIndicator] = useState(false);
 
   const panGesture = Gesture.Pan()
     .enabled(isEnabled)
@@ -40,6 +46,9 @@ export function ReplySwipe({ isEnabled, onReply, children }: ReplySwipeProps): R
     .activeOffsetX(activationOffsetDp)
     .failOffsetX(-activationOffsetDp)
     .failOffsetY([-activationOffsetDp, activationOffsetDp])
+    .onStart(() => {
+      scheduleOnRN(setHasIndicator, true);
+    })
     .onUpdate(({ translationX }) => {
       if (translationX > replyThresholdDp && distance.get() <= replyThresholdDp) {
         scheduleOnRN(playHaptic);
@@ -53,23 +62,30 @@ export function ReplySwipe({ isEnabled, onReply, children }: ReplySwipeProps): R
       distance.set(withTiming(0, { duration: durationsMs.normal }));
     });
 
-  const contentStyle = useAnimatedStyle(() => {
+  const translationStyle = useAnimatedStyle(() => {
     const overshoot = Math.max(0, distance.get() - replyThresholdDp);
     return { transform: [{ translateX: distance.get() - overshoot * (1 - overshootRatio) }] };
-  });
-  const indicatorStyle = useAnimatedStyle(() => {
-    const progress = interpolate(distance.get(), [0, replyThresholdDp], [0, 1], 'clamp');
-    return { opacity: progress, transform: [{ scale: progress }] };
   });
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View collapsable={false} style={styles.container}>
-        <Animated.View style={[styles.indicator, indicatorStyle]}>
-          <Icon icon={Reply} size="sm" color="primaryText" />
-        </Animated.View>
-        <Animated.View style={contentStyle}>{children}</Animated.View>
+        {hasIndicator && <ReplyIndicator distance={distance} />}
+        <Animated.View style={[contentStyle, translationStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
+  );
+}
+
+function ReplyIndicator({ distance }: { distance: SharedValue<number> }): ReactElement {
+  const styles = useStyles();
+  const progressStyle = useAnimatedStyle(() => {
+    const progress = interpolate(distance.get(), [0, replyThresholdDp], [0, 1], 'clamp');
+    return { opacity: progress, transform: [{ scale: progress }] };
+  });
+  return (
+    <Animated.View style={[styles.indicator, progressStyle]}>
+      <Icon icon={Reply} size="sm" color="primaryText" />
+    </Animated.View>
   );
 }

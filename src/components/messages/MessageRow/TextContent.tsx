@@ -7,6 +7,7 @@ import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { Text } from '@/components/ui/Text';
 import { getHitSlop } from '@/design/sizes';
 import { textStyles } from '@/design/textStyles';
+import { useHoldScrollPosition } from '@/hooks/messages/useHoldScrollPosition';
 import { useMessageInteractions } from '@/hooks/messages/useMessageInteractions';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -39,20 +40,32 @@ export function TextContent(props: BubbleContentProps): ReactElement {
         ))}
         {isTimestampInline && <TimestampSpacer {...props} />}
       </Text>
-      <View style={isTimestampInline ? styles.inlineTimestamp : styles.footer}>
-        {collapsedSegments && (
-          <Pressable
-            hitSlop={getHitSlop(textStyles.callout.lineHeight)}
-            onPress={() => setIsExpanded(true)}
-          >
-            <Text variant="callout" weight="semibold" color="primaryText">
-              Read more
-            </Text>
-          </Pressable>
-        )}
-        <Timestamp {...props} />
-      </View>
+      {isTimestampInline ? (
+        <Timestamp {...props} style={styles.inlineTimestamp} />
+      ) : (
+        <View style={styles.footer}>
+          {collapsedSegments && <ReadMoreButton onPress={() => setIsExpanded(true)} />}
+          <Timestamp {...props} />
+        </View>
+      )}
     </View>
+  );
+}
+
+function ReadMoreButton({ onPress }: { onPress: () => void }): ReactElement {
+  const holdScrollPosition = useHoldScrollPosition();
+  return (
+    <Pressable
+      hitSlop={getHitSlop(textStyles.callout.lineHeight)}
+      onPress={() => {
+        holdScrollPosition();
+        onPress();
+      }}
+    >
+      <Text variant="callout" weight="semibold" color="primaryText">
+        Read more
+      </Text>
+    </Pressable>
   );
 }
 
