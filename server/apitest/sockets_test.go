@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"encoding/json"
 	"io"
 	"net/http"
 	"net/http/httptest"
@@ -79,6 +80,21 @@ func TestSocketAcceptsOnlyTheServersOwnOrigin(t *testing.T) {
 	assert.NoError(t, own.Close())
 }
 
+func TestPingTimeoutExceedsThePingInterval(t *testing.T) {
+	t.Parallel()
+	server := startTestServer(t)
+	connection, err := dialWebSocket(server.url, server.url)
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, connection.Close()) })
+
+	_, openPacket, err := connection.ReadMessage()
+
+	require.NoError(t, err)
+	var settings struct{ PingInterval, PingTimeout int }
+	require.NoError(t, json.Unmarshal(openPacket[1:], &settings))
+	assert.Greater(t, settings.PingTimeout, settings.PingInterval)
+}
+
 func TestClientThatStopsReadingIsDisconnected(t *testing.T) {
 	t.Parallel()
 	server := startTestServer(t)
@@ -99,6 +115,7 @@ func TestClientThatStopsReadingIsDisconnected(t *testing.T) {
 
 	hub.PublishEvents(t.Context(), slices.Repeat([]model.Event{event}, 120))
 
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(socketTimeout)))
 	_, err = io.Copy(io.Discard, connection.NetConn())
 	require.NoError(t, err, "the stream must end before the read deadline")
 	assert.NoError(t, connection.Close())

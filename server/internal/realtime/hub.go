@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/zishang520/socket.io/parsers/socket/v3/parser"
@@ -16,8 +17,15 @@ import (
 	"baton/server/internal/openapi"
 )
 
-// maxPacketBytes bounds what a client may send: a token or a conversation id.
-const maxPacketBytes = 4096
+const (
+	// maxPacketBytes bounds what a client may send: a token or a conversation id.
+	maxPacketBytes = 4096
+
+	pingInterval = 20 * time.Second
+	// pingTimeout must exceed pingInterval. Socket.IO starts the timeout after it sends a ping, so an
+	// immediate pong can fail to cancel it. The next ping then does, before it closes the socket.
+	pingTimeout = 25 * time.Second
+)
 
 // Hub tracks this process's sockets by user, and implements service.EventPublisher for them.
 type Hub struct {
@@ -35,6 +43,8 @@ func NewHub(logger *slog.Logger, isOriginAllowed func(origin string) bool) *Hub 
 	options := socket.DefaultServerOptions()
 	options.SetTransports(types.NewSet(socket.WebSocket))
 	options.SetMaxHttpBufferSize(maxPacketBytes)
+	options.SetPingInterval(pingInterval)
+	options.SetPingTimeout(pingTimeout)
 	options.SetServeClient(false)
 	if isOriginAllowed != nil {
 		options.SetCors(&types.Cors{Origin: isOriginAllowed})
