@@ -1,14 +1,10 @@
 package apitest
 
 import (
-	"cmp"
 	"context"
-	"errors"
-	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
-	"os"
 	"strings"
 	"sync"
 	"sync/atomic"
@@ -40,39 +36,6 @@ var startTime = time.Date(2027, time.January, 12, 14, 41, 0, 0, time.UTC)
 // buildTimestamp returns the instant that is offset away from startTime.
 func buildTimestamp(offset time.Duration) openapi.Timestamp {
 	return openapi.Timestamp(startTime.Add(offset))
-}
-
-// templateDatabase is migrated once and copied for each test.
-var templateDatabase *pgx.ConnConfig
-
-func TestMain(m *testing.M) {
-	if err := runWithTemplateDatabase(m); err != nil {
-		fmt.Fprintln(os.Stderr, err)
-		os.Exit(1)
-	}
-}
-
-func runWithTemplateDatabase(m *testing.M) (err error) {
-	ctx := context.Background()
-	base, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), databases.DefaultURL))
-	if err != nil {
-		return err
-	}
-	base.RuntimeParams["synchronous_commit"] = "off"
-	templateDatabase = databases.DeriveTemporary(base)
-	if err := databases.Create(ctx, templateDatabase, databases.DefaultTemplate); err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, databases.Drop(ctx, templateDatabase)) }()
-	migrated, err := store.Open(ctx, templateDatabase, maxTestConnections)
-	if err != nil {
-		return err
-	}
-	if err := migrated.Close(); err != nil {
-		return err
-	}
-	m.Run()
-	return nil
 }
 
 type testServer struct {
@@ -131,9 +94,10 @@ func startTestServer(t *testing.T, overrides ...func(*app.Options)) *testServer 
 
 func (s *testServer) openDatabase() *store.Database {
 	ctx := context.Background()
-	s.connection = databases.DeriveTemporary(templateDatabase)
-	require.NoError(s.t, databases.Create(ctx, s.connection, templateDatabase.Database))
-	s.t.Cleanup(func() { assert.NoError(s.t, databases.Drop(ctx, s.connection)) })
+	connection, err := testDatabases.acquireDatabase(ctx)
+	require.NoError(s.t, err)
+	s.t.Cleanup(func() { assert.NoError(s.t, testDatabases.releaseDatabase(ctx, connection)) })
+	s.connection = connection
 	traced := s.connection.Copy()
 	traced.Tracer = &s.roundTrips
 	database, err := store.Open(ctx, traced, maxTestConnections)

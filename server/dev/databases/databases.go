@@ -16,9 +16,6 @@ import (
 // DefaultURL names only the database, so the host and the role come from the PG* variables.
 const DefaultURL = "dbname=baton_dev"
 
-// DefaultTemplate is the empty database that PostgreSQL copies by default.
-const DefaultTemplate = "template1"
-
 const (
 	maintenanceDatabase     = "postgres"
 	sqlStateUnknownDatabase = "3D000"
@@ -31,16 +28,16 @@ func DeriveTemporary(base *pgx.ConnConfig) *pgx.ConnConfig {
 	return derived
 }
 
-// Create creates the database that config names, as a copy of templateName.
-func Create(ctx context.Context, config *pgx.ConnConfig, templateName string) error {
-	return executeMaintenance(ctx, config, "CREATE DATABASE "+quoteName(config.Database)+" TEMPLATE "+quoteName(templateName))
+// Create creates the database that config names.
+func Create(ctx context.Context, config *pgx.ConnConfig) error {
+	return executeMaintenance(ctx, config, "CREATE DATABASE "+quoteName(config.Database))
 }
 
 // CreateIfMissing creates the database that config names, unless it exists.
 func CreateIfMissing(ctx context.Context, config *pgx.ConnConfig) error {
 	connection, err := pgx.ConnectConfig(ctx, config)
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && pgError.Code == sqlStateUnknownDatabase {
-		return Create(ctx, config, DefaultTemplate)
+		return Create(ctx, config)
 	}
 	if err != nil {
 		return describeConnectError(config, err)
