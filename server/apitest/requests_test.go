@@ -34,6 +34,21 @@ func TestDatabaseFailureDoesNotSignTheUserOut(t *testing.T) {
 	ana.get("/me").requireRefusal(http.StatusInternalServerError, "internal")
 }
 
+func TestFailedQueryIsLoggedWithItsCause(t *testing.T) {
+	t.Parallel()
+	server := startTestServer(t)
+	ana := server.createUser("Ana")
+	// A prepared statement fails when it runs, as that of a canceled request does.
+	ana.get("/workspaces").requireSuccess()
+	server.queryText("ALTER TABLE workspaces RENAME TO renamed")
+	defer server.queryText("ALTER TABLE renamed RENAME TO workspaces")
+
+	ana.get("/workspaces").requireRefusal(http.StatusInternalServerError, "internal")
+
+	waitUntil(t, func() bool { return strings.Contains(server.logs.String(), "status=500") })
+	assert.Contains(t, server.logs.String(), "does not exist")
+}
+
 func TestAuthenticationPrecedesValidation(t *testing.T) {
 	t.Parallel()
 	server := startTestServer(t)

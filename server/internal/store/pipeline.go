@@ -30,6 +30,10 @@ type pipeline struct {
 
 func (p *pipeline) enqueueQuery(query *gorm.DB) {
 	p.batch.Queue(query.Statement.SQL.String(), query.Statement.Vars...).Query(func(rows pgx.Rows) error {
+		// pgx panics if GORM reads the columns of a query that has failed or was canceled.
+		if err := rows.Err(); err != nil {
+			return err
+		}
 		gorm.Scan(gormRows{rows}, query, 0)
 		if errors.Is(query.Error, gorm.ErrRecordNotFound) {
 			return nil
