@@ -12,6 +12,7 @@ import {
   openWorkspaceSettings,
 } from '../support/playwright/accountInteractions';
 import { expect, test } from '../support/playwright/fixtures';
+import { holdTimers } from '../support/playwright/holdTimers';
 import { getButton, getVisibleText } from '../support/playwright/locators';
 
 test.use({ hasDemoContent: false });
@@ -32,8 +33,10 @@ test('an admin manages a workspace, then names a successor and leaves', async ({
 
   await test.step('One is sent again, then revoked', async () => {
     await getButton(page, 'Options for a@example.com').click();
+    const releaseTimers = await holdTimers(page);
     await getButton(page, 'Send again').click();
     await expect(getVisibleText(page, 'Sent again to a@example.com')).toBeVisible();
+    await releaseTimers();
     await getButton(page, 'Options for a@example.com').click();
     await getButton(page, 'Revoke invitation').click();
     await expect(getVisibleText(page, 'Invited · 1')).toBeVisible();
@@ -97,8 +100,10 @@ test('a user changes the profile, declines an invitation and deletes the account
     await getButton(page, 'Save password').click();
     await expect(getVisibleText(page, 'Your current password is not right.')).toBeVisible();
     await getField(page, 'Current password').fill(ada.password);
+    const releaseTimers = await holdTimers(page);
     await getButton(page, 'Save password').click();
     await expect(getVisibleText(page, 'Password saved')).toBeVisible();
+    await releaseTimers();
     const { data: session } = await ada.api.logIn({ body: { email: ada.email, password } });
     expect(session.profile.timezone).toBe('America/Sao_Paulo');
   });

@@ -34,6 +34,15 @@ test('a file, a voice message and a video open on the other phone', async ({ ope
     const download = await downloadEvent;
     expect(await readFile(await download.path(), 'utf8')).toBe(expectedContent);
   }
+  // The recording lasts a second, so without a loop it could end before the assertion runs.
+  await recipient.evaluate(() => {
+    window.Audio = class extends Audio {
+      constructor(uri?: string) {
+        super(uri);
+        this.loop = true;
+      }
+    };
+  });
   await recipient.getByRole('slider').tap({ position: { x: 2, y: 20 } });
   await expect(getButton(recipient, 'Pause voice message')).toBeVisible();
   await getButton(recipient, 'Play video').click();

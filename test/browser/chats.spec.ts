@@ -4,8 +4,10 @@ import { createDirectChat, createGroup, createTeam, sendMessage } from '../suppo
 import { getConversationState, listChats } from '../support/chatFactories';
 import { getButton } from '../support/playwright/locators';
 import { getChatRow, openChatsTab } from '../support/playwright/chatList';
+import { getMessage } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 import { swipeElement } from '../support/playwright/gestures';
+import { holdTimers } from '../support/playwright/holdTimers';
 
 test.use({ hasDemoContent: false });
 
@@ -14,25 +16,15 @@ async function sendText(page: Page, text: string) {
   await getButton(page, 'Send').click();
 }
 
-/** Restarts the app, and returns the growing list of the frames that its socket receives. */
-async function recordSocketFrames(page: Page) {
-  const frames: string[] = [];
-  page.on('websocket', (socket) =>
-    socket.on('framereceived', ({ payload }) => frames.push(String(payload))),
-  );
-  await page.reload();
-  return frames;
-}
-
 test('a member who is removed from a group receives no event and can read nothing', async ({
   openApp,
 }) => {
   const { ada, ben, cleo, workspaceId } = await createTeam();
   const adaPage = await openChatsTab(await openApp({ user: ada }));
-  const benPage = await openChatsTab(await openApp({ user: ben }));
-  const cleoPage = await openApp({ user: cleo });
-  const cleoFrames = await recordSocketFrames(cleoPage);
-  await openChatsTab(cleoPage);
+  const benFrames: string[] = [];
+  const cleoFrames: string[] = [];
+  const benPage = await openChatsTab(await openApp({ user: ben, socketFrames: benFrames }));
+  const cleoPage = await openChatsTab(await openApp({ user: cleo, socketFrames: cleoFrames }));
 
   await test.step('Ada creates the group, and all three talk in it', async () => {
     await getButton(adaPage, 'Start a chat').click();
@@ -45,7 +37,7 @@ test('a member who is removed from a group receives no event and can read nothin
     await getButton(benPage, 'Offsite, 1 unread, Ada: The budget is open').click();
     await getChatRow(cleoPage, 'Offsite').click();
     await sendText(cleoPage, 'Lisbon, then');
-    await expect(benPage.getByText('Lisbon, then').filter({ visible: true })).toBeVisible();
+    await expect(getMessage(benPage, 'Lisbon, then')).toBeVisible();
   });
 
   await test.step('Ben renames it, and cannot remove a member', async () => {
@@ -76,7 +68,7 @@ test('a member who is removed from a group receives no event and can read nothin
   await test.step('Cleo receives no later event of the group', async () => {
     await getButton(adaPage, 'Message').click();
     await sendText(adaPage, 'The budget is closed');
-    await expect(benPage.getByText('The budget is closed').first()).toBeAttached();
+    await expect.poll(() => benFrames.join()).toContain('The budget is closed');
     // A socket delivers in order, so a leaked event would precede this direct message.
     await getButton(benPage, 'Message Cleo').click();
     await sendText(benPage, 'Lunch?');
@@ -107,6 +99,7 @@ test('swipes mute and archive a chat, and Undo restores it', async ({ openApp })
   const group = await createGroup(ada, [ben, cleo]);
   const page = await openChatsTab(await openApp({ user: ben }));
   const row = getChatRow(page, 'Launch team');
+  await holdTimers(page);
 
   await swipeElement(row, -140);
   await expect(row).toHaveCount(0);
@@ -138,6 +131,6 @@ test('a search within a chat opens at a message beyond the loaded page', async (
   await expect(results).toHaveCount(1);
   await results.click();
 
-  await expect(page.getByText('Meet at Café Müller')).toBeInViewport();
+  await expect(getMessage(page, 'Meet at Café Müller')).toBeInViewport();
   await expect(getButton(page, 'Chat options')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { createGroup, createTeam } from '../support/apiFactories';
 import { getChatRow, openChatsTab } from '../support/playwright/chatList';
 import { expect, test } from '../support/playwright/fixtures';
+import { holdTimers } from '../support/playwright/holdTimers';
 
 test.use({ hasDemoContent: false });
 
@@ -16,10 +17,17 @@ test('three taps and the keyboard assign a task in a group', async ({ openApp })
   await createGroup(ada, [ben, cleo]);
   const adaPage = await openGroup(openApp, ada);
   const benPage = await openGroup(openApp, ben);
+  await holdTimers(benPage);
 
   await adaPage.getByRole('button', { name: 'Task mode' }).click();
+  await expect(adaPage.getByRole('textbox', { name: 'Message' })).toBeFocused();
   await adaPage.keyboard.type('@b');
-  await expect(benPage.getByText('Ada is typing').last()).toBeVisible();
+  // A typing event is lost until both sockets are connected, so Ada keeps typing.
+  await expect(async () => {
+    await adaPage.keyboard.press('e');
+    await adaPage.keyboard.press('Backspace');
+    await expect(benPage.getByText('Ada is typing').last()).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
   await adaPage.getByRole('button', { name: 'Mention Ben Brooks' }).click();
   await adaPage.keyboard.type('Draft brief tomorrow 6pm');
   await adaPage.getByRole('button', { name: 'Send', exact: true }).dblclick();

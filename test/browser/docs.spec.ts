@@ -26,8 +26,8 @@ test('two people edit a sheet and a whiteboard, and both keep their edits', asyn
   });
 
   await test.step('offline and online edits of different cells are merged', async () => {
-    await ben.context().setOffline(true);
     await selectCell(ben, 'C1');
+    await ben.context().setOffline(true);
     await ben.keyboard.type('Feb\n900');
     await expect(ben.getByText('Saved on this phone')).toBeVisible();
     await selectCell(ada, 'A3');

@@ -1,5 +1,6 @@
 import { createGroup, createTask, createTeam, sendMessage } from '../support/apiFactories';
 import { expect, test } from '../support/playwright/fixtures';
+import { holdTimers } from '../support/playwright/holdTimers';
 
 test.use({ hasDemoContent: false });
 
@@ -16,11 +17,15 @@ test('a card on the second page opens at a message outside the loaded history', 
   }
   const page = await openApp({ user: ada });
   const oldestCard = page.getByRole('button', { name: /^Ben mentioned you/ });
-  await page.getByRole('heading', { name: 'Today' }).hover();
+  await page
+    .getByRole('button', { name: /^Cleo mentioned you/ })
+    .first()
+    .hover();
   await expect(async () => {
     await page.mouse.wheel(0, 10_000);
     await expect(oldestCard).toBeInViewport({ timeout: 500 });
   }).toPass({ timeout: 30_000 });
+  await holdTimers(page, 'highlightEnd');
 
   await oldestCard.click();
 

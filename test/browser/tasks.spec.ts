@@ -101,9 +101,11 @@ test('a filter that was never opened shows its tasks offline', async ({ openApp 
   await page.waitForFunction(() =>
     performance.getEntriesByType('resource').some(({ name }) => name.includes('filter=canceled')),
   );
+  const canceledFilter = page.getByRole('radio', { name: 'Canceled, 1' });
+  await expect(canceledFilter).toBeVisible();
   await page.context().setOffline(true);
 
-  await page.getByRole('radio', { name: 'Canceled, 1' }).click();
+  await canceledFilter.click();
 
   await expect(getVisibleText(page, task.title)).toBeVisible();
 });

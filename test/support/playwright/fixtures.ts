@@ -16,11 +16,18 @@ interface OpenAppOptions {
   timezone?: string;
   /** The `baton://` URL that launches the app. */
   link?: string;
+  /** Each frame that the app's socket receives is appended to this array. */
+  socketFrames?: string[];
 }
 
 interface Fixtures {
   /** `test.use({ hasDemoContent: false })` starts the server on an empty database. */
   hasDemoContent: boolean;
+  /**
+   * Whether the app's push token reaches the server. By default it does not, because a banner
+   * repeats the text of a message and covers the header at a moment that no test controls.
+   */
+  hasNotifications: boolean;
   /** The address of this test's own server and database. It is also in `TEST_API_URL`. */
   apiUrl: string;
   /** Each call opens the app on another phone. A console error or warning fails the test. */
@@ -43,8 +50,15 @@ function collectConsoleErrors(context: BrowserContext, consoleErrors: string[]) 
   });
 }
 
+function collectSocketFrames(page: Page, frames: string[]) {
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => frames.push(String(payload))),
+  );
+}
+
 export const test = base.extend<Fixtures>({
   hasDemoContent: [true, { option: true }],
+  hasNotifications: [false, { option: true }],
 
   apiUrl: [
     async ({ hasDemoContent }, provideFixture, { parallelIndex }) => {
@@ -60,20 +74,26 @@ export const test = base.extend<Fixtures>({
     { auto: true },
   ],
 
-  openApp: async ({ browser, apiUrl }, provideFixture) => {
+  openApp: async ({ browser, apiUrl, hasNotifications }, provideFixture) => {
     const contexts: BrowserContext[] = [];
     const consoleErrors: string[] = [];
 
-    await provideFixture(async ({ user: userOrName, timezone, link } = {}) => {
+    await provideFixture(async ({ user: userOrName, timezone, link, socketFrames } = {}) => {
       const user = typeof userOrName === 'string' ? await logInDemoUser(userOrName) : userOrName;
       const timezoneId = timezone ?? user?.timezone ?? 'Europe/Berlin';
       const context = await browser.newContext({ timezoneId });
       contexts.push(context);
       collectConsoleErrors(context, consoleErrors);
+      if (!hasNotifications) {
+        await context.route(/\/me\/push-token/, (route) => route.fulfill({ status: 204 }));
+      }
       const page = await context.newPage();
       await emulateInsets(page, standardPhone.insets);
       if (user) {
         await storeBrowserSession(page, user);
+      }
+      if (socketFrames) {
+        collectSocketFrames(page, socketFrames);
       }
       await page.goto(`/?api=${apiUrl}${link ? `#link=${link}` : ''}`);
       return page;

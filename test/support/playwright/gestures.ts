@@ -1,5 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
+import { holdTimers } from './holdTimers';
+
 const swipeStepCount = 10;
 
 type Axis = 'x' | 'y';
@@ -31,9 +33,12 @@ export async function longPressElement(target: Locator) {
 
 /** Drags `target` along `axis` by `distanceDp`; a negative distance is to the left or up. */
 export async function swipeElement(target: Locator, distanceDp: number, axis: Axis = 'x') {
+  // On a busy machine, the first move can arrive after the delay of a long press.
+  const releaseTimers = await holdTimers(target.page(), 'longPress');
   const { moveTouch, endTouch } = await startTouch(target);
   for (let step = 1; step <= swipeStepCount; step += 1) {
     await moveTouch(axis, (distanceDp * step) / swipeStepCount);
   }
   await endTouch('touchEnd');
+  await releaseTimers();
 }

@@ -4,7 +4,8 @@ import { holdTimers } from './holdTimers';
 
 /**
  * Returns the banner that `causeNotification` causes, and keeps it from timing out. The cause is
- * repeated, because a notification is lost until the app has connected and registered.
+ * repeated, because a notification is lost until the app has connected and registered. The test
+ * needs `hasNotifications`.
  */
 export async function showBanner(page: Page, causeNotification: () => Promise<unknown>) {
   const banner = page.getByRole('button', { name: /^Notification/ });
