@@ -1,26 +1,24 @@
-const timeoutSetupFile = '<rootDir>/test/support/jest/configureTimeouts.js';
-
 const expoPreset = require('jest-expo/jest-preset');
 
-/** Returns the configuration that every project of `platform` shares. */
-function createProject(platform) {
+const consoleSetupFile = '<rootDir>/test/support/jest/failOnConsoleErrors.js';
+const appSetupFiles = ['<rootDir>/test/support/jest/setUpAppTests.js', consoleSetupFile];
+
+// findEmojis imports React Native, through the package that holds the emoji list.
+const pureTestPattern = '/src/utils/(?!messages/findEmojis).*\\.test\\.ts$';
+
+/** Returns the configuration that loads modules as Metro does for `platform`. */
+function createModuleSettings(platform) {
   return {
-    // Projects with the same id share one transform cache.
-    id: `baton-${platform}`,
-    preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    testEnvironment: '<rootDir>/test/support/jest/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/jest/transformer.js', { platform }] },
     // The bottom sheet's worklets need Babel, and the preset does not list that package.
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@gorhom/bottom-sheet|'),
     ),
-    setupFiles: [
-      'react-native-gesture-handler/jestSetup.js',
-      '<rootDir>/test/support/jest/mockNativeModules.js',
-    ],
-    setupFilesAfterEnv: [timeoutSetupFile],
     moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
       // With the React Native build of axios, responses have `data: undefined` under Node.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
       // This is the build of joi that Metro bundles.
@@ -39,10 +37,25 @@ function createProject(platform) {
   };
 }
 
+/** Returns the configuration that every project with React Native on `platform` shares. */
+function createProject(platform) {
+  return {
+    ...createModuleSettings(platform),
+    // Projects with the same id share one transform cache.
+    id: `baton-${platform}`,
+    preset: `jest-expo/${platform}`,
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '<rootDir>/test/support/jest/mockNativeModules.js',
+    ],
+    setupFilesAfterEnv: appSetupFiles,
+  };
+}
+
 const serverLifecycle = {
   globalSetup: '<rootDir>/test/support/jest/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/jest/globalTeardown.ts',
-  setupFilesAfterEnv: [timeoutSetupFile, '<rootDir>/test/support/jest/setUpServerTests.js'],
+  setupFilesAfterEnv: [...appSetupFiles, '<rootDir>/test/support/jest/setUpServerTests.js'],
 };
 
 /** @type {import('jest').Config} */
@@ -52,10 +65,18 @@ module.exports = {
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
   projects: [
+    // The set-up of React Native would take longer than the tests of pure functions.
+    {
+      ...createModuleSettings('ios'),
+      displayName: 'unit',
+      testRegex: pureTestPattern,
+      setupFilesAfterEnv: [consoleSetupFile],
+    },
     {
       ...createProject('ios'),
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: [pureTestPattern],
     },
     {
       ...createProject('ios'),

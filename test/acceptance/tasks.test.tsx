@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTask, createTeam, getTask, performTaskAction } from '../support/apiFactories';
-import { openLink, tapControl } from '../support/interactions';
+import { openLink, tapControl, tapWithoutFlush } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { renderTaskDetail } from '../support/taskInteractions';
 
@@ -10,7 +10,7 @@ it('check 5: one tap on the 50 chip starts the task and tells its creator', asyn
   const task = await createTask(ada, ben);
   await renderTaskDetail(ben, task);
 
-  await tapControl('50%', 'radio');
+  await tapWithoutFlush('50%', 'radio');
 
   expect(screen.getByText('In progress')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: 'Progress' })).toHaveAccessibilityValue({
@@ -29,7 +29,7 @@ it('check 6: Complete finishes a task at 75%, and its creator sees Rate', async 
   await performTaskAction(ben, task.id, { type: 'set_progress', progress: 75 });
   await renderTaskDetail(ben, task);
 
-  await tapControl('Complete');
+  await tapWithoutFlush('Complete');
 
   expect(screen.getByText('Completed')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: 'Progress' })).toHaveAccessibilityValue({

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { createFakeClock } from '../../dev/fakes/createFakeClock';
 import {
   addMember,
   createDirectChat,
@@ -176,10 +177,12 @@ describe('search', () => {
     const task = await createTask(ada, ben);
     await sendMessage(ada, task.conversationId, 'Ask the Zürich office');
     await sendMessage(ada, task.conversationId, 'Thanks');
-    await renderApp(ben);
+    const clock = createFakeClock(Date.now());
+    await renderApp(ben, { clock });
     await openTab('Chats');
 
     await typeText('Search chats and messages', 'ZURICH');
+    await act(async () => clock.advance(250));
     await tapControl('Draft brief, Ada: Ask the Zürich office');
 
     const highlightedMessage = await screen.findByTestId('highlighted-message');
@@ -232,7 +235,7 @@ describe('saved messages', () => {
     const { ada, ben } = await createTeam();
     const message = await sendMessage(ben, (await createDirectChat(ben, ada)).id, 'Door code 4711');
     await saveMessage(ada, message.id);
-    await renderApp(ada);
+    await renderApp(ada, { clock: createFakeClock(Date.now()) });
     await openTab('Chats');
     await tapControl('Chats menu');
     await tapControl('Saved messages');

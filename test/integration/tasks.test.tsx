@@ -11,7 +11,7 @@ import {
   performTaskAction,
   sendMessage,
 } from '../support/apiFactories';
-import { openTab, setOnline, tapControl, typeText } from '../support/interactions';
+import { openTab, setOnline, tapControl, tapWithoutFlush, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { renderTaskDetail } from '../support/taskInteractions';
 
@@ -142,7 +142,7 @@ describe('a task card', () => {
   it('lets the assignee accept in one tap', async () => {
     const { ada, task } = await renderCard('ben');
 
-    await tapControl('Accept Draft brief');
+    await tapWithoutFlush('Accept Draft brief');
 
     expect(screen.getByText('In progress')).toBeOnTheScreen();
     await waitFor(async () => expect((await getTask(ada, task.id)).status).toBe('in_progress'));

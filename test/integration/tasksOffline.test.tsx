@@ -9,6 +9,7 @@ import {
   performTaskAction,
   type TestUser,
 } from '../support/apiFactories';
+import { futureDate, pickDateAndTime } from '../support/composerInteractions';
 import { openTab, setOnline, tapControl, typeText } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
 import { renderTaskDetail } from '../support/taskInteractions';
@@ -136,7 +137,7 @@ it('keeps the text and the messages of a task whose deadline passed while offlin
   await setOnline(device, true);
 
   await tapControl('Pick a new deadline');
-  await tapControl(/^Tomorrow/, 'radio');
+  await pickDateAndTime(`${futureDate}T17:00:00.000Z`);
   await tapControl('Send task');
 
   await waitFor(async () =>

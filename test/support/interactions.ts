@@ -2,8 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '../../dev/fakes/createFakeDevice';
 
-/** Waits for a control and taps it. */
+/** Waits for a control, taps it and flushes the promises that the tap starts. */
 export async function tapControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Returns before any response can arrive, so the next assertion sees the optimistic state. */
+export async function tapWithoutFlush(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -12,7 +18,8 @@ export async function openTab(name: 'Feed' | 'Tasks' | 'Chats' | 'Profile') {
 }
 
 export async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
 }
 
 export async function setOnline(device: FakeDevice, isOnline: boolean) {

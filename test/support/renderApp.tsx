@@ -1,4 +1,6 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { globalAgent } from 'node:http';
+
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { createSocket } from '@/services/device/createSocket';
@@ -31,8 +33,12 @@ export async function renderApp(user: TestUser, overrides: Partial<FakeDevice> =
   return device;
 }
 
-/** Sends the app to the background, terminates it and launches it again on the same storage. */
+/**
+ * Waits for the responses in flight, so that the saved cache does not depend on their timing. Then
+ * sends the app to the background, terminates it and launches it again on the same storage.
+ */
 export async function restartApp(device: FakeDevice) {
+  await waitFor(() => expect(Object.keys(globalAgent.sockets)).toEqual([]));
   await act(async () => device.lifecycle.setForeground(false));
   screen.unmount();
   device.lifecycle.setForeground(true);

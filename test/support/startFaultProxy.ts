@@ -4,14 +4,19 @@ import type { AddressInfo } from 'node:net';
 
 export type Fault = 'loseRequest' | 'loseResponse' | 'holdResponse';
 
-/** Starts an HTTP proxy in front of the test server. Each write consumes one entry of `faults`. */
+/**
+ * Starts an HTTP proxy in front of the test server. Each write consumes one entry of `faults`,
+ * except the push token's registration, whose moment no test controls.
+ */
 export async function startFaultProxy() {
   const faults: Fault[] = [];
   /** One function per `holdResponse` fault whose response has arrived. It delivers the response. */
   const heldResponses: (() => Promise<unknown>)[] = [];
-  const server = createServer((request, response) => {
+  // Closing an idle connection could reset a request that is just reusing it.
+  const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {
     const { method, headers, url } = request;
-    const fault = method === 'GET' ? undefined : faults.shift();
+    const fault =
+      method === 'GET' || url?.startsWith('/me/push-token') ? undefined : faults.shift();
     if (fault === 'loseRequest') {
       response.destroy();
       return;

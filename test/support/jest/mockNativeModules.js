@@ -1,8 +1,5 @@
 /* global jest */
 
-// The browser build of joi reads `self`, which React Native defines and Node does not.
-globalThis.self = globalThis;
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
