@@ -6,15 +6,19 @@ import { DeviceContext } from '@/services/device/DeviceContext';
 import { createFakeClock } from '../../../../dev/fakes/createFakeClock';
 import { SnackbarProvider, useSnackbar } from './SnackbarProvider';
 
-function showSnackbars(...snackbars) {
-  const clock = createFakeClock(0);
-  const { result } = renderHook(useSnackbar, {
+function renderProvider(clock) {
+  return renderHook(useSnackbar, {
     wrapper: ({ children }) => (
       <DeviceContext value={{ clock }}>
         <SnackbarProvider>{children}</SnackbarProvider>
       </DeviceContext>
     ),
   });
+}
+
+function showSnackbars(...snackbars) {
+  const clock = createFakeClock(0);
+  const { result } = renderProvider(clock);
   const hideFunctions = [];
   act(() => void hideFunctions.push(...snackbars.map(result.current.showSnackbar)));
   return { clock, hideFunctions };
@@ -26,6 +30,16 @@ it('hides a snackbar after durationMs', () => {
   act(() => clock.advance(1000));
 
   expect(screen.queryByRole('status')).toBeNull();
+});
+
+it('cancels the timer of a snackbar on unmount', () => {
+  const cancelTimer = jest.fn();
+  const { result, unmount } = renderProvider({ startTimer: () => cancelTimer });
+  act(() => void result.current.showSnackbar({ message: 'Copied' }));
+
+  unmount();
+
+  expect(cancelTimer).toHaveBeenCalledTimes(1);
 });
 
 it('shows only the newest snackbar', () => {

@@ -1,6 +1,8 @@
 import {
   createContext,
   useContext,
+  useEffect,
+  useEffectEvent,
   useMemo,
   useRef,
   useState,
@@ -69,6 +71,10 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     }),
     [clock],
   );
+
+  // No timer may outlive the provider.
+  const hideAllSnackbars = useEffectEvent(() => entries.forEach((entry) => entry.hide()));
+  useEffect(() => () => hideAllSnackbars(), []);
 
   const visibleEntry = entries.at(-1);
   return (
