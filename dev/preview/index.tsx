@@ -1,14 +1,12 @@
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
 
 import { App } from '@/App';
 
 import { createPreviewDevice } from './createPreviewDevice';
 import { emulateFontScale, FontScaleProvider } from './fontScale';
+import { polyfillTextInput } from './polyfillTextInput';
 
-// BottomSheetTextInput calls this function on blur, and react-native-web does not have it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-
+polyfillTextInput();
 emulateFontScale();
 
 const device = createPreviewDevice();

@@ -41,10 +41,7 @@ function collectConsoleErrors(context: BrowserContext, consoleErrors: string[]) 
     const isRequestFailure = /^(Failed to load resource|WebSocket connection to)/.test(
       message.text(),
     );
-    // The bottom sheet's web build logs this for each text input, which is not a scroll view.
-    const isSheetInputWarning = message.text() === 'could not find scrollable ref!';
-    const isExpected = isRequestFailure || isSheetInputWarning;
-    if (['error', 'warning'].includes(message.type()) && !isExpected) {
+    if (['error', 'warning'].includes(message.type()) && !isRequestFailure) {
       consoleErrors.push(message.text());
     }
   });
