@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import type { CaptureSettings } from './test/support/playwright/capture';
+import { chromiumArguments } from './test/support/playwright/chromiumArguments';
 import { findChromium } from './test/support/playwright/findChromium';
 import { standardPhone } from './test/support/playwright/phones';
 import { previewPort } from './test/support/playwright/ports';
@@ -26,7 +27,7 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: chromiumArguments },
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },

@@ -9,7 +9,7 @@ import { capture } from '../support/playwright/capture';
 import { expect, test } from '../support/playwright/fixtures';
 import { showBanner } from '../support/playwright/showBanner';
 
-test.use({ hasDemoContent: false });
+test.use({ hasDemoContent: false, hasNotifications: true });
 
 test('notification banners', async ({ openApp }) => {
   const { ada, ben, cleo } = await createTeam();
