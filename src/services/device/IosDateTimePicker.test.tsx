@@ -45,3 +45,13 @@ it('cancels on Cancel', () => {
 
   expect(props.onCancel).toHaveBeenCalledTimes(1);
 });
+
+it('cancels on the escape gesture, which needs a native view around the picker', () => {
+  render(<IosDateTimePicker {...props} />);
+  const container = screen.root.find((node) => node.props.onAccessibilityEscape);
+  expect(container.props.collapsable).toBe(false);
+
+  fireEvent(container, 'accessibilityEscape');
+
+  expect(props.onCancel).toHaveBeenCalledTimes(1);
+});

@@ -29,7 +29,7 @@ export function IosDateTimePicker({
 
   return (
     <Modal transparent animationType="fade" onShow={Keyboard.dismiss} onRequestClose={onCancel}>
-      <View style={styles.backdrop} onAccessibilityEscape={onCancel}>
+      <View collapsable={false} style={styles.backdrop} onAccessibilityEscape={onCancel}>
         <Pressable style={styles.dismissArea} accessible={false} onPress={() => onCancel()} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <View style={styles.toolbar}>

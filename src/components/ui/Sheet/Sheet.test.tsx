@@ -51,6 +51,17 @@ it('unmounts its content after a press on the backdrop', async () => {
   expect(screen.queryByText('Share', { includeHiddenElements: true })).toBeNull();
 });
 
+it('closes on the escape gesture, which needs a native view', async () => {
+  renderWithProvider(<SheetWithButton title="Share" />);
+  await openSheet('Share');
+  const dialog = screen.getByLabelText('Share');
+  expect(dialog).toHaveProp('collapsable', false);
+
+  fireEvent(dialog, 'accessibilityEscape');
+
+  expect(screen.queryByText('Share')).toBeNull();
+});
+
 it('does not call onClose when isOpen becomes false', async () => {
   const onClose = jest.fn();
   renderWithProvider(<Sheet title="Share" isOpen onClose={onClose} />);

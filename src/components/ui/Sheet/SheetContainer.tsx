@@ -41,6 +41,8 @@ export function SheetContainer({ id, children }: SheetContainerProps): ReactElem
   return (
     <SheetIdContext value={id}>
       <View
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
         role="dialog"
         aria-label={sheet?.label}
         aria-modal={isTopmost}
