@@ -1780,6 +1780,7 @@ components:
       type: string
       enum:
         - task_assigned
+        - watcher_added
         - status_changed
         - progress_changed
         - deadline_changed

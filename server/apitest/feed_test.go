@@ -36,7 +36,7 @@ func TestEachActionMakesOneItemForEveryoneInvolvedButTheActor(t *testing.T) {
 
 	assert.Equal(t, []string{"status_changed", "progress_changed"}, team.ana.listFeedTypes())
 	assert.Equal(t, []string{"rated", "mentioned", "deadline_changed", "task_assigned"}, team.ben.listFeedTypes())
-	assert.Equal(t, []string{"status_changed", "deadline_changed", "progress_changed"}, team.cai.listFeedTypes())
+	assert.Equal(t, []string{"status_changed", "deadline_changed", "progress_changed", "watcher_added"}, team.cai.listFeedTypes())
 	assert.Empty(t, team.dee.listFeedTypes())
 }
 
@@ -128,6 +128,29 @@ func TestReassigningMovesTheFeedItemsToTheNewAssignee(t *testing.T) {
 	assert.Empty(t, team.ben.listFeedTypes())
 	assert.Zero(t, team.ben.getCounts().UnreadFeedItems)
 	assert.Equal(t, []string{"task_assigned"}, team.cai.listFeedTypes())
+}
+
+func TestReassigningTellsTheWatchersThatTheTaskIsOpen(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	task := team.ana.createTask(team.ben, buildWatchers(team.cai))
+
+	team.ana.reassignTask(task, team.dee).requireSuccess()
+
+	require.Equal(t, []string{"status_changed", "watcher_added"}, team.cai.listFeedTypes())
+	assert.Equal(t, new(openapi.TaskStatusOpen), team.cai.listFeedItems()[0].Status)
+}
+
+func TestAddingAWatcherMakesAnItemOnlyForThatWatcher(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	task := team.ana.createTask(team.ben, buildWatchers(team.cai))
+
+	team.ben.addWatchers(task, team.dee).requireSuccess()
+
+	assert.Equal(t, []string{"watcher_added"}, team.dee.listFeedTypes())
+	assert.Len(t, team.cai.listFeedItems(), 1)
+	assert.Empty(t, team.ana.listFeedItems())
 }
 
 func TestSelfAssignedTaskMakesNoFeedItem(t *testing.T) {

@@ -89,7 +89,7 @@ func TestRatingIsPushedToTheAssigneeAndNotToAWatcher(t *testing.T) {
 	team.ana.rateTask(task, 4).requireSuccess()
 
 	assert.Equal(t, []string{assignmentPushText, "Draft brief · Ana rated your work 4 stars"}, team.ben.listPushTexts())
-	assert.Equal(t, []string{"Draft brief · Ben completed this task"}, team.cai.listPushTexts())
+	assert.Equal(t, []string{"Draft brief · Ana added you as a watcher", "Draft brief · Ben completed this task"}, team.cai.listPushTexts())
 }
 
 func TestPushTokenIsRegisteredWithTheGateway(t *testing.T) {

@@ -34,6 +34,17 @@ it('accepts a task that arrives live with one tap, which also reads its card', a
   await waitFor(async () => expect(await listUnreadTitles(ben)).toEqual([]));
 });
 
+it('shows a new task to its watcher', async () => {
+  const { ada, ben, cleo } = await createTeam();
+  await createTask(ada, ben, { watcherIds: [cleo.id] });
+
+  await renderApp(cleo);
+
+  expect(
+    await screen.findByLabelText(/^Ada added you as a watcher: Draft brief/),
+  ).toBeOnTheScreen();
+});
+
 it('reads the cards of the task that is opened', async () => {
   const { ada, ben } = await createTeam();
   const task = await createTask(ada, ben, { title: 'Draft brief' });

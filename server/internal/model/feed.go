@@ -15,6 +15,7 @@ type FeedItemType string
 // The feed item types.
 const (
 	FeedTaskAssigned    FeedItemType = "task_assigned"
+	FeedWatcherAdded    FeedItemType = "watcher_added"
 	FeedStatusChanged   FeedItemType = "status_changed"
 	FeedProgressChanged FeedItemType = "progress_changed"
 	FeedDeadlineChanged FeedItemType = "deadline_changed"
@@ -67,6 +68,20 @@ func DeriveFeedItem(event SystemEvent, previous, task Task, actorID uuid.UUID) (
 		recipientIDs = nil
 	}
 	return item, recipientIDs
+}
+
+// DeriveWatcherFeedItem is DeriveFeedItem for the events that watchers see differently from the assignee.
+func DeriveWatcherFeedItem(event SystemEvent, task Task, actorID uuid.UUID) (FeedItem, IDList) {
+	switch event.Type {
+	case SystemTaskAssigned:
+		return FeedItem{Type: FeedWatcherAdded, ActorID: actorID}, task.WatcherIDs()
+	case SystemWatchersAdded:
+		return FeedItem{Type: FeedWatcherAdded, ActorID: actorID}, event.UserIDs
+	case SystemTaskReassigned:
+		return FeedItem{Type: FeedStatusChanged, ActorID: actorID, Status: task.Status}, task.WatcherIDs()
+	default:
+		return FeedItem{}, nil
+	}
 }
 
 // FeedPage is a page of feed items with the tasks to which they refer.

@@ -9,7 +9,7 @@ import (
 )
 
 var statusPhrases = map[model.TaskStatus]string{
-	model.TaskOpen:       "reopened this task",
+	model.TaskOpen:       "reassigned this task",
 	model.TaskInProgress: "accepted this task",
 	model.TaskCompleted:  "completed this task",
 	model.TaskDeclined:   "declined this task",
@@ -23,6 +23,8 @@ func describeFeedItem(item model.FeedItem) (phrase string) {
 	switch item.Type {
 	case model.FeedTaskAssigned:
 		phrase = "assigned you this task"
+	case model.FeedWatcherAdded:
+		phrase = "added you as a watcher"
 	case model.FeedStatusChanged:
 		phrase = statusPhrases[item.Status]
 	case model.FeedProgressChanged:

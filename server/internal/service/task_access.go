@@ -60,8 +60,12 @@ func (tx *transaction) announceTask(task *lockedTask, events ...model.SystemEven
 			return err
 		}
 		item, recipientIDs := model.DeriveFeedItem(event, task.previous, task.Task, tx.actorID)
-		item.MessageID = &message.ID
+		watcherItem, watcherIDs := model.DeriveWatcherFeedItem(event, task.Task, tx.actorID)
+		item.MessageID, watcherItem.MessageID = &message.ID, &message.ID
 		if err := tx.addFeedItems(task.conversation, item, recipientIDs); err != nil {
+			return err
+		}
+		if err := tx.addFeedItems(task.conversation, watcherItem, watcherIDs); err != nil {
 			return err
 		}
 	}

@@ -1,7 +1,9 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
@@ -21,7 +23,8 @@ import { avatarSize, useStyles } from './ActorAvatar.styles';
 
 const badges: Record<FeedEvent, { icon: IconComponent; color: ColorName }> = {
   task_assigned: { icon: Plus, color: 'primary' },
-  open: { icon: Plus, color: 'primary' },
+  watcher_added: { icon: Eye, color: 'info' },
+  open: { icon: ArrowRightLeft, color: 'primary' },
   in_progress: { icon: Play, color: 'info' },
   completed: { icon: Check, color: 'success' },
   declined: { icon: X, color: 'danger' },

@@ -26,6 +26,7 @@ export function FeedCardChange({ feedItem, task }: FeedCardChangeProps): ReactEl
   const styles = useStyles();
   switch (feedItem.type) {
     case 'task_assigned':
+    case 'watcher_added':
       return null;
     case 'status_changed':
       return <Quotation text={reason} />;

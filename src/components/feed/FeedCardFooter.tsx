@@ -28,7 +28,7 @@ export function FeedCardFooter({ feedEvent, task }: FeedCardFooterProps): ReactE
   const { width } = useWindowDimensions();
   const isRatingFullWidth = width >= minWidthForRowHint && width < minWidthForIndentedStars;
 
-  if (feedEvent === 'task_assigned') {
+  if (feedEvent === 'task_assigned' || feedEvent === 'watcher_added') {
     return (
       <View style={[styles.footer, styles.row]}>
         <DeadlineLabel task={task} />

@@ -9,7 +9,8 @@ export type FeedEvent = Exclude<FeedItemType, 'status_changed'> | TaskStatus;
 
 const actionLabels: Record<FeedEvent, string> = {
   task_assigned: 'assigned you',
-  open: 'reopened',
+  watcher_added: 'added you as a watcher',
+  open: 'reassigned',
   in_progress: 'accepted',
   completed: 'completed',
   declined: 'declined',
@@ -44,6 +45,7 @@ export function describeFeedChange(
   const { previousDeadlineUtc, deadlineUtc, stars, messageBody = '' } = feedItem;
   switch (feedItem.type) {
     case 'task_assigned':
+    case 'watcher_added':
       return undefined;
     case 'status_changed':
       return feedItem.reason;
