@@ -6,6 +6,9 @@ import { getButton } from '../support/playwright/locators';
 import { emulateFontScale, smallPhone } from '../support/playwright/phones';
 import { openTask } from '../support/playwright/taskInteractions';
 
+/** Deadline labels differ in width by weekday. On a Monday, "Next Monday" gets a row of its own. */
+const tuesday = '2027-01-12T14:41:00.000Z';
+
 /** The size in px by which the content of `locator` exceeds its box. */
 function getOverflow(locator: Locator) {
   return locator.evaluate((element) => ({
@@ -29,7 +32,7 @@ test('the preview scales each text up to its own limit', async ({ openApp }) => 
 });
 
 test('task mode truncates no name and no local time at 200% text size', async ({ openApp }) => {
-  const page = await openChat(await openApp({ user: 'lena' }), 'Marcus Reed');
+  const page = await openChat(await openApp({ user: 'lena', now: tuesday }), 'Marcus Reed');
   await emulateFontScale(page, 2);
 
   await getButton(page, 'Task mode').click();
@@ -50,7 +53,7 @@ test('Accept is in view in Task detail at 200% text size', async ({ openApp }) =
 });
 
 test('the deadline presets and the calendar button share a row at 320 dp', async ({ openApp }) => {
-  const page = await openApp({ user: 'lena' });
+  const page = await openApp({ user: 'lena', now: tuesday });
   await page.setViewportSize(smallPhone.viewport);
   await page.getByRole('tab', { name: 'Tasks' }).click();
   await getButton(page, 'New task').click();

@@ -14,6 +14,8 @@ interface OpenAppOptions {
   user?: TestUser | DemoUserName;
   /** The device's timezone. The default is the user's, or else Europe/Berlin. */
   timezone?: string;
+  /** The time at which the device's clock starts. The server keeps the real time. */
+  now?: string | number;
   /** The `baton://` URL that launches the app. */
   link?: string;
   /** Each frame that the app's socket receives is appended to this array. */
@@ -75,7 +77,7 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const consoleErrors: string[] = [];
 
-    await provideFixture(async ({ user: userOrName, timezone, link, socketFrames } = {}) => {
+    await provideFixture(async ({ user: userOrName, timezone, now, link, socketFrames } = {}) => {
       const user = typeof userOrName === 'string' ? await logInDemoUser(userOrName) : userOrName;
       const timezoneId = timezone ?? user?.timezone ?? 'Europe/Berlin';
       const context = await browser.newContext({ timezoneId });
@@ -83,6 +85,9 @@ export const test = base.extend<Fixtures>({
       collectConsoleErrors(context, consoleErrors);
       if (!hasNotifications) {
         await context.route(/\/me\/push-token/, (route) => route.fulfill({ status: 204 }));
+      }
+      if (now) {
+        await context.clock.setSystemTime(now);
       }
       const page = await context.newPage();
       await emulateInsets(page, standardPhone.insets);
