@@ -100,7 +100,7 @@ func limitPendingBytes(client *socket.Socket) error {
 	return errors.Join(
 		transport.On("flush", func(...any) { pendingBytes.Store(0) }),
 		transport.On("packetCreate", func(args ...any) {
-			content, hasContent := args[0].(*packet.Packet).Data.(types.BufferInterface)
+			content, hasContent := args[0].(*packet.Packet).Data.(interface{ Len() int })
 			if hasContent && pendingBytes.Add(int64(content.Len())) > maxPendingBytes {
 				go transport.Close(true)
 			}

@@ -3,8 +3,10 @@ package realtime
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"slices"
+	"strings"
 	"sync"
 	"time"
 
@@ -97,10 +99,10 @@ func (h *Hub) emitEvent(event model.Event) error {
 	if err != nil {
 		return err
 	}
-	packets := h.server.Encoder().Encode(&parser.Packet{Type: parser.EVENT, Data: []any{event.Name, payload}})
-	options := &socket.WriteOptions{}
+	// Socket.IO's encoder would parse the payload again, and its client would copy it for each socket.
+	packet := fmt.Sprintf("%d[%q,%s]", parser.EVENT, event.Name, []byte(payload))
 	for _, client := range clients {
-		client.WriteToEngine(packets, options)
+		client.Conn().Write(strings.NewReader(packet), nil, nil)
 	}
 	return nil
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
+	"github.com/vmihailenco/msgpack/v5"
 
 	"baton/server/internal/model"
 	"baton/server/internal/openapi"
@@ -22,9 +23,9 @@ type envelope struct {
 	Events          []relayedEvent
 }
 
-// relayedEvent is an event whose payload is encoded already.
+// relayedEvent holds an event apart from its payload, which is encoded already.
 type relayedEvent struct {
-	model.Event
+	Event   model.Event
 	Payload json.RawMessage
 }
 
@@ -53,6 +54,7 @@ func (r *Relay) PublishEvents(ctx context.Context, events []model.Event) {
 			r.hub.logger.ErrorContext(ctx, "encode event", "event", event.Name, "error", err)
 			continue
 		}
+		event.Payload = nil
 		message.Events = append(message.Events, relayedEvent{Event: event, Payload: payload})
 	}
 	r.broadcastEnvelope(ctx, message)
@@ -110,7 +112,7 @@ func (r *Relay) SendEnvelopes(ctx context.Context) {
 }
 
 func (r *Relay) publishEnvelope(ctx context.Context, message envelope) error {
-	content, err := json.Marshal(message)
+	content, err := msgpack.Marshal(message)
 	if err != nil {
 		return err
 	}
@@ -131,7 +133,7 @@ func (r *Relay) ReceiveEnvelopes(ctx context.Context) {
 			continue
 		}
 		var message envelope
-		if err := json.Unmarshal([]byte(content), &message); err != nil {
+		if err := msgpack.Unmarshal([]byte(content), &message); err != nil {
 			r.hub.logger.ErrorContext(ctx, "decode envelope", "error", err)
 		} else {
 			r.deliverEnvelope(ctx, message)
