@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"baton/server/internal/openapi"
 )
@@ -80,4 +81,14 @@ func TestBlankSearchIsRefused(t *testing.T) {
 	ana := startTestServer(t).createAdmin("Ana", "Ops")
 
 	ana.get(ana.formatWorkspacePath("/messages?query=+")).requireRefusal(http.StatusUnprocessableEntity, "text_required")
+}
+
+func TestSearchFindsAMessageAfterTheIndexIsMerged(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	team.ana.sendText(team.ana.createDirectChat(team.ben), "Quarterly budget")
+
+	require.NoError(t, team.app.Services.System.MergeSearchIndex(t.Context()))
+
+	assert.Equal(t, []string{"Quarterly budget"}, team.ben.searchBodies("budget"))
 }

@@ -55,7 +55,8 @@ CREATE INDEX messages_changes ON messages (conversation_id, updated_at);
 -- Search finds a frequent word by reading the newest messages, and a rare one by its trigrams.
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE INDEX messages_newest ON messages (created_at, id);
-CREATE INDEX messages_search ON messages USING gin (search_text gin_trgm_ops);
+-- The server merges the pending list in the background. At its limit, a message would wait for that.
+CREATE INDEX messages_search ON messages USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 65536);
 
 CREATE TABLE reactions (
     message_id uuid NOT NULL REFERENCES messages,

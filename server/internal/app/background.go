@@ -29,6 +29,7 @@ func (a *App) startBackgroundWork(ctx context.Context) (stop func(), err error) 
 	group.Go(func() {
 		a.runPeriodically(ctx, "delete abandoned uploads", a.Services.Attachments.DeleteAbandonedUploads)
 	})
+	group.Go(func() { a.runPeriodically(ctx, "merge the search index", a.Services.System.MergeSearchIndex) })
 	if a.relay != nil {
 		group.Go(func() { a.relay.SendEnvelopes(ctx) })
 		group.Go(func() { a.relay.ReceiveEnvelopes(ctx) })

@@ -10,6 +10,7 @@ import (
 // Batcher runs one batch at a time, and collects the inputs that arrive meanwhile into the next.
 // A lone call starts at once. No call joins a batch that has started, so none gets a stale output.
 type Batcher[Input, Output any] struct {
+	maxSize  int
 	timeout  time.Duration
 	runBatch func(context.Context, []Input) (Output, error)
 
@@ -19,21 +20,24 @@ type Batcher[Input, Output any] struct {
 }
 
 type pendingBatch[Input, Output any] struct {
-	inputs    []Input
-	getOutput func() (Output, error)
+	inputs     []Input
+	hasStarted bool
+	getOutput  func() (Output, error)
 }
 
-// New returns a batcher that gives each call of runBatch its own timeout. No caller can cancel a
-// batch, because others share it.
-func New[Input, Output any](timeout time.Duration, runBatch func(context.Context, []Input) (Output, error)) *Batcher[Input, Output] {
-	return &Batcher[Input, Output]{timeout: timeout, runBatch: runBatch}
+// New returns a batcher that gives each call of runBatch at most maxSize inputs and its own timeout.
+// No caller can cancel a batch, because others share it.
+func New[Input, Output any](maxSize int, timeout time.Duration, runBatch func(context.Context, []Input) (Output, error)) *Batcher[Input, Output] {
+	return &Batcher[Input, Output]{maxSize: maxSize, timeout: timeout, runBatch: runBatch}
 }
 
 // Submit adds input to the next batch and returns that batch's output, which its callers share.
 func (b *Batcher[Input, Output]) Submit(input Input) (Output, error) {
 	b.nextMutex.Lock()
-	if b.next == nil {
-		b.next = &pendingBatch[Input, Output]{getOutput: sync.OnceValues(b.runNextBatch)}
+	if b.next == nil || b.next.hasStarted || len(b.next.inputs) == b.maxSize {
+		created := &pendingBatch[Input, Output]{}
+		created.getOutput = sync.OnceValues(func() (Output, error) { return b.runPendingBatch(created) })
+		b.next = created
 	}
 	joined := b.next
 	joined.inputs = append(joined.inputs, input)
@@ -41,16 +45,15 @@ func (b *Batcher[Input, Output]) Submit(input Input) (Output, error) {
 	return joined.getOutput()
 }
 
-func (b *Batcher[Input, Output]) runNextBatch() (Output, error) {
+func (b *Batcher[Input, Output]) runPendingBatch(pending *pendingBatch[Input, Output]) (Output, error) {
 	b.runMutex.Lock()
 	defer b.runMutex.Unlock()
 
 	b.nextMutex.Lock()
-	inputs := b.next.inputs
-	b.next = nil
+	pending.hasStarted = true
 	b.nextMutex.Unlock()
 
 	ctx, cancel := context.WithTimeout(context.Background(), b.timeout)
 	defer cancel()
-	return b.runBatch(ctx, inputs)
+	return b.runBatch(ctx, pending.inputs)
 }

@@ -20,7 +20,7 @@ func waitUntilCollected(batcher *Batcher[string, []string], inputCount int) {
 
 func TestCallsDuringABatchShareTheNextBatch(t *testing.T) {
 	started, released := make(chan struct{}, 2), make(chan struct{})
-	batcher := New(time.Minute, func(_ context.Context, inputs []string) ([]string, error) {
+	batcher := New(10, time.Minute, func(_ context.Context, inputs []string) ([]string, error) {
 		started <- struct{}{}
 		<-released
 		return inputs, nil
@@ -44,8 +44,28 @@ func TestCallsDuringABatchShareTheNextBatch(t *testing.T) {
 	group.Wait()
 }
 
+func TestBatchHasAtMostMaxSizeInputs(t *testing.T) {
+	batcher := New(2, time.Minute, func(_ context.Context, inputs []string) ([]string, error) { return inputs, nil })
+	batcher.runMutex.Lock()
+	inputs, outputs := []string{"first", "second", "third"}, make([][]string, 3)
+	var group sync.WaitGroup
+
+	for index, input := range inputs {
+		group.Go(func() {
+			var err error
+			outputs[index], err = batcher.Submit(input)
+			assert.NoError(t, err)
+		})
+		waitUntilCollected(batcher, index%2+1)
+	}
+	batcher.runMutex.Unlock()
+	group.Wait()
+
+	assert.Equal(t, [][]string{{"first", "second"}, {"first", "second"}, {"third"}}, outputs)
+}
+
 func TestFailedBatchDoesNotAffectTheNextBatch(t *testing.T) {
-	batcher := New(time.Minute, func(_ context.Context, failures []error) (struct{}, error) { return struct{}{}, failures[0] })
+	batcher := New(10, time.Minute, func(_ context.Context, failures []error) (struct{}, error) { return struct{}{}, failures[0] })
 
 	_, firstErr := batcher.Submit(assert.AnError)
 	_, secondErr := batcher.Submit(nil)

@@ -25,7 +25,7 @@ type Config struct {
 	RedisURL    string `env:"REDIS_URL"`
 	RedisPrefix string `env:"REDIS_PREFIX" envDefault:"baton"`
 	// ScanIntervalSeconds is the period of background work, and so the usual delay of a reminder.
-	ScanIntervalSeconds PositiveInt `env:"SCAN_INTERVAL_SECONDS" envDefault:"15"`
+	ScanIntervalSeconds PositiveInt `env:"SCAN_INTERVAL_SECONDS" envDefault:"5"`
 	// PublicURL is the address at which phones reach the server. Emailed links start with it.
 	PublicURL string `env:"PUBLIC_URL,required,notEmpty"`
 	// SecretKey keys every HMAC. All servers of one deployment share it.

@@ -1,6 +1,7 @@
 package model
 
 import (
+	"cmp"
 	"slices"
 	"time"
 
@@ -122,6 +123,11 @@ func (c *Conversation) CheckWritable() error {
 		return NewError(CodeConversationReadOnly, "chat partner is no longer a member: conversationId=%s", c.ID)
 	}
 	return nil
+}
+
+// CheckSender refuses a user who may not post a message.
+func (c *Conversation) CheckSender(userID uuid.UUID) error {
+	return cmp.Or(c.CheckParticipant(userID), c.CheckWritable())
 }
 
 // Participant grants a user access to a conversation, and to its task.

@@ -8,6 +8,8 @@ import (
 	"baton/server/internal/batch"
 )
 
+const maxPipelinedCalls = 1000
+
 // pipelinedClient sends the script calls of concurrent requests to Redis in one round trip.
 type pipelinedClient struct {
 	*redis.Client
@@ -22,7 +24,7 @@ func newPipelinedClient(client *redis.Client) pipelinedClient {
 		}
 		return pipeline.Exec(ctx)
 	}
-	return pipelinedClient{Client: client, batcher: batch.New(redisTimeout, runPipeline)}
+	return pipelinedClient{Client: client, batcher: batch.New(maxPipelinedCalls, redisTimeout, runPipeline)}
 }
 
 // EvalSha implements redis.Scripter.

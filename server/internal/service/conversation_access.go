@@ -28,16 +28,12 @@ func (tx *transaction) lockConversation(conversationID uuid.UUID) (*model.Conver
 }
 
 // lockConversationForMessage is lockConversation for a write that posts a message or else fails.
-// It also refuses a read-only conversation.
 func (tx *transaction) lockConversationForMessage(conversationID uuid.UUID) (*model.Conversation, error) {
-	conversation, err := tx.store.LockConversationForMessage(conversationID, tx.now)
+	conversations, err := tx.store.LockConversationsForMessages(model.IDList{conversationID}, tx.now)
 	if err != nil {
 		return nil, err
 	}
-	if err := conversation.CheckParticipant(tx.actorID); err != nil {
-		return nil, err
-	}
-	return conversation, conversation.CheckWritable()
+	return conversations[0], conversations[0].CheckSender(tx.actorID)
 }
 
 // createConversation inserts a conversation whose first message the caller posts next.

@@ -11,7 +11,8 @@ import (
 
 // Messages holds the use cases of sending, changing and reading messages.
 type Messages struct {
-	deps *Dependencies
+	deps    *Dependencies
+	batcher *messageBatcher
 }
 
 // MessageInput is a message to send.
@@ -23,27 +24,43 @@ type MessageInput struct {
 	ReplyToMessageID *uuid.UUID
 }
 
-// SendMessage posts a message to a conversation of the actor.
+// SendMessage posts a message to a conversation of the actor. Concurrent calls share a commit.
+// If that fails, each call repeats alone, so that none gets the refusal of another.
 func (s *Messages) SendMessage(ctx context.Context, command Command, conversationID uuid.UUID, input MessageInput) (model.Message, error) {
-	return runCommand(ctx, s.deps, command, input.ID, readMessage, func(tx *transaction) (model.Message, error) {
-		message := model.Message{ID: input.ID, Kind: model.MessageText, ReplyToMessageID: input.ReplyToMessageID}
+	if err := s.deps.checkWriteLimit(ctx, command.Session.UserID); err != nil {
+		return model.Message{}, err
+	}
+	if tx, err := s.batcher.submitMessage(command, conversationID, input); err == nil {
+		return tx.postedMessages[0], s.deps.performEffects(context.WithoutCancel(ctx), tx)
+	}
+	return runAdmittedCommand(ctx, s.deps, command, input.ID, readMessage, func(tx *transaction) (model.Message, error) {
 		conversation, err := tx.lockConversationForMessage(conversationID)
+		if err != nil {
+			return model.Message{}, err
+		}
+		message, err := tx.buildMessage(conversation, input)
 		if err != nil {
 			return message, err
 		}
-		if err := tx.setMessageContent(&message, conversation, input); err != nil {
-			return message, err
-		}
-		// A reply to a deleted message is accepted, because it may have been queued before the deletion.
-		if input.ReplyToMessageID != nil {
-			quoted, err := tx.store.GetConversationMessage(conversationID, *input.ReplyToMessageID)
-			if err != nil {
-				return message, err
-			}
-			message.ReplyToMessage = &quoted
-		}
 		return tx.postMessage(conversation, message)
 	})
+}
+
+// buildMessage returns the message that input describes, for a locked conversation.
+func (tx *transaction) buildMessage(conversation *model.Conversation, input MessageInput) (model.Message, error) {
+	message := model.Message{ID: input.ID, Kind: model.MessageText, ReplyToMessageID: input.ReplyToMessageID}
+	if err := tx.setMessageContent(&message, conversation, input); err != nil {
+		return message, err
+	}
+	// A reply to a deleted message is accepted, because it may have been queued before the deletion.
+	if input.ReplyToMessageID != nil {
+		quoted, err := tx.store.GetConversationMessage(conversation.ID, *input.ReplyToMessageID)
+		if err != nil {
+			return message, err
+		}
+		message.ReplyToMessage = &quoted
+	}
+	return message, nil
 }
 
 // setMessageContent gives message the one kind of content that input holds.
@@ -118,26 +135,36 @@ func readMessage(db *store.Store, userID, messageID uuid.UUID) (model.Message, e
 	return message, err
 }
 
-// postMessage adds the actor's message to a locked conversation. Every new message passes through it.
+// postMessage adds the actor's message to a locked conversation.
 func (tx *transaction) postMessage(conversation *model.Conversation, message model.Message) (model.Message, error) {
-	message.ConversationID, message.SenderID = conversation.ID, tx.actorID
-	message.CreatedAt, message.UpdatedAt = conversation.ChangedAt, conversation.ChangedAt
-	if err := tx.store.CreateMessage(message); err != nil {
+	message = tx.stampMessage(conversation, message)
+	if err := tx.store.CreateMessages(message); err != nil {
 		return message, err
 	}
+	return message, tx.announceMessage(conversation, message)
+}
+
+func (tx *transaction) stampMessage(conversation *model.Conversation, message model.Message) model.Message {
+	message.ConversationID, message.SenderID = conversation.ID, tx.actorID
+	message.CreatedAt, message.UpdatedAt = conversation.ChangedAt, conversation.ChangedAt
+	return message
+}
+
+// announceMessage informs the participants of the actor's inserted message. Every new message passes through it.
+func (tx *transaction) announceMessage(conversation *model.Conversation, message model.Message) error {
 	if conversation.LastMessageAt == nil || conversation.LastMessageAt.Before(message.CreatedAt) {
 		conversation.LastMessageAt = new(message.CreatedAt)
 		if err := tx.store.UpdateConversation(conversation); err != nil {
-			return message, err
+			return err
 		}
 	}
 	tx.postedMessages = append(tx.postedMessages, message)
 	tx.publishEvent(model.EventMessageNew, conversation.ParticipantIDs(), message)
 	tx.notifyMessage(conversation, message)
 	if err := tx.unarchiveConversation(conversation); err != nil {
-		return message, err
+		return err
 	}
-	return message, tx.addMentionItems(conversation, message, message.Mentions)
+	return tx.addMentionItems(conversation, message, message.Mentions)
 }
 
 func (tx *transaction) postSystemMessage(conversation *model.Conversation, messageID uuid.UUID, event model.SystemEvent) (model.Message, error) {

@@ -103,7 +103,7 @@ func New(deps Dependencies) *Services {
 		Feed:          &Feed{&deps},
 		Notifications: &Notifications{&deps},
 		Conversations: &Conversations{&deps},
-		Messages:      &Messages{&deps},
+		Messages:      &Messages{&deps, newMessageBatcher(&deps)},
 		Attachments:   &Attachments{&deps},
 		Docs:          &Docs{&deps},
 	}

@@ -11,3 +11,9 @@ type System struct {
 func (s *System) CheckHealth(ctx context.Context) error {
 	return s.deps.Database.Ping(ctx)
 }
+
+// MergeSearchIndex does the part of indexing for which a new message does not wait. Search finds
+// a message before that too.
+func (s *System) MergeSearchIndex(ctx context.Context) error {
+	return s.deps.Database.WithContext(ctx).MergeSearchIndex()
+}

@@ -20,6 +20,10 @@ type Command struct {
 	ClientID uuid.UUID
 }
 
+func (c Command) buildRecord(resourceID uuid.UUID) model.ProcessedCommand {
+	return model.ProcessedCommand{UserID: c.Session.UserID, ClientID: c.ClientID, ResourceID: resourceID}
+}
+
 // transaction is one write in progress. It collects the effects that must wait for the commit.
 //
 // Locks are taken in this order: the user, memberships, conversations. A conversation's lock also
@@ -38,6 +42,7 @@ type transaction struct {
 	releasedFiles   []model.ReleasedFile
 	emails          []model.Email
 	pushes          []pendingPush
+	resolvedPushes  []model.Push
 	// notifications are inserted together, just before the commit.
 	notifications []model.Notification
 }
@@ -54,29 +59,38 @@ func (d *Dependencies) runTransaction(ctx context.Context, apply func(*transacti
 	defer cancel()
 
 	var tx *transaction
-	var pushes []model.Push
-	err := d.Database.RunTransaction(ctx, func(db *store.Store) (err error) {
+	err := d.Database.RunTransaction(ctx, func(db *store.Store) error {
 		tx = &transaction{store: db, now: model.TruncateTimestamp(d.Now())}
 		if err := apply(tx); err != nil {
 			return err
 		}
-		if pushes, err = tx.resolvePushes(tx.pushes); err != nil {
-			return err
-		}
-		return db.CreateNotifications(tx.notifications)
+		return tx.prepareCommit()
 	})
 	if err != nil {
 		return err
 	}
+	return d.performEffects(ctx, tx)
+}
+
+// prepareCommit runs the statements that the collected effects need.
+func (tx *transaction) prepareCommit() (err error) {
+	if tx.resolvedPushes, err = tx.resolvePushes(tx.pushes); err != nil {
+		return err
+	}
+	return tx.store.CreateNotifications(tx.notifications)
+}
+
+// performEffects sends and erases what a committed transaction collected.
+func (d *Dependencies) performEffects(ctx context.Context, tx *transaction) error {
 	if len(tx.endedSessionIDs) > 0 {
 		d.Events.DisconnectSessions(ctx, tx.endedSessionIDs)
 	}
 	if len(tx.events) > 0 {
 		d.Events.PublishEvents(ctx, tx.events)
 	}
-	if len(pushes) > 0 {
-		if err := d.Push.Send(ctx, pushes); err != nil {
-			d.Logger.ErrorContext(ctx, "send pushes", "count", len(pushes), "error", err)
+	if len(tx.resolvedPushes) > 0 {
+		if err := d.Push.Send(ctx, tx.resolvedPushes); err != nil {
+			d.Logger.ErrorContext(ctx, "send pushes", "count", len(tx.resolvedPushes), "error", err)
 		}
 	}
 	if len(tx.emails) > 0 {
@@ -96,16 +110,23 @@ type resourceReader[T any] func(db *store.Store, userID, resourceID uuid.UUID) (
 func runCommand[T any](
 	ctx context.Context, deps *Dependencies, command Command, resourceID uuid.UUID,
 	readCurrent resourceReader[T], apply func(*transaction) (T, error),
+) (result T, err error) {
+	if err := deps.checkWriteLimit(ctx, command.Session.UserID); err != nil {
+		return result, err
+	}
+	return runAdmittedCommand(ctx, deps, command, resourceID, readCurrent, apply)
+}
+
+// runAdmittedCommand is runCommand for a command that has passed the write limit.
+func runAdmittedCommand[T any](
+	ctx context.Context, deps *Dependencies, command Command, resourceID uuid.UUID,
+	readCurrent resourceReader[T], apply func(*transaction) (T, error),
 ) (T, error) {
 	var result T
 	userID := command.Session.UserID
-	if err := deps.checkWriteLimit(ctx, userID); err != nil {
-		return result, err
-	}
-
 	err := deps.runTransaction(ctx, func(tx *transaction) (err error) {
 		tx.actorID = userID
-		if err := tx.store.ClaimCommand(model.ProcessedCommand{UserID: userID, ClientID: command.ClientID, ResourceID: resourceID}); err != nil {
+		if err := tx.store.ClaimCommands(command.buildRecord(resourceID)); err != nil {
 			return err
 		}
 		result, err = apply(tx)

@@ -25,6 +25,7 @@ import (
 
 const (
 	connectionIdleTimeout = time.Minute
+	maxSessionLookups     = 1000
 	sessionLookupTimeout  = 15 * time.Second
 	rollbackTimeout       = 5 * time.Second
 )
@@ -57,7 +58,7 @@ func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*Dat
 		return nil, errors.Join(fmt.Errorf("open database %q: %w", config.Database, err), pool.Close())
 	}
 	database := &Database{pool: pool, db: db}
-	database.sessionLookups = batch.New(sessionLookupTimeout, database.listSessionsByTokenHash)
+	database.sessionLookups = batch.New(maxSessionLookups, sessionLookupTimeout, database.listSessionsByTokenHash)
 	return database, nil
 }
 

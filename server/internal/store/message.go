@@ -10,9 +10,9 @@ import (
 	"baton/server/internal/model"
 )
 
-// CreateMessage inserts message.
-func (s *Store) CreateMessage(message model.Message) error {
-	return s.insert(&message)
+// CreateMessages inserts messages.
+func (s *Store) CreateMessages(messages ...model.Message) error {
+	return s.insert(&messages)
 }
 
 // UpdateMessage writes a message of a locked conversation.
@@ -123,4 +123,9 @@ func (s *Store) resolveMessages(messageIDs []*uuid.UUID) ([]*model.Message, erro
 		}
 	}
 	return resolved, err
+}
+
+// MergeSearchIndex moves the newest messages from the search index's pending list into its tree.
+func (s *Store) MergeSearchIndex() error {
+	return s.db.Exec("SELECT gin_clean_pending_list('messages_search')").Error
 }

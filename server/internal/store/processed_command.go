@@ -11,11 +11,11 @@ import (
 // ErrDuplicateCommand fails a transaction that claimed a clientId which is already recorded.
 var ErrDuplicateCommand = errors.New("clientId is already recorded")
 
-// ClaimCommand records command. If its clientId is not new, no later statement runs and the
+// ClaimCommands records commands. If a clientId is not new, no later statement runs and the
 // transaction fails with ErrDuplicateCommand. While another transaction holds the same claim,
 // PostgreSQL waits for that transaction's outcome.
-func (s *Store) ClaimCommand(command model.ProcessedCommand) error {
-	return s.insert(&command)
+func (s *Store) ClaimCommands(commands ...model.ProcessedCommand) error {
+	return s.insert(&commands)
 }
 
 // UpdateCommand changes the resource of a claimed command.

@@ -1,6 +1,8 @@
 package store
 
 import (
+	"github.com/jackc/pgx/v5"
+
 	"baton/server/internal/model"
 )
 
@@ -10,8 +12,9 @@ const recipientColumns = `users.display_name,
 
 // The LIMIT makes PostgreSQL look up each user by index. A hash join takes longer to set up than that.
 const participantRecipientsSQL = `
-	SELECT * FROM participants, LATERAL (SELECT ` + recipientColumns + ` FROM users WHERE id = user_id LIMIT 1) AS recipients
-	WHERE conversation_id = ? ORDER BY user_id`
+	SELECT conversation_id, user_id, last_read_at, is_muted, is_archived, is_task, recipients.*
+	FROM participants, LATERAL (SELECT ` + recipientColumns + ` FROM users WHERE id = user_id LIMIT 1) AS recipients
+	WHERE conversation_id = ANY((SELECT ?::uuid[])::uuid[]) ORDER BY conversation_id, user_id`
 
 // GetRecipients returns what a notification needs to know about each of userIDs.
 func (s *Store) GetRecipients(userIDs model.IDList) (model.RecipientsByID, error) {
@@ -23,6 +26,23 @@ func (s *Store) GetRecipients(userIDs model.IDList) (model.RecipientsByID, error
 type recipientRow struct {
 	model.Participant
 	model.Recipient
+}
+
+// participantRecipientRows is the result of participantRecipientsSQL. Every message reads a row per
+// participant under the conversation's lock, so this scan does without GORM's reflection.
+type participantRecipientRows []recipientRow
+
+func (r *participantRecipientRows) scanRows(rows pgx.Rows) error {
+	var row recipientRow
+	settings := &row.NotificationSettings
+	_, err := pgx.ForEachRow(rows, []any{
+		&row.ConversationID, &row.UserID, &row.LastReadAt, &row.IsMuted, &row.IsArchived, &row.IsTask,
+		&row.DisplayName, &settings.DeadlineReminders, &settings.Mentions, &settings.Messages, &settings.TaskUpdates, &row.PushSessionIDs,
+	}, func() error {
+		*r = append(*r, row)
+		return nil
+	})
+	return err
 }
 
 func indexRecipients(rows []recipientRow) model.RecipientsByID {

@@ -34,8 +34,10 @@ func (d *Database) LookUpSession(tokenHash string) (model.Session, error) {
 }
 
 func (d *Database) listSessionsByTokenHash(ctx context.Context, tokenHashes []string) ([]model.Session, error) {
-	// The subquery hides the number of hashes, for which PostgreSQL would plan each execution anew.
-	return findRows[model.Session](d.WithContext(ctx).db.Where("token_hash = ANY((SELECT string_to_array(?, ','))::text[])", strings.Join(tokenHashes, ",")))
+	// The first subquery hides the number of hashes, for which PostgreSQL would plan each execution anew.
+	return findRows[model.Session](d.WithContext(ctx).db.Raw(`
+		SELECT sessions.* FROM unnest((SELECT string_to_array(?, ','))) AS hash,
+			LATERAL (SELECT * FROM sessions WHERE token_hash = hash LIMIT 1) AS sessions`, strings.Join(tokenHashes, ",")))
 }
 
 // ListSessionIDs returns the ids of a user's sessions.

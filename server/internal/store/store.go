@@ -8,6 +8,7 @@ import (
 	"maps"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -36,6 +37,11 @@ var (
 	// forUpdate excludes other writers but, unlike FOR UPDATE, not foreign key checks.
 	forUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
 )
+
+// LimitLockWait makes the transaction fail if it waits for a lock for longer than timeout.
+func (s *Store) LimitLockWait(timeout time.Duration) {
+	s.pipeline.batch.Queue(fmt.Sprintf("SET LOCAL lock_timeout = %d", timeout.Milliseconds()))
+}
 
 // enqueueWrite queues a statement from dryRun. Outside a transaction, it runs at once.
 func (s *Store) enqueueWrite(write *gorm.DB) error {
