@@ -46,10 +46,10 @@ linters:
         service:
           files: ['**/internal/service/**', '!$test']
           list-mode: lax
-          allow: [baton/server/internal/model, baton/server/internal/store]
+          allow: [baton/server/internal/batch, baton/server/internal/model, baton/server/internal/store]
           deny:
             - pkg: baton/server
-              desc: service imports only model and store, and declares an interface for anything else
+              desc: service imports only batch, model and store, and declares an interface for anything else
             - pkg: github.com/gin-gonic/gin
               desc: HTTP belongs in httpapi
         transport:
