@@ -23,7 +23,7 @@ const defaultRootFontSizePx = 16;
 
 const FontScaleContext = createContext(1);
 
-function updateWindowFontScale() {
+function updateWindowFontScale(): void {
   const rootFontSizePx = parseFloat(getComputedStyle(document.documentElement).fontSize);
   Dimensions.get('window').fontScale = rootFontSizePx / defaultRootFontSizePx;
 }
@@ -37,7 +37,7 @@ function scaleTextStyle(style: TextProps['style'], fontScale: number): TextProps
   ];
 }
 
-function addFontScaling(component: ForwardRefComponent) {
+function addFontScaling(component: ForwardRefComponent): void {
   const { render } = component;
   component.render = function ScaledText(props, ref) {
     const inheritedScale = useContext(FontScaleContext);

@@ -19,5 +19,5 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
-/** Upper bounds of the system text size. `compact` is for screen titles, bars, chips, badges and tags. */
+/** Upper bounds of the system text size. `compact` is for headers, bars, chips, badges and tags. */
 export const maxFontScale = { default: 2, compact: 1.4 } as const;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { maxFontScale } from '@/design/textStyles';
 import { useFeedCommands } from '@/hooks/feed/useFeedCommands';
 import { useOpenTarget } from '@/hooks/links/useOpenTarget';
 import { useTask } from '@/hooks/tasks/useTask';
@@ -60,7 +61,11 @@ export const FeedCard = memo(function FeedCard({ feedItem }: { feedItem: FeedIte
               {` ${action}`}
             </Text>
             <View style={styles.age}>
-              <Text variant="footnote" color="textSecondary">
+              <Text
+                variant="footnote"
+                color="textSecondary"
+                maxFontSizeMultiplier={maxFontScale.compact}
+              >
                 {formatFeedAge(createdAt, timeContext)}
               </Text>
               {!readAt && <View style={styles.unreadDot} />}

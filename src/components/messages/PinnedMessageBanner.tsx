@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { maxFontScale } from '@/design/textStyles';
 import { useMessageInteractions } from '@/hooks/messages/useMessageInteractions';
 import { useMessagePreview } from '@/hooks/messages/useMessagePreview';
 import type { Message } from '@/services/api/generated';
@@ -24,7 +25,12 @@ export function PinnedMessageBanner({ message }: { message: Message }): ReactEle
         style={styles.button}
       >
         <Icon icon={Pin} size="sm" color="primaryText" />
-        <Text variant="callout" numberOfLines={1} style={styles.text}>
+        <Text
+          variant="callout"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale.compact}
+          style={styles.text}
+        >
           {text}
         </Text>
       </Pressable>

@@ -18,10 +18,10 @@ export function IdentityCard(): ReactElement {
   const hasLargeText = useHasLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Card style={styles.stack}>
+    <Card style={styles.card}>
       <View style={hasLargeText ? styles.stack : styles.identity}>
         <AvatarButton />
-        <View style={!hasLargeText && styles.labels}>
+        <View style={hasLargeText ? styles.stackedLabels : styles.labels}>
           <Text variant="title">{displayName}</Text>
           <Text variant="callout" color="textSecondary">
             {email}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/design/palette';
+import { maxFontScale } from '@/design/textStyles';
 import type { TaskStatus } from '@/services/api/generated';
 
 import { useStyles } from './TaskProgress.styles';
@@ -45,6 +46,7 @@ export function TaskProgress({
           variant="footnote"
           weight="semibold"
           color="textSecondary"
+          maxFontSizeMultiplier={maxFontScale.compact}
           style={styles.percent}
         >
           {`${percent}%`}

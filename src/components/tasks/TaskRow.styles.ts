@@ -6,6 +6,7 @@ export const useStyles = buildStyles(() => ({
   // The negative margin extends the touch target over the card's padding.
   summary: { gap: spacing.sm, margin: -cardPadding, padding: cardPadding },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  titleStack: { gap: spacing.xs },
   title: { flex: 1 },
   indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Pressable } from '@/components/ui/Pressable';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 import { useConversationSummary } from '@/hooks/chats/useConversation';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useTaskEntries } from '@/hooks/tasks/useTask';
@@ -44,6 +45,7 @@ function getSendState(entries: OutboxEntry[]): ComponentProps<typeof IconLabel> 
 
 export const TaskRow = memo(function TaskRow({ task, query = '' }: TaskRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const navigation = useStackNavigation();
   const timeContext = useTimeContext();
   const otherParty = getOtherParty(task, useUserId(), useMembers().getDisplayName);
@@ -70,13 +72,13 @@ export const TaskRow = memo(function TaskRow({ task, query = '' }: TaskRowProps)
         onPress={() => navigation.navigate('Task', { taskId: task.id })}
         style={styles.summary}
       >
-        <View style={styles.titleLine}>
+        <View style={hasLargeText ? styles.titleStack : styles.titleLine}>
           <HighlightedText
             text={task.title}
             ranges={findMatchRanges(task.title, query)}
             weight="semibold"
             numberOfLines={3}
-            style={styles.title}
+            style={!hasLargeText && styles.title}
           />
           <View style={styles.indicators}>
             <Badge count={unreadCount} tone={isSilenced ? 'neutral' : 'primary'} />

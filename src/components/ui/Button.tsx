@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/design/palette';
 import { getHitSlop } from '@/design/sizes';
+import { maxFontScale } from '@/design/textStyles';
 import { useHasLargeText } from '@/design/useScaledWindowSize';
 
 import { buttonHeights, useStyles } from './Button.styles';
@@ -30,6 +31,7 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. The button keeps its width. */
   isLoading?: boolean;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -43,6 +45,7 @@ export function Button({
   trailingIcon,
   isLoading = false,
   isDisabled = false,
+  maxFontSizeMultiplier = maxFontScale.default,
   'aria-label': accessibleName = label,
   style,
 }: ButtonProps): ReactElement {
@@ -66,6 +69,7 @@ export function Button({
           variant={hasSmallContent ? 'callout' : 'body'}
           weight="semibold"
           color={color}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}
         >
           {label}

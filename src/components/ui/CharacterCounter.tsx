@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { maxFontScale } from '@/design/textStyles';
 import { countCodePoints } from '@/utils/text/codePoints';
 
 import { Text } from './Text';
@@ -15,6 +16,7 @@ export function CharacterCounter({ text, limit }: CharacterCounterProps): ReactE
   const isOverLimit = count > limit;
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale.compact}
       variant="footnote"
       weight={isOverLimit ? 'semibold' : 'regular'}
       color={isOverLimit ? 'danger' : 'textSecondary'}

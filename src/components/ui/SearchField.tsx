@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { maxFontScale } from '@/design/textStyles';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -11,7 +12,7 @@ import { useStyles } from './SearchField.styles';
 import { TextInput, type TextInputProps } from './TextInput';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
-  /** The accessible name and the placeholder. */
+  /** The accessible name, and the placeholder unless large text would clip it. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -20,6 +21,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function SearchField({ label, style, ...inputProps }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { value, onChangeText } = inputProps;
   return (
     <View style={[styles.field, style]}>
@@ -27,7 +29,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? 'Search' : label}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -12,6 +12,7 @@ import { KeyboardAvoidingScreen } from '@/components/ui/KeyboardAvoidingScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
 import { TextField } from '@/components/ui/TextField';
+import { maxFontScale } from '@/design/textStyles';
 import { useCreateGroup } from '@/hooks/chats/useCreateGroup';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMembers } from '@/hooks/workspaces/useMembers';
@@ -63,6 +64,7 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): R
               <Button
                 label="Create"
                 aria-label="Create group"
+                maxFontSizeMultiplier={maxFontScale.compact}
                 size="small"
                 isDisabled={isSubmitting || isCreated}
                 onPress={handleSubmit((fields) => setConversationId(createGroup(fields)))}

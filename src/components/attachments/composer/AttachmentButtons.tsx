@@ -11,6 +11,7 @@ import { docKinds } from '@/components/docs/docKinds';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/Sheet/MenuSheet';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
+import { useScaledWindowSize } from '@/design/useScaledWindowSize';
 import { usePermissionRequest } from '@/hooks/attachments/usePermissionRequest';
 import { useSendAttachments } from '@/hooks/attachments/useSendAttachments';
 import { useDocNavigation } from '@/hooks/docs/useDocNavigation';
@@ -22,6 +23,9 @@ import type { PhotoSource } from '@/services/device/media/MediaServices';
 
 import { PermissionExplainer } from '../PermissionExplainer';
 import { AttachmentTypePicker, type AttachmentTile } from './AttachmentTypePicker';
+
+/** In a narrower window, the button would clip the input's placeholder. The Video tile remains. */
+const minWidthForVideoButton = 190;
 
 type SheetName = 'types' | 'photo' | 'video';
 
@@ -41,6 +45,7 @@ export function AttachmentButtons({
   const { openNewDoc } = useDocNavigation();
   const sendAttachments = useSendAttachments(conversation.id);
   const { requestPermissions, explainerProps } = usePermissionRequest();
+  const isNarrow = useScaledWindowSize().width < minWidthForVideoButton;
   const [openSheetName, setOpenSheetName] = useState<SheetName>();
 
   function getSheetProps(name: SheetName): SheetVisibilityProps {
@@ -87,7 +92,7 @@ export function AttachmentButtons({
         color="textSecondary"
         onPress={() => setOpenSheetName('types')}
       />
-      {hasVideoButton && (
+      {hasVideoButton && !isNarrow && (
         <IconButton
           icon={Video}
           label="Record video"

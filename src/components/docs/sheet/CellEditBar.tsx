@@ -8,6 +8,7 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import type { TextInputHandle } from '@/components/ui/TextInput';
 import { maxFontScale } from '@/design/textStyles';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 import { useCellInput } from '@/hooks/docs/useCellInput';
 import type { SheetStore } from '@/services/docs/sheetStore';
 
@@ -21,6 +22,7 @@ interface CellEditBarProps {
 
 export function CellEditBar({ store, inputRef, isReadOnly }: CellEditBarProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { cellName, text, error, caret, releaseCaret, changeText, selectNextRow } =
     useCellInput(store);
   return (
@@ -50,7 +52,7 @@ export function CellEditBar({ store, inputRef, isReadOnly }: CellEditBarProps): 
               <HighlightedInput
                 ref={inputRef}
                 aria-label={`Cell ${cellName}`}
-                placeholder="Text or number"
+                placeholder={hasLargeText ? 'Value' : 'Text or number'}
                 autoCorrect={false}
                 submitBehavior="submit"
                 value={text}

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { Pressable } from '@/components/ui/Pressable';
 import { durationsMs } from '@/design/motion';
+import { maxFontScale } from '@/design/textStyles';
 import { selectCellText, type SheetStore } from '@/services/docs/sheetStore';
 import { formatCellName, getCellKey, type CellPosition } from '@/utils/docs/cells';
 
@@ -34,7 +35,9 @@ export const SheetCell = memo(function SheetCell(props: SheetCellProps): ReactEl
       onPress={() => onSelect(position)}
       style={[styles.cell, offsetStyle]}
     >
-      {text !== '' && <CellText text={text} variant="callout" />}
+      {text !== '' && (
+        <CellText text={text} variant="callout" maxFontSizeMultiplier={maxFontScale.compact} />
+      )}
       {isSelected && <View style={styles.selection} />}
     </Pressable>
   );

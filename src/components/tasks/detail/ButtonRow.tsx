@@ -2,6 +2,7 @@ import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { maxFontScale } from '@/design/textStyles';
 
 import { useStyles } from './ButtonRow.styles';
 
@@ -20,6 +21,7 @@ export function RowButton({
   return (
     <Button
       variant={variant}
+      maxFontSizeMultiplier={maxFontScale.compact}
       style={[styles.button, variant === 'primary' && styles.primaryButton]}
       {...buttonProps}
     />

@@ -6,14 +6,14 @@ import { spacing } from '@/design/spacing';
 export const progressChipHeight = 38;
 
 export const useStyles = buildStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: minTouchTarget,
     minHeight: progressChipHeight,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.round,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
 import { Text } from '@/components/ui/Text';
+import { maxFontScale } from '@/design/textStyles';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import type { RefusedCreation } from '@/hooks/tasks/useTask';
 import { useTaskComposer } from '@/hooks/tasks/useTaskComposer';
@@ -38,7 +39,9 @@ export function RefusedCreationNotice({ task, refusal }: RefusedCreationNoticePr
     <>
       <View accessible role="alert" style={styles.notice}>
         <IconLabel icon={CircleAlert} text="This task was not sent" isAlert />
-        <Text variant="callout">{failureMessages[refusal.code]}</Text>
+        <Text variant="callout" maxFontSizeMultiplier={maxFontScale.compact}>
+          {failureMessages[refusal.code]}
+        </Text>
       </View>
       <ButtonRow>
         <RowButton

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { getHitSlop } from '@/design/sizes';
-import { textStyles } from '@/design/textStyles';
+import { maxFontScale, textStyles } from '@/design/textStyles';
 
 const collapsedLineCount = 2;
 
@@ -20,6 +20,7 @@ export function TaskDescription({ text }: { text: string }): ReactElement {
         variant="callout"
         color="textSecondary"
         numberOfLines={isExpanded ? undefined : collapsedLineCount}
+        maxFontSizeMultiplier={isExpanded ? maxFontScale.default : maxFontScale.compact}
       >
         {text}
       </Text>

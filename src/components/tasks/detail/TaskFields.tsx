@@ -8,6 +8,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { getHitSlop } from '@/design/sizes';
+import { maxFontScale } from '@/design/textStyles';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
 import { useMembers } from '@/hooks/workspaces/useMembers';
@@ -104,10 +105,19 @@ function FieldText({ label, value, isAlert }: FieldTextProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.texts}>
-      <Text variant="caption" color={isAlert ? 'danger' : 'textSecondary'}>
+      <Text
+        variant="caption"
+        color={isAlert ? 'danger' : 'textSecondary'}
+        maxFontSizeMultiplier={maxFontScale.compact}
+      >
         {label}
       </Text>
-      <Text variant="callout" weight="semibold" color={isAlert ? 'danger' : 'text'}>
+      <Text
+        variant="callout"
+        weight="semibold"
+        color={isAlert ? 'danger' : 'text'}
+        maxFontSizeMultiplier={maxFontScale.compact}
+      >
         {value}
       </Text>
     </View>

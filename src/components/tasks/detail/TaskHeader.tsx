@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+import { HintedScrollView } from '@/components/ui/HintedScrollView';
 
 import { TaskProgress } from '../TaskProgress';
 import { Collapsible } from './Collapsible';
@@ -15,8 +17,6 @@ const maxDetailsHeightRatio = 0.6;
 /** The controls stay in view below the text that scrolls, in up to this share of the details. */
 const maxControlsHeightRatio = 0.8;
 
-const scrollProps = { alwaysBounceVertical: false, persistentScrollbar: true };
-
 export function TaskHeader(props: TaskToolbarProps): ReactElement {
   const { task, isCollapsed, onOpenSheet } = props;
   const styles = useStyles();
@@ -28,21 +28,20 @@ export function TaskHeader(props: TaskToolbarProps): ReactElement {
       <TaskToolbar {...props} />
       <Collapsible isCollapsed={isCollapsed}>
         <View style={{ maxHeight }}>
-          <ScrollView {...scrollProps} contentContainerStyle={styles.details}>
+          <HintedScrollView contentContainerStyle={styles.details}>
             <View style={styles.texts}>
               <TaskTitle task={task} />
               {task.description !== undefined && <TaskDescription text={task.description} />}
             </View>
             <TaskFields task={task} />
-          </ScrollView>
-          <ScrollView
-            {...scrollProps}
+          </HintedScrollView>
+          <HintedScrollView
             style={[styles.controlsViewport, { maxHeight: maxHeight * maxControlsHeightRatio }]}
             contentContainerStyle={[styles.details, styles.controls]}
           >
             <TaskProgress {...progressProps} />
             <TaskControls task={task} onOpenSheet={onOpenSheet} />
-          </ScrollView>
+          </HintedScrollView>
         </View>
       </Collapsible>
       {isCollapsed && <TaskProgress {...progressProps} variant="thin" />}

@@ -30,7 +30,7 @@ export const useStyles = buildStyles(({ colors }) => ({
     minHeight: minTouchTarget,
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.xs,
     paddingBottom: spacing.xs,
   },
   selectedSegment: { backgroundColor: colors.primary },

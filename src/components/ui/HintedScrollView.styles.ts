@@ -1,0 +1,23 @@
+import { buildStyles } from '@/design/buildStyles';
+import { radius } from '@/design/radius';
+import { spacing } from '@/design/spacing';
+
+export const useStyles = buildStyles(({ colors }) => ({
+  frame: { flexShrink: 1 },
+  line: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    height: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.border,
+    pointerEvents: 'none',
+  },
+  chevron: {
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
