@@ -105,6 +105,8 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
           <FieldError message={error} style={styles.error} />
           <View>
             <View
+              // Hiding a flattened view would move the input to a new native parent, which blurs it.
+              collapsable={false}
               accessibilityElementsHidden={voice.hasRecording}
               importantForAccessibility={voice.hasRecording ? 'no-hide-descendants' : 'auto'}
               style={styles.inputRow}

@@ -36,6 +36,17 @@ describe('the voice button', () => {
     expect(onSend).toHaveBeenCalledTimes(1);
   });
 
+  it('hides the input in a view that is never flattened, so that the keyboard stays', async () => {
+    await startRecording();
+
+    let ancestor = screen.getByLabelText('Message', { includeHiddenElements: true });
+    while (!ancestor.props.accessibilityElementsHidden) {
+      ancestor = ancestor.parent;
+    }
+
+    expect(ancestor.props.collapsable).toBe(false);
+  });
+
   it('shows a hint after a tap, without asking for the microphone', async () => {
     const { device } = await renderComposer();
     const requestPermission = jest.spyOn(device, 'requestPermission');
