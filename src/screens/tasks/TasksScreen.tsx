@@ -7,7 +7,7 @@ import { FilteredTasks } from '@/components/tasks/list/FilteredTasks';
 import { TaskFilterBar } from '@/components/tasks/list/TaskFilterBar';
 import { TaskSearchResults } from '@/components/tasks/list/TaskSearchResults';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { Screen } from '@/components/ui/Screen';
+import { KeyboardAvoidingScreen } from '@/components/ui/KeyboardAvoidingScreen';
 import { ScreenBackHandler } from '@/components/ui/ScreenBackHandler';
 import { SearchField } from '@/components/ui/SearchField';
 import { useUserServices } from '@/hooks/session/useUserServices';
@@ -27,7 +27,7 @@ export function TasksScreen(): ReactElement {
   usePrefetchTaskLists();
 
   return (
-    <Screen edges={['top']}>
+    <KeyboardAvoidingScreen edges={['top']}>
       <TabHeader title="Tasks" />
       <SearchField
         label="Search tasks"
@@ -49,6 +49,6 @@ export function TasksScreen(): ReactElement {
       )}
       <FloatingButton icon={Plus} label="New task" onPress={openTaskComposer} />
       {searchText !== '' && <ScreenBackHandler onBack={() => setSearchText('')} />}
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }
