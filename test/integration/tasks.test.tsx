@@ -36,6 +36,29 @@ describe('the Tasks tab', () => {
     expect(screen.getByText(/^Overdue · /)).toHaveStyle({ color: '#B91C1C' });
   });
 
+  it('first opens on Received for a member who has sent nothing', async () => {
+    const { ada, ben } = await createTeam();
+    await createTask(ada, ben);
+    await renderApp(ben);
+
+    await openTab('Tasks');
+
+    expect(
+      await screen.findByRole('radio', { name: 'Received, 1', checked: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps a chosen filter when the first task arrives', async () => {
+    const { ada, ben } = await createTeam();
+    await renderApp(ben);
+    await openTab('Tasks');
+    await tapControl('Completed, 0', 'radio');
+
+    await createTask(ada, ben);
+
+    expect(await screen.findByRole('radio', { name: 'Received, 1' })).not.toBeChecked();
+  });
+
   it('counts a new message on the row of its task', async () => {
     const { ada, ben } = await createTeam();
     const task = await createTask(ada, ben);

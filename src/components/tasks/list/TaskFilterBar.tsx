@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { minRegularWidth } from '@/design/sizes';
 import { maxFontScale } from '@/design/textStyles';
 import { useHasLargeText, useScaledWindowSize } from '@/design/useScaledWindowSize';
+import { useInitialTaskFilter } from '@/hooks/tasks/useInitialTaskFilter';
 import { useCounts } from '@/hooks/workspaces/useCounts';
 import { tabFilters, type TabFilter } from '@/utils/tasks/taskFilters';
 
@@ -29,6 +30,7 @@ interface TaskFilterBarProps {
 export function TaskFilterBar({ selectedFilter, onSelect }: TaskFilterBarProps): ReactElement {
   const styles = useStyles();
   const counts = useCounts();
+  useInitialTaskFilter(counts);
   const hasLargeText = useHasLargeText();
   const isNarrow = useScaledWindowSize().width < minRegularWidth;
 
