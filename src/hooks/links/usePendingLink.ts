@@ -1,9 +1,9 @@
 import { createContext, useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { LinkStore } from '@/services/links/linkStore';
 import type { AppLink } from '@/utils/links/parseLink';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export const LinkStoreContext = createContext<LinkStore | null>(null);
 

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export type MessageSheetName = 'actions' | 'emoji' | 'reactions' | 'info' | 'forward' | 'delete';
 

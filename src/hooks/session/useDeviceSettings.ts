@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { DeviceSettingsStore } from '@/services/session/deviceSettings';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export const DeviceSettingsContext = createContext<DeviceSettingsStore | null>(null);
 

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { SessionManager } from '@/services/session/SessionManager';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export const SessionManagerContext = createContext<SessionManager | null>(null);
 

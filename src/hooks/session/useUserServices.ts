@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { UserServices } from '@/services/session/userServices';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export const UserServicesContext = createContext<UserServices | null>(null);
 

@@ -1,9 +1,9 @@
 import { createContext, useMemo } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { Task } from '@/services/api/generated';
 import type { TaskForm } from '@/utils/taskDraft/TaskDraft';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 interface TaskPrefill {
   /** Plain text. Its first line becomes the title, and the rest the description. */

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { TimeContext } from '@/utils/time/TimeContext';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export const CurrentTimeContext = createContext<TimeContext | null>(null);
 

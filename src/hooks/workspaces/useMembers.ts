@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { Member } from '@/services/api/generated';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export interface MemberDirectory {
   /** The current members, the user included, sorted by name. */

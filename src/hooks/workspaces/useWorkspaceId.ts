@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export const WorkspaceIdContext = createContext<string | null>(null);
 

@@ -1,13 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 import type { DeviceServices } from './DeviceServices';
 
 export const DeviceContext = createContext<DeviceServices | null>(null);
 
 export function useDevice(): DeviceServices {
-  const device = useContext(DeviceContext);
-  if (!device) {
-    throw new Error('useDevice requires a DeviceContext provider');
-  }
-  return device;
+  return useRequiredContext(DeviceContext, 'DeviceContext');
 }

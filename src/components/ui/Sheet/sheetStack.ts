@@ -1,6 +1,8 @@
 import { createContext, useContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
+import { useRequiredContext } from '@/utils/useRequiredContext';
+
 interface OpenSheet {
   label: string;
   onClose: () => void;
@@ -28,11 +30,7 @@ export function createSheetStack(): StoreApi<SheetStack> {
 export const SheetStackContext = createContext<StoreApi<SheetStack> | null>(null);
 
 export function useSheetStack(): StoreApi<SheetStack> {
-  const stack = useContext(SheetStackContext);
-  if (!stack) {
-    throw new Error('useSheetStack requires a SheetProvider');
-  }
-  return stack;
+  return useRequiredContext(SheetStackContext, 'SheetStackContext');
 }
 
 /** The id of the enclosing sheet. */

@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -11,6 +10,7 @@ import {
 } from 'react';
 
 import { useDevice } from '@/services/device/DeviceContext';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 import { Snackbar, type SnackbarContent } from './Snackbar';
 
@@ -95,9 +95,5 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 }
 
 export function useSnackbar(): SnackbarController {
-  const controller = useContext(SnackbarContext);
-  if (!controller) {
-    throw new Error('useSnackbar requires a SnackbarProvider');
-  }
-  return controller;
+  return useRequiredContext(SnackbarContext, 'SnackbarContext');
 }
