@@ -24,6 +24,7 @@ import type { Message } from '@/services/api/generated';
 import { getForwardTargets, type ForwardTarget } from '@/utils/chats/getForwardTargets';
 import { formatCount } from '@/utils/text/formatCount';
 import { formatNameList } from '@/utils/text/names';
+import { toggleItem } from '@/utils/toggleItem';
 
 import { ConversationAvatar } from './ConversationAvatar';
 import { useStyles } from './ForwardSheet.styles';
@@ -74,8 +75,7 @@ function ForwardForm({ message, onClose }: ForwardFormProps): ReactElement {
   );
 
   function toggleTarget(target: ForwardTarget): void {
-    const otherTargets = selectedTargets.filter(({ id }) => id !== target.id);
-    setSelectedTargets(selectedIds.has(target.id) ? otherTargets : [...otherTargets, target]);
+    setSelectedTargets(toggleItem(selectedTargets, target, ({ id }) => id));
   }
 
   function submitForm(): void {

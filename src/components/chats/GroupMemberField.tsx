@@ -9,6 +9,7 @@ import { MemberSearchList } from '@/components/workspaces/MemberSearchList';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useMembers } from '@/hooks/workspaces/useMembers';
 import { getFirstName } from '@/utils/text/names';
+import { toggleItem } from '@/utils/toggleItem';
 
 import { useStyles } from './GroupMemberField.styles';
 
@@ -31,8 +32,7 @@ export function GroupMemberField({
   useAnnouncement(error);
 
   function toggleMember(userId: string): void {
-    const otherIds = selectedIds.filter((id) => id !== userId);
-    onChange(selectedIds.includes(userId) ? otherIds : [...otherIds, userId]);
+    onChange(toggleItem(selectedIds, userId));
   }
 
   return (

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
+import { toggleItem } from '@/utils/toggleItem';
 
 import { useStyles } from './MemberChecklistSheet.styles';
 import { MemberSearchList } from './MemberSearchList';
@@ -37,9 +38,7 @@ function MemberChecklist({
   const isOverLimit = selectedIds.length > maxCount;
 
   function toggleMember(userId: string): void {
-    setSelectedIds((ids) =>
-      ids.includes(userId) ? ids.filter((id) => id !== userId) : [...ids, userId],
-    );
+    setSelectedIds((ids) => toggleItem(ids, userId));
   }
 
   return (
