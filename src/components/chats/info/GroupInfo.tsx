@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
@@ -76,13 +77,13 @@ export function GroupInfo({ group }: { group: Conversation }): ReactElement {
           )}
         </View>
       </ConversationOverview>
-      <View style={[styles.row, styles.firstRow]}>
+      <CardSegment isFirst>
         <ListRow
           title="Add members"
           leading={<Avatar tint="orange" icon={UserPlus} />}
           onPress={() => setOpenSheet('add')}
         />
-      </View>
+      </CardSegment>
     </>
   );
 
@@ -92,7 +93,7 @@ export function GroupInfo({ group }: { group: Conversation }): ReactElement {
         data={members}
         keyExtractor={(member) => member.userId}
         renderItem={({ item: member, index }) => (
-          <View style={[styles.row, index === members.length - 1 && styles.lastRow]}>
+          <CardSegment isLast={index === members.length - 1}>
             <MemberRow
               userId={member.userId}
               trailing={<ParticipantTag group={group} member={member} />}
@@ -100,7 +101,7 @@ export function GroupInfo({ group }: { group: Conversation }): ReactElement {
                 member.userId === userId ? undefined : () => setSelectedUserId(member.userId)
               }
             />
-          </View>
+          </CardSegment>
         )}
         ListHeaderComponent={header}
         contentContainerStyle={styles.content}

@@ -1,5 +1,4 @@
 import { buildStyles } from '@/design/buildStyles';
-import { radius } from '@/design/radius';
 import { minTouchTarget } from '@/design/sizes';
 import { spacing } from '@/design/spacing';
 
@@ -12,17 +11,4 @@ export const useStyles = buildStyles(({ colors }) => ({
   footer: { gap: spacing.md, paddingTop: spacing.md },
   spinner: { width: minTouchTarget },
   menuSubtitle: { marginTop: -spacing.md },
-  // Each row draws its part of one card. A shadow would show between rows, so it has a border.
-  row: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CardGroup } from '@/components/ui/CardGroup';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { InlineError } from '@/components/ui/InlineError';
 import { List } from '@/components/ui/List';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -45,13 +46,13 @@ export function PeopleList(): ReactElement {
     const isFirst = rows[index - 1]?.kind !== item.kind;
     const isLast = rows[index + 1]?.kind !== item.kind;
     return (
-      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      <CardSegment isFirst={isFirst} isLast={isLast}>
         {item.kind === 'member' ? (
           <ManagedMemberRow member={item.member} />
         ) : (
           <SentInvitationRow invitation={item.invitation} />
         )}
-      </View>
+      </CardSegment>
     );
   }
 
