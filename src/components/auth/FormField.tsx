@@ -7,10 +7,17 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { LIMITS } from '@/utils/text/limits';
 
-/** The keyboard and autofill settings of each kind of account field. */
+/** The default label and the keyboard and autofill settings of each kind of account field. */
 const propsByKind = {
-  name: { icon: User, autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
+  name: {
+    label: 'Name',
+    icon: User,
+    autoComplete: 'name',
+    autoCapitalize: 'words',
+    autoCorrect: false,
+  },
   email: {
+    label: 'Email',
     icon: Mail,
     inputMode: 'email',
     autoComplete: 'email',
@@ -19,16 +26,22 @@ const propsByKind = {
     autoCapitalize: 'none',
     autoCorrect: false,
   },
-  currentPassword: { icon: Lock, isPassword: true, autoComplete: 'current-password' },
+  currentPassword: {
+    label: 'Password',
+    icon: Lock,
+    isPassword: true,
+    autoComplete: 'current-password',
+  },
   newPassword: {
+    label: 'Password',
     icon: Lock,
     isPassword: true,
     autoComplete: 'new-password',
     hint: `At least ${LIMITS.minPasswordLength} characters`,
   },
-} satisfies Record<string, Partial<TextFieldProps>>;
+} satisfies Record<string, TextFieldProps>;
 
-interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
+interface FormFieldProps<Values extends FieldValues> extends Partial<TextFieldProps> {
   control: Control<Values>;
   name: Path<Values>;
   kind: keyof typeof propsByKind;

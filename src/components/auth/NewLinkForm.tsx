@@ -29,7 +29,6 @@ export function NewLinkForm({ onSent }: { onSent: (email: string) => void }): Re
         control={control}
         name="email"
         kind="email"
-        label="Email"
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />

@@ -30,7 +30,6 @@ export function NameForm({ initialName, submitLabel, onSaved }: NameFormProps): 
         control={control}
         name="displayName"
         kind="name"
-        label="Name"
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />

@@ -75,7 +75,6 @@ export function SignInScreen({ route, navigation }: AuthScreenProps<'SignIn'>): 
             control={control}
             name="email"
             kind="email"
-            label="Email"
             enterKeyHint="next"
             onChange={() => clearErrors('email')}
             onSubmitEditing={() => setFocus('password')}
@@ -84,7 +83,6 @@ export function SignInScreen({ route, navigation }: AuthScreenProps<'SignIn'>): 
             control={control}
             name="password"
             kind="currentPassword"
-            label="Password"
             enterKeyHint="go"
             onSubmitEditing={() => submitForm()}
           />

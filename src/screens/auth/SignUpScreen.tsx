@@ -36,7 +36,6 @@ export function SignUpScreen({ route, navigation }: AuthScreenProps<'SignUp'>): 
         control={control}
         name="displayName"
         kind="name"
-        label="Name"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('email')}
       />
@@ -44,7 +43,6 @@ export function SignUpScreen({ route, navigation }: AuthScreenProps<'SignUp'>): 
         control={control}
         name="email"
         kind="email"
-        label="Email"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
@@ -52,7 +50,6 @@ export function SignUpScreen({ route, navigation }: AuthScreenProps<'SignUp'>): 
         control={control}
         name="password"
         kind="newPassword"
-        label="Password"
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
