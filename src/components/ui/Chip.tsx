@@ -34,7 +34,6 @@ interface ChipProps {
   /** Adds a second button, which is named by `dismissLabel`. */
   onDismiss?: () => void;
   dismissLabel?: string;
-  isDisabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -50,7 +49,6 @@ export function Chip({
   leading,
   onDismiss,
   dismissLabel = `Remove ${label}`,
-  isDisabled,
   'aria-label': accessibleName = count === undefined ? label : `${label}, ${count}`,
   style,
 }: ChipProps): ReactElement {
@@ -63,7 +61,6 @@ export function Chip({
         role={isSelected === undefined ? 'button' : 'radio'}
         aria-checked={isSelected}
         aria-label={accessibleName}
-        isDisabled={isDisabled}
         hitSlop={{ top: getHitSlop(chipHeight), bottom: getHitSlop(chipHeight) }}
         onPress={() => onPress()}
         style={[

@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import type { Tone } from '@/design/tones';
-
 import { useStyles } from './EmptyState.styles';
 import type { IconComponent } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -15,7 +13,6 @@ interface EmptyStateProps {
   illustration?: IllustrationName;
   /** For denied and error states, in place of `illustration`. */
   icon?: IconComponent;
-  iconTone?: Tone;
   /** The action buttons, in a centered column. */
   children?: ReactNode;
 }
@@ -25,7 +22,6 @@ export function EmptyState({
   description,
   illustration,
   icon,
-  iconTone,
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
@@ -36,7 +32,7 @@ export function EmptyState({
       contentContainerStyle={styles.content}
     >
       {illustration && <Illustration name={illustration} />}
-      {icon && <IconCircle icon={icon} size={104} tone={iconTone} />}
+      {icon && <IconCircle icon={icon} size={104} />}
       <View style={styles.labels}>
         <Text role="heading" variant="title" align="center">
           {title}

@@ -12,16 +12,10 @@ import { checkedThumbOffset, useStyles } from './SwitchRow.styles';
 interface SwitchRowProps extends Omit<SettingLabelProps, 'value' | 'isDestructive'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch. Its track is drawn, since a native one would be a nested control. */
-export function SwitchRow({
-  value,
-  onValueChange,
-  isDisabled,
-  ...labelProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onValueChange, ...labelProps }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const rowStyles = useRowStyles();
   const thumbStyle = useAnimatedStyle(() => ({
@@ -36,7 +30,6 @@ export function SwitchRow({
       aria-checked={value}
       accessibilityHint={labelProps.description}
       feedback="highlight"
-      isDisabled={isDisabled}
       onPress={() => onValueChange(!value)}
       style={rowStyles.row}
     >

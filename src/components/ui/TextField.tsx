@@ -16,9 +16,8 @@ import { TextInput, type TextInputProps } from './TextInput';
 const passwordInputProps: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
-  /** The accessible name, and the default placeholder unless `isLabelVisible` is set. */
+  /** The accessible name and the default placeholder. */
   label: string;
-  isLabelVisible?: boolean;
   /** Omitted with large text, which needs the width for the value. */
   icon?: IconComponent;
   error?: string | null;
@@ -32,7 +31,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTe
 
 export function TextField({
   label,
-  isLabelVisible = false,
   icon,
   error,
   hint,
@@ -50,11 +48,6 @@ export function TextField({
   const { multiline, value = '' } = inputProps;
   return (
     <View style={[styles.field, style]}>
-      {isLabelVisible && (
-        <Text aria-hidden variant="footnote" weight="semibold" color="textSecondary">
-          {label}
-        </Text>
-      )}
       <View
         style={[
           styles.frame,
@@ -72,7 +65,7 @@ export function TextField({
           <TextInput
             aria-label={label}
             accessibilityHint={error ?? hint}
-            placeholder={isLabelVisible ? undefined : label}
+            placeholder={label}
             secureTextEntry={isPassword && !isPasswordVisible}
             onFocus={(event) => {
               setIsFocused(true);
