@@ -34,8 +34,8 @@ func TestTypingReachesTheOtherParticipantsInTheRoom(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)
 	groupID := team.ana.createGroup("Launch", team.ben, team.cai)
-	typist, subscriber, formerSubscriber, outsider := team.ana.connectSocket(), team.ben.connectSocket(), team.cai.connectSocket(), team.dee.connectSocket()
-	for _, socket := range []*testSocket{typist, subscriber, formerSubscriber, outsider} {
+	typist, subscriber, formerSubscriber, nonParticipant := team.ana.connectSocket(), team.ben.connectSocket(), team.cai.connectSocket(), team.dee.connectSocket()
+	for _, socket := range []*testSocket{typist, subscriber, formerSubscriber, nonParticipant} {
 		socket.emitEvent("conversation:join", groupID)
 	}
 	formerSubscriber.emitEvent("conversation:leave", groupID)
@@ -43,7 +43,7 @@ func TestTypingReachesTheOtherParticipantsInTheRoom(t *testing.T) {
 	typist.emitEvent("typing", groupID)
 
 	assert.Equal(t, []openapi.TypingEvent{{ConversationID: groupID, UserID: team.ana.id}}, takePayloads[openapi.TypingEvent](subscriber, "typing"))
-	for _, socket := range []*testSocket{typist, formerSubscriber, outsider} {
+	for _, socket := range []*testSocket{typist, formerSubscriber, nonParticipant} {
 		assert.Empty(t, socket.takeEvents())
 	}
 }

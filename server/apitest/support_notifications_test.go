@@ -25,7 +25,7 @@ func (s *testServer) scanAt(offset time.Duration) {
 	require.NoError(s.t, s.app.Services.Notifications.EnqueueDueDeliveries(s.t.Context()))
 }
 
-// listPushTexts returns the pushes that the recording gateway got for the user, as "title · body".
+// listPushTexts returns the pushes that the recording gateway received for the user, as "title · body".
 func (u *testUser) listPushTexts() []string {
 	return mapList(u.server.pushes.ListPushes(u.id), func(push model.Push) string { return push.Title + " · " + push.Body })
 }

@@ -92,7 +92,7 @@ func (s *testSocket) emitEvent(name string, conversationID uuid.UUID) []any {
 	return receiveValue(s.t, replies)
 }
 
-// takeEvents returns and forgets every event of the requests that have completed. The server
+// takeEvents removes and returns every event of the requests that have completed. The server
 // queues events before it responds, so they all precede the acknowledgement requested here.
 func (s *testSocket) takeEvents() []testEvent {
 	s.t.Helper()

@@ -54,7 +54,7 @@ func TestEveryCombinationOfStatusActionAndRole(t *testing.T) {
 
 	for _, testCase := range cases {
 		t.Run(fmt.Sprintf("%s %v as %s", testCase.Status, testCase.Action, testCase.Role), func(t *testing.T) {
-			users := map[string]*testUser{"creator": team.ana, "self": team.ana, "assignee": team.ben, "watcher": team.cai, "outsider": team.dee}
+			users := map[string]*testUser{"creator": team.ana, "self": team.ana, "assignee": team.ben, "watcher": team.cai, "uninvolved": team.dee}
 			actor, assignee := users[testCase.Role].bindTo(t), team.ben.bindTo(t)
 			if testCase.Role == "self" {
 				assignee = actor

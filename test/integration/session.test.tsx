@@ -159,7 +159,7 @@ describe('workspaces', () => {
 });
 
 describe('the profile', () => {
-  it('flips switches at once, and rolls back only the one whose request fails', async () => {
+  it('toggles switches at once, and rolls back only the one whose request fails', async () => {
     const ada = await createAdmin();
     await renderAppBehindProxy(ada);
     await screen.findByText('Nothing yet.');

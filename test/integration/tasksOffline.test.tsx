@@ -118,7 +118,7 @@ it('no longer finds a task that was reassigned while offline', async () => {
   await openTab('Tasks');
   await setOnline(device, false);
   await performTaskAction(ada, task.id, { type: 'reassign', assigneeId: cleo.id });
-  // The clock stands still, so a changed query is never sent and shows only cached matches.
+  // The clock does not advance, so a changed query is never sent and shows only cached matches.
   await typeText('Search tasks', 'lea');
   await typeText('Search tasks', 'lease');
   await screen.findByLabelText(/^Sign the lease, /);

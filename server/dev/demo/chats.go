@@ -72,8 +72,8 @@ func (s *script) loadChatWithTom() {
 	notice := s.sendText(chat, s.tom, "The electrician comes next week, between 8 and 9.")
 	s.recordOutcome(s.services.Messages.EditMessage(s.ctx, s.tom.newCommand(), notice, "The electrician comes next week, between 9 and 10."))
 	s.sendText(chat, s.lena, "Does anyone need to be there?")
-	mistake := s.sendText(chat, s.tom, "Milk, eggs, basil")
-	s.recordOutcome(s.services.Messages.DeleteMessage(s.ctx, s.tom.newCommand(), mistake))
+	deletedMessageID := s.sendText(chat, s.tom, "Milk, eggs, basil")
+	s.recordOutcome(s.services.Messages.DeleteMessage(s.ctx, s.tom.newCommand(), deletedMessageID))
 	s.sendText(chat, s.tom, "No, reception will let them in.")
 	s.markRead(chat, s.lena)
 }

@@ -8,7 +8,7 @@ import (
 )
 
 // Batcher runs one batch at a time, and collects the inputs that arrive meanwhile into the next.
-// A lone call starts at once. No call joins a batch that has started, so none gets a stale output.
+// A single call starts at once. No call joins a started batch, so none gets a stale output.
 type Batcher[Input, Output any] struct {
 	maxSize  int
 	timeout  time.Duration

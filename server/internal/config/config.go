@@ -32,7 +32,7 @@ type Config struct {
 	SecretKey string `env:"SECRET_KEY,required,notEmpty"`
 	// FileDirectory holds the uploaded files. All servers of one deployment share it.
 	FileDirectory string `env:"FILE_DIRECTORY,required,notEmpty"`
-	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is accepted.
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	RateLimits     RateLimits `envPrefix:"RATE_LIMIT_"`

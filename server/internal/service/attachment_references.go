@@ -20,7 +20,7 @@ const uploadRetention = 24 * time.Hour
 // file, also those that a crash left behind. Several servers may run it at once.
 func (s *Attachments) DeleteAbandonedUploads(ctx context.Context) error {
 	db := s.deps.Database.WithContext(ctx)
-	leftoverFiles, err := db.ListReleasedFiles()
+	releasedFiles, err := db.ListReleasedFiles()
 	if err != nil {
 		return err
 	}
@@ -28,7 +28,7 @@ func (s *Attachments) DeleteAbandonedUploads(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return s.deps.eraseReleasedFiles(ctx, append(leftoverFiles, abandonedFiles...))
+	return s.deps.eraseReleasedFiles(ctx, append(releasedFiles, abandonedFiles...))
 }
 
 // claimAttachment puts the actor's completed upload, with its poster, to use. conversationID is

@@ -43,7 +43,7 @@ interface TaskModeBarProps {
   onChange: (draft: TaskDraft) => void;
 }
 
-/** Shows above the input what task mode has understood, with a picker behind each chip. */
+/** Shows above the input what task mode has parsed, with a picker behind each chip. */
 export function TaskModeBar({
   conversationId,
   draft,

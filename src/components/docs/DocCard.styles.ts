@@ -12,7 +12,7 @@ export const useStyles = buildStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  // Fixed heights keep the message list still while a doc loads or changes.
+  // Fixed heights keep the message list from shifting while a doc loads or changes.
   whiteboard: { height: 168 },
   sheet: { height: 86 },
   fill: { flex: 1 },

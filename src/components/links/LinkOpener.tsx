@@ -13,7 +13,7 @@ import { TaskOpener } from './TaskOpener';
 export function LinkOpener(): ReactElement | null {
   const { link, clearLink } = usePendingLink();
   const sheetStack = useSheetStack();
-  // The first response decides which workspace opens, which would unmount an opener at work.
+  // The first response decides which workspace opens, which would unmount a running opener.
   const { isFetched } = useWorkspaceDirectory();
 
   useEffect(() => {

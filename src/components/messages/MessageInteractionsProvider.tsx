@@ -34,7 +34,7 @@ interface MessageInteractionsProviderProps {
   children: ReactNode;
 }
 
-/** Hosts the sheets that message rows open. They live here, because the list recycles its rows. */
+/** Hosts the sheets that message rows open. A row cannot, because the list recycles it. */
 export function MessageInteractionsProvider(props: MessageInteractionsProviderProps): ReactElement {
   const { conversationId, messages, showMessage, children } = props;
   const conversation = useConversation(conversationId);
@@ -52,7 +52,7 @@ export function MessageInteractionsProvider(props: MessageInteractionsProviderPr
     [showMessage, startReply],
   );
 
-  // An open sheet follows the changes to its message, and closes for good when the message is gone.
+  // An open sheet follows changes to its message, and closes permanently when that is removed.
   const message =
     sheet && messages.find(({ id, deletedAt }) => id === sheet.messageId && !deletedAt);
   if (sheet && !message) {

@@ -1,6 +1,6 @@
 import type { CommandType } from '@/services/outbox/commands';
 
-/** What the user calls each command. One without a label is bookkeeping, and is never shown. */
+/** What the user calls each command. One without a label is internal, and is never shown. */
 export const commandLabels: Record<CommandType, string | undefined> = {
   createTask: 'New task',
   updateTask: 'Task edit',

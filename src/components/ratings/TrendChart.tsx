@@ -46,7 +46,7 @@ export function TrendChart({ months }: { months: MonthlyRating[] }): ReactElemen
       <Svg width={width} height={chartHeight}>
         {plotArea.width > 0 && (
           <G transform={`translate(${axisWidth})`}>
-            <Grid plotArea={plotArea} />
+            <ScoreGridLines plotArea={plotArea} />
             <TrendLine months={months} plotArea={plotArea} />
           </G>
         )}
@@ -70,7 +70,7 @@ export function TrendChart({ months }: { months: MonthlyRating[] }): ReactElemen
   );
 }
 
-function Grid({ plotArea }: { plotArea: PlotArea }): ReactElement[] {
+function ScoreGridLines({ plotArea }: { plotArea: PlotArea }): ReactElement[] {
   const { colors } = useTheme();
   return scores.map((stars) => {
     const y = getScoreY(stars, plotArea);

@@ -34,7 +34,7 @@ interface TaskRowProps {
   query?: string;
 }
 
-function getSendState(entries: OutboxEntry[]): ComponentProps<typeof IconLabel> | undefined {
+function getSendLabel(entries: OutboxEntry[]): ComponentProps<typeof IconLabel> | undefined {
   if (entries.some((entry) => entry.failure)) {
     return { icon: CircleAlert, text: 'Not sent', isAlert: true };
   }
@@ -49,7 +49,7 @@ export const TaskRow = memo(function TaskRow({ task, query = '' }: TaskRowProps)
   const navigation = useStackNavigation();
   const timeContext = useTimeContext();
   const otherParty = getOtherParty(task, useUserId(), useMembers().getDisplayName);
-  const sendState = getSendState(useTaskEntries(task.id));
+  const sendLabel = getSendLabel(useTaskEntries(task.id));
   const summary = useConversationSummary(task.conversationId);
   const unreadCount = summary?.unreadCount ?? 0;
   const isSilenced = summary?.isMuted && !summary.hasUnreadMention;
@@ -60,7 +60,7 @@ export const TaskRow = memo(function TaskRow({ task, query = '' }: TaskRowProps)
     formatTaskDeadline(task, timeContext),
     `${task.progress}%`,
     unreadCount > 0 && `${unreadCount} unread`,
-    sendState?.text,
+    sendLabel?.text,
   ]
     .filter(Boolean)
     .join(', ');
@@ -97,7 +97,7 @@ export const TaskRow = memo(function TaskRow({ task, query = '' }: TaskRowProps)
           <DeadlineLabel task={task} />
         </TaskPartyLine>
         <TaskProgress taskId={task.id} percent={task.progress} status={task.status} />
-        {sendState && <IconLabel {...sendState} />}
+        {sendLabel && <IconLabel {...sendLabel} />}
       </Pressable>
       <TaskRating task={task} variant="row" />
     </Card>

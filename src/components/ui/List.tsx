@@ -11,7 +11,7 @@ import { useStyles } from './List.styles';
 import { useIsInsideSheet } from './Sheet/sheetStack';
 import { Spinner } from './Spinner';
 
-// With FlashList's default, a row that is added or moved to the top lands above the viewport.
+// With FlashList's default, a row that is added or moved to the top is outside the viewport.
 const noScrollAnchoring = { disabled: true };
 
 export interface ListPaging {

@@ -52,7 +52,7 @@ export function LeaveWorkspaceSheet({
     );
   }
 
-  const consequence =
+  const effectText =
     otherMembers.length === 0 && !isLoading
       ? 'You’re its only member, so nobody will be able to open it again.'
       : 'Your unfinished tasks go back to the people who sent them. To return, you need a new invitation.';
@@ -64,7 +64,7 @@ export function LeaveWorkspaceSheet({
       icon={DoorOpen}
       title={`Leave ${workspace.name}?`}
       description={
-        successorId ? `${getDisplayName(successorId)} becomes admin. ${consequence}` : consequence
+        successorId ? `${getDisplayName(successorId)} becomes admin. ${effectText}` : effectText
       }
       confirmLabel="Leave"
       isLoading={isPending}

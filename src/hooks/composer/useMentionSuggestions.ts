@@ -23,7 +23,7 @@ export function useMentionSuggestions(
   candidates: readonly MentionCandidate[],
 ): MentionSuggestions {
   const [cursor, setCursor] = useState<number>();
-  // Set only until the input's next event: a selection that stays controlled fights the keyboard.
+  // Set only until the input's next event: a controlled selection overrides the typed caret.
   const [selection, setSelection] = useState<TextRange>();
   const query = findMentionQuery(content, cursor ?? content.text.length);
 

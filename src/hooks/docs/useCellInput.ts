@@ -30,7 +30,7 @@ export function useCellInput(store: SheetStore): CellInput {
   const pasteCells = usePasteCells(store);
   const selection = useStore(store, (state) => state.selection);
   const text = useStore(store, selectSelectedText);
-  const [overfullCell, setOverfullCell] = useState<CellPosition>();
+  const [overlongCell, setOverlongCell] = useState<CellPosition>();
   const [releasedCell, setReleasedCell] = useState<CellPosition>();
 
   function selectNextRow(): void {
@@ -50,7 +50,7 @@ export function useCellInput(store: SheetStore): CellInput {
   // React Native has no paste event. A change that adds a tab or a line break is a paste, unless
   // it adds only one line break, which is how some keyboards report the return key.
   function changeText(newText: string): void {
-    setOverfullCell(undefined);
+    setOverlongCell(undefined);
     setReleasedCell(selection);
     if (countSeparators(newText) > countSeparators(text)) {
       if (
@@ -62,7 +62,7 @@ export function useCellInput(store: SheetStore): CellInput {
         pasteFromInput(newText).catch(crashReporter.recordError);
       }
     } else if (countCodePoints(newText) > LIMITS.maxSheetCellLength) {
-      setOverfullCell(selection);
+      setOverlongCell(selection);
     } else {
       editCells(store, { [getCellKey(selection)]: newText });
     }
@@ -71,7 +71,7 @@ export function useCellInput(store: SheetStore): CellInput {
   return {
     cellName: formatCellName(selection),
     text,
-    error: overfullCell === selection ? lengthError : undefined,
+    error: overlongCell === selection ? lengthError : undefined,
     caret: releasedCell === selection ? undefined : { start: text.length, end: text.length },
     releaseCaret: () => setReleasedCell(selection),
     changeText,

@@ -36,7 +36,7 @@ export function useMessageListScroll(
   const reachesEnd = !messageWindow.newer.hasMore;
   const previousOffsetRef = useRef(0);
   const previousContentRef = useRef({ widthDp: 0, heightDp: 0, rowCount: 0 });
-  // Scrolling up measures more rows. That resizes the content, and must not pull the user back.
+  // Scrolling up measures more rows. That resizes the content, and must not scroll to the end.
   const isLeavingEndRef = useRef(false);
   const holdPosition = useCallback(() => {
     isLeavingEndRef.current = true;

@@ -31,7 +31,7 @@ export interface MessageWindow {
   messages: DisplayedMessage[];
   /** False until `useConversationRequest` has loaded the conversation once. */
   isLoaded: boolean;
-  /** Identifies the stretch of history: `latestRangeKey`, or the id of a message in it. */
+  /** Identifies the range of history: `latestRangeKey`, or the id of a message in it. */
   rangeKey: string;
   isAnchorLoading: boolean;
   /** Why the messages around the anchor could not be loaded. */
@@ -81,8 +81,8 @@ function useRangeKey(candidateKeys: string[]): string {
 }
 
 /**
- * Returns the loaded stretch of history that holds `anchorMessageId`, or without an anchor the
- * newest messages. While the anchor's page is loading, it returns the previous stretch.
+ * Returns the loaded range of history that holds `anchorMessageId`, or without an anchor the
+ * newest messages. While the anchor's page is loading, it returns the previous range.
  */
 export function useMessages(conversationId: string, anchorMessageId?: string): MessageWindow {
   const services = useUserServices();

@@ -3,7 +3,7 @@ import type { OutboxEntry } from '@/services/outbox/commands';
 
 import { useOutboxEntries } from './useOutboxEntries';
 
-/** Returns the outbox entries that the user would miss. */
+/** Returns the outbox entries that the app lists as unsent. */
 export function useUnsentEntries(): OutboxEntry[] {
   return useOutboxEntries(({ command }) => commandLabels[command.type] !== undefined);
 }

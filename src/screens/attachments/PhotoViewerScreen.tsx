@@ -20,7 +20,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const positionLabel =
     messages.length > 1 ? `${currentIndex + 1} of ${messages.length}` : undefined;
 
-  // FlashList would hand one page's zoom to the photo for which it recycles that page.
+  // FlashList would apply one page's zoom to the photo for which it recycles that page.
   const pager = viewport && (
     <FlatList
       key={viewport.width}

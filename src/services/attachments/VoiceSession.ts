@@ -75,7 +75,7 @@ export class VoiceSession {
     }
   }
 
-  /** Also handles a touch that the system took away, which must not lose the recording. */
+  /** Also handles a touch that the system canceled, which must not lose the recording. */
   lockRecording(): void {
     const { phase } = this.store.getState();
     if (phase === 'holding') {

@@ -1,7 +1,7 @@
 import type { Message, MessageQuote } from '@/services/api/generated';
 import { compareByCreation, type CreationPosition } from '@/utils/sorting/compare';
 
-/** A stretch of history without gaps. A missing bound is the conversation's start or its end. */
+/** A range of history without gaps. A missing bound is the conversation's start or its end. */
 export interface MessageRange {
   oldest?: CreationPosition;
   newest?: CreationPosition;

@@ -142,7 +142,7 @@ describe('sending', () => {
   });
 });
 
-describe('a failure that may pass', () => {
+describe('a transient failure', () => {
   it('keeps the typed order when the first of three messages times out once', async () => {
     const { outbox, sendEntry, getSentLabels, advanceClock } = startOutbox();
     sendEntry.mockRejectedValueOnce(timeoutError);

@@ -56,11 +56,11 @@ describe('downloads', () => {
   }
 
   beforeEach(async () => {
-    const elsewhere = buildMessage(3, { conversationId: 'other' });
+    const otherChatMessage = buildMessage(3, { conversationId: 'other' });
     for (const [id, owner] of Object.entries({
       first: message,
       second: buildMessage(2),
-      elsewhere,
+      otherChatMessage,
     })) {
       await storeDownload({ id, fileName: id, message: owner });
     }
@@ -69,13 +69,13 @@ describe('downloads', () => {
   it('are erased with their message, although no history holds it', () => {
     applyServerEvent(services, deletion);
 
-    expect(listFileNames()).toEqual(['second', 'elsewhere']);
+    expect(listFileNames()).toEqual(['second', 'otherChatMessage']);
   });
 
   it('are erased with their conversation', () => {
     applyServerEvent(services, removal);
 
-    expect(listFileNames()).toEqual(['elsewhere']);
+    expect(listFileNames()).toEqual(['otherChatMessage']);
   });
 
   it('are erased if a history that is loaded anew lacks their message', async () => {
@@ -86,7 +86,7 @@ describe('downloads', () => {
 
     await services.queryClient.fetchQuery(createSyncQuery(services, conversationId));
 
-    expect(listFileNames()).toEqual(['second', 'elsewhere']);
+    expect(listFileNames()).toEqual(['second', 'otherChatMessage']);
   });
 
   it.each(purgingEvents)('are canceled by $type', (event) => {

@@ -8,7 +8,7 @@ import { findChatMatches } from './findChatMatches';
 
 const viewer = buildMember('Zoe Adler', { userId: viewerId });
 const partner = buildMember('Jörg Brandt', { userId: partnerId });
-const teammate = buildMember('Zoé Marin', { email: 'design@example.com' });
+const memberWithoutChat = buildMember('Zoé Marin', { email: 'design@example.com' });
 const directChat = buildConversation();
 const group = buildConversation({
   id: 'group',
@@ -18,7 +18,7 @@ const group = buildConversation({
 });
 const candidates = {
   conversations: [directChat, group],
-  activeMembers: [partner, viewer, teammate],
+  activeMembers: [partner, viewer, memberWithoutChat],
   getMember: () => partner,
   userId: viewerId,
 };
@@ -26,10 +26,10 @@ const candidates = {
 it.each([
   ['a direct chat by its partner, once', 'JORG', [directChat], []],
   ['a group by the words of its name in any order', ' launch  cafe', [group], []],
-  ['a member without a chat, but not the viewer', 'zoe', [], [teammate]],
-  ['a member by email', 'Design@ ', [], [teammate]],
+  ['a member without a chat, but not the viewer', 'zoe', [], [memberWithoutChat]],
+  ['a member by email', 'Design@ ', [], [memberWithoutChat]],
   ['nobody by the domain of their email', 'example', [], []],
-  ['everything for a blank query', ' ', [directChat, group], [teammate]],
+  ['everything for a blank query', ' ', [directChat, group], [memberWithoutChat]],
 ])('matches %s', (_description, query, conversations, members) => {
   expect(findChatMatches(query, candidates)).toEqual({ conversations, members });
 });

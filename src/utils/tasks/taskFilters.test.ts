@@ -14,10 +14,10 @@ describe('matchesTaskFilter', () => {
     ['completed', 'creator', ['completed', 'to_rate']],
     ['completed', 'assignee', ['completed']],
     ['completed', 'watcher', ['completed']],
-    ['completed', 'outsider', []],
+    ['completed', 'uninvolved', []],
     ['declined', 'creator', ['canceled']],
     ['canceled', 'watcher', ['canceled']],
-    ['canceled', 'outsider', []],
+    ['canceled', 'uninvolved', []],
   ] as const)('lists status %s for the %s under %j', (status, userId, expected) => {
     const task = buildTask({ ...parties, status });
 

@@ -74,7 +74,7 @@ export class SimulatedClient {
   ) {
     this.device = createFakeDevice({
       apiUrl,
-      // The clock stands still, so the periodic catch-up cannot hide a lost event.
+      // The clock does not advance, so the periodic catch-up cannot hide a lost event.
       clock: createFakeClock(Date.now()),
       createSocket: (_url, token) => createSocket(user.apiUrl, token),
     });

@@ -16,12 +16,12 @@ const playwrightFeatureNames = [
 ];
 
 /** For every page, these start two more processes, which cost about as much as loading the app. */
-const costlyFeatureNames = [
+const extraProcessFeatureNames = [
   'SpareRendererForSitePerProcess',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
 ];
 
 export const chromiumArguments = [
-  `--disable-features=${[...playwrightFeatureNames, ...costlyFeatureNames].join()}`,
+  `--disable-features=${[...playwrightFeatureNames, ...extraProcessFeatureNames].join()}`,
 ];

@@ -18,7 +18,7 @@ import type { AttachmentContentProps } from './AttachmentContentProps';
 import { CancelTransferButton } from './CancelTransferButton';
 import { horizontalOverhang, useStyles } from './MediaContent.styles';
 
-/** A photo or a video's poster. Its size is known before the image loads, so the list holds still. */
+/** A photo or a video's poster. Its size is known before the image loads, so no row is resized. */
 export function MediaContent(props: AttachmentContentProps): ReactElement {
   const { message, width, hasHeader, onLongPress, onCancelUpload } = props;
   const styles = useStyles();

@@ -42,7 +42,7 @@ export function Bubble(props: BubbleProps): ReactElement {
   const { getDisplayName } = useMembers();
   const { openSheet, showMessage, startReply } = useMessageInteractions();
   const isOutgoing = sendState !== undefined;
-  const isEmojiOnly = !replyTo && !isForwarded && isLargeEmoji(message.body ?? '');
+  const hasLargeEmoji = !replyTo && !isForwarded && isLargeEmoji(message.body ?? '');
 
   function openActions(): void {
     if (!deletedAt) {
@@ -82,7 +82,7 @@ export function Bubble(props: BubbleProps): ReactElement {
       delayLongPress={longPressDelayMs}
       onPress={() => KeyboardController.dismiss()}
       onLongPress={openActions}
-      style={[styles.container, !isEmojiOnly && frameStyle]}
+      style={[styles.container, !hasLargeEmoji && frameStyle]}
     >
       {hasSenderName && <SenderName userId={message.senderId} />}
       {isForwarded && !deletedAt && (
@@ -102,7 +102,7 @@ export function Bubble(props: BubbleProps): ReactElement {
           />
         </View>
       )}
-      {isEmojiOnly ? <EmojiContent {...contentProps} /> : <BubbleContent {...contentProps} />}
+      {hasLargeEmoji ? <EmojiContent {...contentProps} /> : <BubbleContent {...contentProps} />}
     </Pressable>
   );
 }

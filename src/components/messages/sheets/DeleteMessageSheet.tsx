@@ -18,7 +18,7 @@ export function DeleteMessageSheet({ message, isOpen, onClose }: MessageSheetPro
     maxExcerptLength,
   );
   const subject = isTaskCard(message) ? 'The task' : `“${excerpt.trimEnd()}${remainder && '…'}”`;
-  const consequence = message.pending ? 'won’t be sent' : 'will be deleted for everyone';
+  const effectText = message.pending ? 'won’t be sent' : 'will be deleted for everyone';
   const noun = isTaskCard(message) ? 'task' : 'message';
   return (
     <ConfirmationSheet
@@ -27,7 +27,7 @@ export function DeleteMessageSheet({ message, isOpen, onClose }: MessageSheetPro
       isDestructive
       icon={Trash}
       title={`Delete this ${noun}?`}
-      description={`${subject} ${consequence}.`}
+      description={`${subject} ${effectText}.`}
       confirmLabel={`Delete ${noun}`}
       onConfirm={() => {
         onClose();

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { HintedScrollView } from '@/components/ui/HintedScrollView';
 
 import { TaskProgress } from '../TaskProgress';
-import { Collapsible } from './Collapsible';
+import { CollapsibleSection } from './CollapsibleSection';
 import { TaskControls } from './TaskControls';
 import { TaskDescription } from './TaskDescription';
 import { TaskFields } from './TaskFields';
@@ -26,7 +26,7 @@ export function TaskHeader(props: TaskToolbarProps): ReactElement {
   return (
     <View style={[styles.header, !isCollapsed && styles.expandedHeader]}>
       <TaskToolbar {...props} />
-      <Collapsible isCollapsed={isCollapsed}>
+      <CollapsibleSection isCollapsed={isCollapsed}>
         <View style={{ maxHeight }}>
           <HintedScrollView contentContainerStyle={styles.details}>
             <View style={styles.texts}>
@@ -43,7 +43,7 @@ export function TaskHeader(props: TaskToolbarProps): ReactElement {
             <TaskControls task={task} onOpenSheet={onOpenSheet} />
           </HintedScrollView>
         </View>
-      </Collapsible>
+      </CollapsibleSection>
       {isCollapsed && <TaskProgress {...progressProps} variant="thin" />}
     </View>
   );

@@ -32,7 +32,7 @@ export async function createSoundPlayer(
     setRate: (rate) => player.setPlaybackRate(rate),
     release: () => {
       subscription.remove();
-      // Android gives up the audio focus only on a pause. On iOS, a pause deactivates the audio
+      // Android releases the audio focus only on a pause. On iOS, a pause deactivates the audio
       // session 100 ms later, which would end a recording that starts now.
       if (Platform.OS === 'android') {
         player.pause();

@@ -9,10 +9,10 @@ import Animated, {
 
 import { durationsMs } from '@/design/motion';
 
-import { useStyles } from './Collapsible.styles';
+import { useStyles } from './CollapsibleSection.styles';
 
 /** Slides `children` up and out of view. They stay mounted, and keep their state. */
-export function Collapsible({
+export function CollapsibleSection({
   isCollapsed,
   children,
 }: PropsWithChildren<{ isCollapsed: boolean }>): ReactElement {
