@@ -179,12 +179,35 @@ func TestForwardStaysWithinTheWorkspace(t *testing.T) {
 	team.ana.forwardMessage(source, salesChatID).requireRefusal(http.StatusUnprocessableEntity, "invalid_request")
 }
 
-func TestSendingTakesThreeRoundTrips(t *testing.T) {
+func TestEndedSessionCannotSend(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	chatID := team.ana.createDirectChat(team.ben)
+	team.ana.post("/auth/logout", nil).requireSuccess()
+
+	response := team.ana.postMessage(chatID, object{"body": "Hello"})
+
+	response.requireRefusal(http.StatusUnauthorized, "unauthenticated")
+	assert.Empty(t, team.ben.listMessages(chatID, "").Messages)
+}
+
+func TestRetryAfterSignOutReturnsNoContent(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	path := addClientID(fmt.Sprintf("/conversations/%s/messages", team.ana.createDirectChat(team.ben)))
+	body := object{"id": uuid.New(), "body": "Hello"}
+	team.ana.post(path, body).requireSuccess()
+	team.ana.post("/auth/logout", nil).requireSuccess()
+
+	team.ana.post(path, body).requireRefusal(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestSendingTakesTwoRoundTrips(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)
 	groupID := team.ana.createGroup("Launch", team.ben, team.cai, team.dee)
 
 	roundTripCount := team.countRoundTrips(func() { team.ana.sendText(groupID, "Hello") })
 
-	assert.Equal(t, 3, roundTripCount, "session; BEGIN, clientId, lock, participants; INSERT, COMMIT")
+	assert.Equal(t, 2, roundTripCount, "BEGIN, session, clientId, lock, participants; INSERT, COMMIT")
 }

@@ -91,7 +91,11 @@ func New(options Options) (*App, error) {
 	if options.Redis != nil {
 		relay = realtime.NewRelay(hub, options.Redis, options.Config.RedisPrefix+":events")
 		deps.Events = relay
-		deps.RateLimiter = ratelimit.NewRedis(options.Redis, options.Config.RedisPrefix+":", options.Logger)
+		limiter, err := ratelimit.NewRedis(options.Redis, options.Config.RedisPrefix+":", options.Logger)
+		if err != nil {
+			return nil, err
+		}
+		deps.RateLimiter = limiter
 	}
 	if deps.Push == nil {
 		deps.Push = push.NewSocketGateway(options.Database, deps.Events)

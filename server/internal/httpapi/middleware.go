@@ -65,7 +65,11 @@ func (h *handler) authenticate(c *gin.Context, route *routers.Route) error {
 		}
 		return h.services.Accounts.CheckIPLimit(ctx, c.ClientIP())
 	}
-	session, err := h.services.Accounts.Authenticate(strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
+	findSession := h.services.Accounts.Authenticate
+	if route.Operation.OperationID == "sendMessage" {
+		findSession = h.services.Accounts.IdentifySender
+	}
+	session, err := findSession(strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
 	if err != nil {
 		return err
 	}

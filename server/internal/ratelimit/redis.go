@@ -1,12 +1,15 @@
 package ratelimit
 
 import (
+	"cmp"
 	"context"
 	"log/slog"
+	"sync"
 	"sync/atomic"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/redis/go-redis/v9"
 
 	"baton/server/internal/model"
@@ -16,34 +19,63 @@ const (
 	redisTimeout = 250 * time.Millisecond
 	// outagePause keeps requests from each waiting for an unreachable Redis.
 	outagePause = 5 * time.Second
+
+	// A server reserves a twentieth of a bucket at once, and at most maxReservedTokens.
+	reservationsPerBurst = 20
+	maxReservedTokens    = 10
+	maxReservationCount  = 10_000
 )
 
-// Redis keeps token buckets that several servers share. While Redis is unreachable, each
-// server limits by itself.
+// Redis keeps token buckets that several servers share. A server reserves a few tokens at once, so
+// that most requests need no round trip. While Redis is unreachable, each server limits by itself.
 type Redis struct {
-	shared    *redis_rate.Limiter
-	local     *Memory
-	keyPrefix string
-	logger    *slog.Logger
+	shared       *redis_rate.Limiter
+	reservations *lru.Cache[string, *reservation]
+	local        *Memory
+	keyPrefix    string
+	logger       *slog.Logger
+	timeout      time.Duration
 	// pausedUntil is in Unix nanoseconds.
 	pausedUntil atomic.Int64
 }
 
+// reservation holds the tokens that this server took from a shared bucket and has not used yet.
+type reservation struct {
+	mutex      sync.Mutex
+	tokenCount int
+}
+
 // NewRedis returns a limiter whose keys start with keyPrefix.
-func NewRedis(redisClient *redis.Client, keyPrefix string, logger *slog.Logger) *Redis {
-	return &Redis{shared: redis_rate.NewLimiter(newPipelinedClient(redisClient)), local: NewMemory(time.Now), keyPrefix: keyPrefix, logger: logger}
+func NewRedis(redisClient *redis.Client, keyPrefix string, logger *slog.Logger) (*Redis, error) {
+	reservations, err := lru.New[string, *reservation](maxReservationCount)
+	return &Redis{
+		shared: redis_rate.NewLimiter(redisClient), reservations: reservations, local: NewMemory(time.Now),
+		keyPrefix: keyPrefix, logger: logger, timeout: redisTimeout,
+	}, err
 }
 
 // TakeToken implements service.RateLimiter.
 func (r *Redis) TakeToken(ctx context.Context, key string, limit model.RateLimit) bool {
+	created := &reservation{}
+	existing, _, _ := r.reservations.PeekOrAdd(key, created)
+	reserved := cmp.Or(existing, created)
+	reserved.mutex.Lock()
+	defer reserved.mutex.Unlock()
+	if reserved.tokenCount > 0 {
+		reserved.tokenCount--
+		return true
+	}
+
 	var result *redis_rate.Result
+	tokenCount := min(max(limit.Burst/reservationsPerBurst, 1), maxReservedTokens)
 	isShared := r.callRedis(ctx, func(ctx context.Context) (err error) {
-		result, err = r.shared.Allow(ctx, r.keyPrefix+key, redis_rate.Limit{Rate: limit.Count, Period: limit.Period, Burst: limit.Burst})
+		result, err = r.shared.AllowAtMost(ctx, r.keyPrefix+key, redis_rate.Limit{Rate: limit.Count, Period: limit.Period, Burst: limit.Burst}, tokenCount)
 		return err
 	})
 	if !isShared {
 		return r.local.TakeToken(ctx, key, limit)
 	}
+	reserved.tokenCount = max(result.Allowed-1, 0)
 	return result.Allowed > 0
 }
 
@@ -58,7 +90,7 @@ func (r *Redis) callRedis(ctx context.Context, call func(context.Context) error)
 	if time.Now().UnixNano() < r.pausedUntil.Load() {
 		return false
 	}
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), r.timeout)
 	defer cancel()
 	err := call(ctx)
 	if err != nil {

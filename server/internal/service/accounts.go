@@ -37,6 +37,15 @@ func (s *Accounts) Authenticate(token string) (model.Session, error) {
 	return session, replaceNotFound(err, errUnauthenticated)
 }
 
+// IdentifySender is Authenticate without a query, if this server has seen token recently. The
+// session may have ended, so it is only for SendMessage, which checks that in its transaction.
+func (s *Accounts) IdentifySender(token string) (model.Session, error) {
+	if session, ok := s.deps.Database.GetRecentSession(hashToken(token)); ok {
+		return session, nil
+	}
+	return s.Authenticate(token)
+}
+
 // FilterEndedSessions returns those of sessionIDs that have ended.
 func (s *Accounts) FilterEndedSessions(ctx context.Context, sessionIDs model.IDList) (model.IDList, error) {
 	return s.deps.Database.WithContext(ctx).FilterMissingSessionIDs(sessionIDs)

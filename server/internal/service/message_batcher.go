@@ -61,6 +61,7 @@ func (b *messageBatcher) commitBatch(ctx context.Context, entries []*batchedMess
 			records[index], conversationIDs[index] = entry.command.buildRecord(entry.input.ID), entry.conversationID
 		}
 		db.LimitLockWait(batchLockTimeout)
+		db.RequireSessions(model.CollectIDs(entries, func(entry *batchedMessage) uuid.UUID { return entry.command.Session.ID }))
 		if err := db.ClaimCommands(records...); err != nil {
 			return err
 		}

@@ -25,13 +25,17 @@ type MessageInput struct {
 }
 
 // SendMessage posts a message to a conversation of the actor. Concurrent calls share a commit.
-// If that fails, each call repeats alone, so that none gets the refusal of another.
+// If that fails, each call repeats alone, so that none gets the refusal of another. Both ways
+// check the session, because it can come from Accounts.IdentifySender.
 func (s *Messages) SendMessage(ctx context.Context, command Command, conversationID uuid.UUID, input MessageInput) (model.Message, error) {
 	if err := s.deps.checkWriteLimit(ctx, command.Session.UserID); err != nil {
 		return model.Message{}, err
 	}
 	if tx, err := s.batcher.submitMessage(command, conversationID, input); err == nil {
 		return tx.postedMessages[0], s.deps.performEffects(context.WithoutCancel(ctx), tx)
+	}
+	if _, err := s.deps.Database.LookUpSession(command.Session.TokenHash); err != nil {
+		return model.Message{}, replaceNotFound(err, errUnauthenticated)
 	}
 	return runAdmittedCommand(ctx, s.deps, command, input.ID, readMessage, func(tx *transaction) (model.Message, error) {
 		conversation, err := tx.lockConversationForMessage(conversationID)

@@ -9,6 +9,7 @@ import (
 	"fmt"
 	"time"
 
+	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
@@ -25,6 +26,7 @@ import (
 
 const (
 	connectionIdleTimeout = time.Minute
+	maxRecentSessions     = 10_000
 	maxSessionLookups     = 1000
 	sessionLookupTimeout  = 15 * time.Second
 	rollbackTimeout       = 5 * time.Second
@@ -35,10 +37,15 @@ type Database struct {
 	pool           *sql.DB
 	db             *gorm.DB
 	sessionLookups *batch.Batcher[string, []model.Session]
+	recentSessions *lru.Cache[string, model.Session]
 }
 
 // Open connects to PostgreSQL and applies the pending migrations.
 func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*Database, error) {
+	recentSessions, err := lru.New[string, model.Session](maxRecentSessions)
+	if err != nil {
+		return nil, err
+	}
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
@@ -57,7 +64,7 @@ func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*Dat
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("open database %q: %w", config.Database, err), pool.Close())
 	}
-	database := &Database{pool: pool, db: db}
+	database := &Database{pool: pool, db: db, recentSessions: recentSessions}
 	database.sessionLookups = batch.New(maxSessionLookups, sessionLookupTimeout, database.listSessionsByTokenHash)
 	return database, nil
 }

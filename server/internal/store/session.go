@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"baton/server/internal/model"
 )
@@ -28,9 +29,28 @@ func (d *Database) LookUpSession(tokenHash string) (model.Session, error) {
 	}
 	index := slices.IndexFunc(sessions, func(session model.Session) bool { return session.TokenHash == tokenHash })
 	if index < 0 {
+		d.recentSessions.Remove(tokenHash)
 		return model.Session{}, newNotFoundError("sessions")
 	}
+	d.recentSessions.Add(tokenHash, sessions[index])
 	return sessions[index], nil
+}
+
+// GetRecentSession returns what LookUpSession last found. That session may have ended since.
+func (d *Database) GetRecentSession(tokenHash string) (model.Session, bool) {
+	return d.recentSessions.Get(tokenHash)
+}
+
+// RequireSessions makes the transaction's next query fail with not_found if one of sessionIDs has ended.
+func (s *Store) RequireSessions(sessionIDs model.IDList) {
+	const query = "SELECT bool_and(EXISTS (SELECT FROM sessions WHERE id = required_id OFFSET 0)) FROM unnest((SELECT $1::uuid[])) AS required_id"
+	s.pipeline.batch.Queue(query, sessionIDs).QueryRow(func(row pgx.Row) error {
+		var allExist bool
+		if err := row.Scan(&allExist); err != nil || allExist {
+			return err
+		}
+		return newNotFoundError("sessions")
+	})
 }
 
 func (d *Database) listSessionsByTokenHash(ctx context.Context, tokenHashes []string) ([]model.Session, error) {
