@@ -1601,7 +1601,7 @@ components:
           items: { type: string }
     Counts:
       type: object
-      description: One count per TaskFilter, then those of the feed and the chats.
+      description: One count per TaskFilter, then those of the feed and the chats. completed, canceled and to_rate stop at 200.
       required: [sent, received, in_progress, completed, canceled, watching, to_rate, unreadFeedItems, unreadChats, groupChats, archivedChats]
       properties:
         sent: { type: integer }

@@ -172,6 +172,23 @@ func TestSavedMessagesArePrivateAndNewestFirst(t *testing.T) {
 	assert.Empty(t, team.ana.listSavedBodies())
 }
 
+func TestSavedMessagesArePagedWithinOneWorkspace(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	chatID, anaInSales := team.ana.createDirectChat(team.ben), team.ana.createWorkspace("Sales")
+	for _, body := range []string{"First", "Second", "Third"} {
+		team.ana.setSaved(team.ben.sendText(chatID, body), true).requireSuccess()
+	}
+	team.ana.setSaved(anaInSales.sendText(anaInSales.createTask(anaInSales).ConversationID, "Sales"), true).requireSuccess()
+	path := team.ana.formatWorkspacePath("/saved-messages?limit=2")
+
+	first := decodeBody[openapi.MessageResultPage](team.ana.get(path))
+	second := decodeBody[openapi.MessageResultPage](team.ana.get(path + "&cursor=" + *first.NextCursor))
+
+	assert.Equal(t, []string{"Third", "Second"}, collectBodies(first.Messages))
+	assert.Equal(t, []string{"First"}, collectBodies(second.Messages))
+}
+
 func TestSummaryFollowsTheSavedState(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)

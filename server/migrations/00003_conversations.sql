@@ -54,7 +54,8 @@ CREATE INDEX messages_history ON messages (conversation_id, created_at, id) INCL
 CREATE INDEX messages_changes ON messages (conversation_id, updated_at);
 -- Search finds a frequent word by reading the newest messages, and a rare one by its trigrams.
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE INDEX messages_newest ON messages (created_at, id);
+-- The predicate also keeps PostgreSQL from scanning this index for one conversation's history.
+CREATE INDEX messages_newest ON messages (created_at, id) WHERE search_text <> '';
 -- The server merges the pending list in the background. At its limit, a message would wait for that.
 CREATE INDEX messages_search ON messages USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 65536);
 
@@ -67,13 +68,15 @@ CREATE TABLE reactions (
 );
 
 CREATE TABLE saved_messages (
-    message_id      uuid NOT NULL REFERENCES messages,
-    user_id         uuid NOT NULL,
-    conversation_id uuid NOT NULL,
+    message_id         uuid NOT NULL REFERENCES messages,
+    user_id            uuid NOT NULL,
+    conversation_id    uuid NOT NULL,
+    message_created_at timestamptz NOT NULL,
     PRIMARY KEY (message_id, user_id),
     FOREIGN KEY (conversation_id, user_id) REFERENCES participants ON DELETE CASCADE
 );
-CREATE INDEX saved_messages_user ON saved_messages (user_id, conversation_id);
+CREATE INDEX saved_messages_user ON saved_messages (user_id, conversation_id) INCLUDE (message_id);
+CREATE INDEX saved_messages_newest ON saved_messages (user_id, message_created_at, message_id);
 
 -- +goose Down
 DROP TABLE saved_messages, reactions, messages, participants, conversations;

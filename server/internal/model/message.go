@@ -111,6 +111,8 @@ type SavedMessage struct {
 	MessageID      uuid.UUID `gorm:"primaryKey"`
 	UserID         uuid.UUID `gorm:"primaryKey"`
 	ConversationID uuid.UUID
+	// MessageCreatedAt repeats the message's createdAt, by which the list is indexed.
+	MessageCreatedAt time.Time
 }
 
 // SystemEventType is what a system message reports.

@@ -89,7 +89,7 @@ func (s *Messages) SetMessageSaved(ctx context.Context, command Command, message
 		if err := message.CheckNotDeleted(); err != nil && isSaved {
 			return summary, err
 		}
-		saved := model.SavedMessage{MessageID: messageID, UserID: tx.actorID, ConversationID: conversation.ID}
+		saved := model.SavedMessage{MessageID: messageID, UserID: tx.actorID, ConversationID: conversation.ID, MessageCreatedAt: message.CreatedAt}
 		if isSaved {
 			err = tx.store.CreateSavedMessage(saved)
 		} else {

@@ -81,7 +81,7 @@ func (s *Messages) SearchMessages(
 				return results, err
 			}
 		}
-		messages, err := db.ListMatchingMessages(workspaceID, userID, conversationID, searchQuery, page)
+		messages, err := db.SearchMessages(workspaceID, userID, conversationID, searchQuery, page)
 		if err != nil {
 			return results, err
 		}

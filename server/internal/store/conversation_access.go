@@ -6,6 +6,10 @@ import (
 	"baton/server/internal/model"
 )
 
+// isInWorkspace tests the conversation_id of the enclosing query. Unlike a join, it cannot make
+// PostgreSQL start from a workspace's conversations.
+const isInWorkspace = "(SELECT workspace_id FROM conversations WHERE id = conversation_id) = ?"
+
 // GetConversationForUser is GetConversation without the participants other than userID.
 func (s *Store) GetConversationForUser(conversationID, userID uuid.UUID) (*model.Conversation, error) {
 	var conversation model.Conversation

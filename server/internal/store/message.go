@@ -79,17 +79,6 @@ func (s *Store) ListSenderIDs(conversationID uuid.UUID, since, until time.Time) 
 		Where("conversation_id = ? AND created_at > ? AND created_at <= ?", conversationID, since, until), "sender_id")
 }
 
-// SearchMessages returns a page of the messages that a user may open and that contain every word
-// of searchQuery, newest first. A non-nil conversationID restricts it to that conversation.
-func (s *Store) SearchMessages(workspaceID, userID uuid.UUID, conversationID *uuid.UUID, searchQuery string, page model.PageRequest) (model.Page[model.Message], error) {
-	conversationIDs := s.queryUserConversations(userID).Select("conversations.id").Where("conversations.workspace_id = ?", workspaceID)
-	query := s.queryMessages().Where("messages.conversation_id IN (?)", conversationIDs)
-	if conversationID != nil {
-		query = query.Where("messages.conversation_id = ?", *conversationID)
-	}
-	return findMessagePage(matchWords(query, "messages.search_text", searchQuery), page)
-}
-
 // queryMessages selects messages with everything that the API shows of them.
 func (s *Store) queryMessages() *gorm.DB {
 	return s.db.Preload("Attachment").Preload("ReplyToMessage.Attachment").Preload("Reactions", orderReactions)
@@ -100,6 +89,11 @@ func findMessagePage(query *gorm.DB, page model.PageRequest) (model.Page[model.M
 	return findPage(query, page.Limit, func(message model.Message) model.Cursor {
 		return model.Cursor{Time: message.CreatedAt, ID: message.ID}
 	})
+}
+
+// findMessagePageByID loads the first page of messageIDs, which selects ids newest first.
+func (s *Store) findMessagePageByID(messageIDs *gorm.DB, page model.PageRequest) (model.Page[model.Message], error) {
+	return findMessagePage(s.queryMessages().Where("id = ANY(ARRAY(?))", messageIDs.Limit(page.Limit+1)), page)
 }
 
 // resolveMessages returns the message for each of messageIDs at the same index, and nil for nil.

@@ -43,11 +43,10 @@ type searchSample struct {
 	TableSize float64
 }
 
-// ListMatchingMessages returns a page of the messages that a user may open and that contain every
-// word of searchQuery, newest first. A non-nil conversationID restricts it to that conversation.
-func (s *Store) ListMatchingMessages(workspaceID, userID uuid.UUID, conversationID *uuid.UUID, searchQuery string, page model.PageRequest) (model.Page[model.Message], error) {
-	conversationIDs := s.db.Table("participants").Select("conversation_id").
-		Where("user_id = ? AND (SELECT workspace_id FROM conversations WHERE id = participants.conversation_id) = ?", userID, workspaceID)
+// SearchMessages returns a page of the messages that a user may open and that contain every word
+// of searchQuery, newest first. A non-nil conversationID restricts it to that conversation.
+func (s *Store) SearchMessages(workspaceID, userID uuid.UUID, conversationID *uuid.UUID, searchQuery string, page model.PageRequest) (model.Page[model.Message], error) {
+	conversationIDs := s.db.Table("participants").Select("conversation_id").Where("user_id = ? AND "+isInWorkspace, userID, workspaceID)
 	if conversationID != nil {
 		conversationIDs = conversationIDs.Where("conversation_id = ?", *conversationID)
 	}
@@ -94,7 +93,7 @@ func (m messageSearch) takeSample() (searchSample, error) {
 }
 
 func (m messageSearch) queryNewest(messageCount int) *gorm.DB {
-	return m.orderAfterCursor(m.store.db.Table("messages")).Limit(messageCount)
+	return m.orderAfterCursor(m.store.db.Table("messages").Where("search_text <> ''")).Limit(messageCount)
 }
 
 func (m messageSearch) queryByText() *gorm.DB {
@@ -121,7 +120,6 @@ func (m messageSearch) queryAccess() *gorm.DB {
 // findVisiblePage sorts matches first, so that it checks access only until the page is full.
 func (m messageSearch) findVisiblePage(matches *gorm.DB) (model.Page[model.Message], error) {
 	sorted := m.orderAfterCursor(matches.Select("id, created_at, conversation_id"))
-	messageIDs := m.store.db.Table("(? OFFSET 0) AS messages", sorted).Select("id").
-		Where("(?) IS NOT NULL", m.queryAccess()).Order("created_at DESC, id DESC").Limit(m.page.Limit + 1)
-	return findMessagePage(m.store.queryMessages().Where("id = ANY(ARRAY(?))", messageIDs), m.page)
+	visible := m.store.db.Table("(? OFFSET 0) AS messages", sorted).Select("id").Where("(?) IS NOT NULL", m.queryAccess())
+	return m.store.findMessagePageByID(visible.Order("created_at DESC, id DESC"), m.page)
 }

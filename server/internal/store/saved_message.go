@@ -24,8 +24,6 @@ func (s *Store) DeleteSavedMessages(messageID uuid.UUID) (model.IDList, error) {
 
 // ListSavedMessages returns a page of the messages that a user saved, newest message first.
 func (s *Store) ListSavedMessages(workspaceID, userID uuid.UUID, page model.PageRequest) (model.Page[model.Message], error) {
-	return findMessagePage(s.queryMessages().
-		Joins("JOIN saved_messages ON saved_messages.message_id = messages.id").
-		Joins("JOIN conversations ON conversations.id = saved_messages.conversation_id").
-		Where("saved_messages.user_id = ? AND conversations.workspace_id = ?", userID, workspaceID), page)
+	saved := s.db.Table("saved_messages").Select("message_id").Where("user_id = ? AND "+isInWorkspace, userID, workspaceID)
+	return s.findMessagePageByID(orderNewestFirst(saved, "message_created_at", "message_id", page.After), page)
 }
