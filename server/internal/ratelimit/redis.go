@@ -66,17 +66,31 @@ func (r *Redis) TakeToken(ctx context.Context, key string, limit model.RateLimit
 		return true
 	}
 
-	var result *redis_rate.Result
-	tokenCount := min(max(limit.Burst/reservationsPerBurst, 1), maxReservedTokens)
+	var tokenCount int
 	isShared := r.callRedis(ctx, func(ctx context.Context) (err error) {
-		result, err = r.shared.AllowAtMost(ctx, r.keyPrefix+key, redis_rate.Limit{Rate: limit.Count, Period: limit.Period, Burst: limit.Burst}, tokenCount)
+		tokenCount, err = r.takeSharedTokens(ctx, key, limit)
 		return err
 	})
 	if !isShared {
 		return r.local.TakeToken(ctx, key, limit)
 	}
-	reserved.tokenCount = max(result.Allowed-1, 0)
-	return result.Allowed > 0
+	reserved.tokenCount = max(tokenCount-1, 0)
+	return tokenCount > 0
+}
+
+// takeSharedTokens takes a whole reservation, or else one token, and returns how many it took.
+// AllowAtMost would also consume the bucket's fraction of a token, and so lower the rate.
+func (r *Redis) takeSharedTokens(ctx context.Context, key string, limit model.RateLimit) (int, error) {
+	sharedLimit := redis_rate.Limit{Rate: limit.Count, Period: limit.Period, Burst: limit.Burst}
+	reservationSize := min(max(limit.Burst/reservationsPerBurst, 1), maxReservedTokens)
+	result, err := r.shared.AllowN(ctx, r.keyPrefix+key, sharedLimit, reservationSize)
+	if err == nil && result.Allowed == 0 {
+		result, err = r.shared.Allow(ctx, r.keyPrefix+key, sharedLimit)
+	}
+	if err != nil {
+		return 0, err
+	}
+	return result.Allowed, nil
 }
 
 // ResetBucket implements service.RateLimiter.
