@@ -50,7 +50,8 @@ func (m *SMTPMailer) SendEmails(ctx context.Context, emails []model.Email) error
 	err := m.client.DialAndSendWithContext(ctx, messages...)
 	var rejectedAddresses []string
 	for index, message := range messages {
-		if sendError, ok := errors.AsType[*gomail.SendError](message.SendError()); ok && sendError.Reason == gomail.ErrSMTPRcptTo {
+		// Without an SMTP reply code, it is the connection that failed.
+		if sendError, ok := errors.AsType[*gomail.SendError](message.SendError()); ok && sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() != 0 {
 			rejectedAddresses = append(rejectedAddresses, emails[index].To)
 		} else if !message.IsDelivered() {
 			return err
