@@ -58,6 +58,16 @@ func TestConcurrentSendersGetTheirOwnMessages(t *testing.T) {
 	assert.Equal(t, slices.Repeat([][]any{{team.ana.id, "One"}, {team.ben.id, "Two"}}, burstSize), actual)
 }
 
+func TestBatchOfValidMessagesDoesNotFail(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	chatID := team.ana.createDirectChat(team.ben)
+
+	roundTripCount := team.countRoundTrips(func() { sendBurst(team.ana.buildSendRequest(chatID, "Hello")) })
+
+	assert.LessOrEqual(t, roundTripCount, 2*burstSize, "a message that repeats alone takes three more")
+}
+
 func TestConcurrentMessagesReachOnlyTheirOwnParticipants(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)

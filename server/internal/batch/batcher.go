@@ -46,6 +46,8 @@ func (b *Batcher[Input, Output]) Submit(input Input) (Output, error) {
 }
 
 func (b *Batcher[Input, Output]) runPendingBatch(pending *pendingBatch[Input, Output]) (Output, error) {
+	ctx, cancel := context.WithTimeout(context.Background(), b.timeout)
+	defer cancel()
 	b.runMutex.Lock()
 	defer b.runMutex.Unlock()
 
@@ -53,7 +55,5 @@ func (b *Batcher[Input, Output]) runPendingBatch(pending *pendingBatch[Input, Ou
 	pending.hasStarted = true
 	b.nextMutex.Unlock()
 
-	ctx, cancel := context.WithTimeout(context.Background(), b.timeout)
-	defer cancel()
 	return b.runBatch(ctx, pending.inputs)
 }

@@ -2,6 +2,7 @@ package service
 
 import (
 	"context"
+	"errors"
 	"runtime"
 	"time"
 
@@ -53,7 +54,7 @@ func (b *messageBatcher) submitMessage(command Command, conversationID uuid.UUID
 }
 
 func (b *messageBatcher) commitBatch(ctx context.Context, entries []*batchedMessage) (struct{}, error) {
-	return struct{}{}, b.deps.Database.RunTransaction(ctx, func(db *store.Store) error {
+	err := b.deps.Database.RunTransaction(ctx, func(db *store.Store) error {
 		now := model.TruncateTimestamp(b.deps.Now())
 		records, conversationIDs := make([]model.ProcessedCommand, len(entries)), make(model.IDList, len(entries))
 		for index, entry := range entries {
@@ -71,6 +72,10 @@ func (b *messageBatcher) commitBatch(ctx context.Context, entries []*batchedMess
 		}
 		return postBatch(db, entries, conversations)
 	})
+	if _, isRefusal := model.GetRefusal(err); err != nil && !isRefusal && !errors.Is(err, store.ErrDuplicateCommand) {
+		b.deps.Logger.WarnContext(ctx, "commit message batch", "message_count", len(entries), "error", err)
+	}
+	return struct{}{}, err
 }
 
 // postBatch is postMessage for each entry and the locked conversation at its index, with one insert.
