@@ -12,6 +12,7 @@ jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('@/hooks/chats/useConversation', () => ({
   useConversationSummary: () => ({ unreadCount: 1 }),
 }));
+jest.mock('@/hooks/feed/useMarkFeedItemsRead', () => ({ useMarkFeedItemsRead: jest.fn() }));
 
 const command = { type: 'markConversationRead', conversationId, lastReadAt: getTimestamp(1) };
 

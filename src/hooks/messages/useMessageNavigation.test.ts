@@ -11,10 +11,11 @@ jest.mock('./useMessages', () => ({ useMessages: () => ({}) }));
 jest.mock('./useUnreadMarker', () => ({ useUnreadMarker: jest.fn() }));
 
 function renderNavigation(targetMessageId?: string) {
-  jest.mocked(useUnreadMarker).mockReturnValue(undefined);
+  jest.mocked(useUnreadMarker).mockReturnValue({ unreadMarker: undefined });
   const { result, rerender } = renderHook(() => useMessageNavigation('chat', targetMessageId));
   function setMissedCount(count: number) {
-    jest.mocked(useUnreadMarker).mockReturnValue({ messageId: 'firstUnread', count });
+    const unreadMarker = { messageId: 'firstUnread', count };
+    jest.mocked(useUnreadMarker).mockReturnValue({ unreadMarker });
     rerender({});
   }
   return { result, setMissedCount };
