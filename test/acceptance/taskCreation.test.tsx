@@ -1,12 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTeam, getTask } from '../support/apiFactories';
-import {
-  futureDate,
-  openTaskComposer,
-  submitTaskForm,
-  waitForSentTask,
-} from '../support/composerInteractions';
+import { futureDate, openTaskComposer, waitForSentTask } from '../support/composerInteractions';
 import { openTab, tapControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
@@ -17,7 +12,7 @@ it('check 2: a new task appears in Sent, and in the assignee’s Received and fe
   await openTaskComposer();
   await typeText('Task title', 'Draft brief');
   await tapControl('Ben Brooks', 'radio');
-  await submitTaskForm();
+  await tapControl('Send task');
 
   await tapControl('Back');
   await tapControl('Sent, 1', 'radio');
@@ -42,7 +37,7 @@ it('check 3: choosing a second assignee replaces the first', async () => {
   await tapControl('Cleo Chandra', 'radio');
   await tapControl('Ben Brooks', 'radio');
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Ben Brooks');
-  await submitTaskForm();
+  await tapControl('Send task');
   const task = await waitForSentTask(ada, 'Draft brief');
   expect(task).toMatchObject({ status: 'open', assigneeId: ben.id });
 
@@ -61,7 +56,7 @@ it('check 4: 18:00 in Berlin shows as 12:00 in New York, and as 18:00 on long-pr
   await openTaskComposer();
   await typeText('Task title', `Draft brief ${futureDate} 18:00`);
   await tapControl('Ben Brooks', 'radio');
-  await submitTaskForm();
+  await tapControl('Send task');
   await waitForSentTask(ada, 'Draft brief');
   screen.unmount();
 

@@ -10,12 +10,7 @@ import {
   createWriteQuery,
   sendMessage,
 } from '../support/apiFactories';
-import {
-  futureDate,
-  openTaskComposer,
-  submitTaskForm,
-  waitForSentTask,
-} from '../support/composerInteractions';
+import { futureDate, openTaskComposer, waitForSentTask } from '../support/composerInteractions';
 import { openTab, tapControl, typeText } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
 
@@ -83,7 +78,7 @@ describe('the number of taps for a task with a deadline', () => {
     await tapControl('New task');
     await typeText('Task title', `Draft brief ${typedDeadline}`);
     await tapControl('Cleo Chandra', 'radio');
-    await submitTaskForm();
+    await tapControl('Send task');
 
     const task = await waitForSentTask(ada, 'Draft brief');
     expect(task).toMatchObject({ assigneeId: cleo.id, ...berlinDeadline });
@@ -140,7 +135,7 @@ it('takes a deadline in the profile’s timezone on a device that is set to anot
   await tapControl('Pick date and time');
   await tapControl('Confirm date and time');
   await tapControl('Me', 'radio');
-  await submitTaskForm();
+  await tapControl('Send task');
 
   expect(DateTimePicker.mock.lastCall[0].timezone).toBe('Europe/Berlin');
   expect(await waitForSentTask(ada, 'Draft brief')).toMatchObject(berlinDeadline);

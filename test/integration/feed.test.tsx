@@ -9,7 +9,7 @@ import {
   performTaskAction,
   sendMessage,
 } from '../support/apiFactories';
-import { openTab, setOnline, tapControl } from '../support/interactions';
+import { openTab, setOnline, tapControl, tapWithoutFlush } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { renderTaskDetail } from '../support/taskInteractions';
 
@@ -27,7 +27,7 @@ it('accepts a task that arrives live with one tap, which also reads its card', a
   await screen.findByText('Nothing yet.');
   const task = await createTask(ada, ben);
 
-  await tapControl('Accept Draft brief');
+  await tapWithoutFlush('Accept Draft brief');
 
   expect(screen.queryByRole('button', { name: 'Accept Draft brief' })).toBeNull();
   await waitFor(async () => expect((await getTask(ada, task.id)).status).toBe('in_progress'));
@@ -63,7 +63,7 @@ it('reads every update of a task that is rated, but not a mention in its chat', 
   await performTaskAction(ben, task.id, { type: 'complete' });
   await renderApp(ada);
 
-  await tapControl(/^4 stars/, 'radio');
+  await tapWithoutFlush(/^4 stars/, 'radio');
 
   expect(screen.getByLabelText(/, unread$/)).toHaveTextContent(/mentioned you/);
 });
@@ -89,7 +89,7 @@ it('reassigns a declined task from its card', async () => {
 
   await tapControl('Reassign Draft brief');
   await tapControl(/^Cleo Chandra/, 'radio');
-  await tapControl('Reassign task');
+  await tapWithoutFlush('Reassign task');
 
   expect(screen.queryByRole('button', { name: 'Reassign Draft brief' })).toBeNull();
   await waitFor(async () => expect((await getTask(ada, task.id)).assigneeId).toBe(cleo.id));

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import type { TestUser } from './apiFactories';
 import { openTab, tapControl, typeText } from './interactions';
@@ -15,12 +15,6 @@ export async function pickDateAndTime(timestamp: string) {
   await tapControl('Pick date and time');
   await typeText('Date and time', timestamp);
   await tapControl('Confirm date and time');
-}
-
-/** Taps the Task composer's submit button and waits for its asynchronous validation. */
-export async function submitTaskForm(buttonName = 'Send task') {
-  const button = await screen.findByRole('button', { name: buttonName });
-  await act(async () => fireEvent.press(button));
 }
 
 /** Waits until the server has exactly one unfinished task by `creator` with `title`. */

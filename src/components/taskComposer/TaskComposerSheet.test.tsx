@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createPendingTask } from '@/services/outbox/pending/pendingTasks';
 
-import { pickDateAndTime, submitTaskForm } from '../../../test/support/composerInteractions';
+import { pickDateAndTime } from '../../../test/support/composerInteractions';
 import { buildTask, conversationId, workspaceId } from '../../../test/support/entityFactories';
 import { tapControl, typeText } from '../../../test/support/interactions';
 import { renderComposer, userIds } from '../../../test/support/renderComposer';
@@ -21,7 +21,7 @@ describe('a new task', () => {
     const text = 'Call the courier tomorrow\nThey close at five';
     const { getTasks } = await openComposer({ text, assigneeId: userIds.ben });
 
-    await submitTaskForm();
+    await tapControl('Send task');
 
     expect(getTasks()).toMatchObject([
       { title: 'Call the courier', description: 'They close at five', deadline: tomorrowEvening },
@@ -31,7 +31,7 @@ describe('a new task', () => {
   it('names each missing field until it is filled', async () => {
     await openComposer();
 
-    await submitTaskForm();
+    await tapControl('Send task');
     expect(screen.getAllByRole('alert')).toHaveLength(2);
     await act(async () => fireEvent.changeText(screen.getByLabelText('Task title'), 'Draft brief'));
 
@@ -42,7 +42,7 @@ describe('a new task', () => {
     const { getTasks } = await openComposer({ assigneeId: userIds.ben });
 
     await typeText('Task title', '🎉'.repeat(140));
-    await submitTaskForm();
+    await tapControl('Send task');
 
     expect(getTasks()).toMatchObject([{ title: '🎉'.repeat(140) }]);
   });
@@ -51,7 +51,7 @@ describe('a new task', () => {
     const { getTasks } = await openComposer({ assigneeId: userIds.ben });
 
     await typeText('Task title', '🎉'.repeat(141));
-    await submitTaskForm();
+    await tapControl('Send task');
 
     expect(screen.getByText('141 / 140')).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent(/up to 140 characters/);
@@ -78,7 +78,7 @@ describe('a new task', () => {
     await tapControl('Dismiss');
 
     await act(async () => actions.openTaskComposer());
-    await submitTaskForm();
+    await tapControl('Send task');
 
     expect(getTasks()).toMatchObject([
       { title: 'Draft brief', assigneeId: userIds.ben, deadline: tomorrowEvening },
@@ -102,7 +102,7 @@ describe('an edit', () => {
     const { getUpdates } = await openEditor();
 
     await typeText('Description', 'Tell everyone');
-    await submitTaskForm('Save changes');
+    await tapControl('Save changes');
 
     expect(getUpdates()).toEqual([{ description: 'Tell everyone' }]);
   });
@@ -111,7 +111,7 @@ describe('an edit', () => {
     const { getUpdates } = await openEditor();
 
     await tapControl('Remove deadline');
-    await submitTaskForm('Save changes');
+    await tapControl('Save changes');
 
     expect(getUpdates()).toEqual([{ removeDeadline: true }]);
   });
@@ -120,7 +120,7 @@ describe('an edit', () => {
     const { getUpdates } = await openEditor();
 
     await pickDateAndTime('2027-01-12T08:00:00.000Z');
-    await submitTaskForm('Save changes');
+    await tapControl('Save changes');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Pick a new deadline/);
     expect(getUpdates()).toEqual([]);
@@ -141,7 +141,7 @@ describe('an edit', () => {
     await tapControl('Dismiss');
 
     await act(async () => actions.openTaskEditor({ ...task, assigneeId: userIds.zoe }));
-    await submitTaskForm('Save changes');
+    await tapControl('Save changes');
 
     expect(getCommands()).toMatchObject([
       { task: { description: 'Two pages', assigneeId: userIds.zoe } },
@@ -151,7 +151,7 @@ describe('an edit', () => {
   it('closes without a command when nothing changed', async () => {
     const { getUpdates } = await openEditor();
 
-    await submitTaskForm('Save changes');
+    await tapControl('Save changes');
 
     expect(screen.queryByLabelText('Task title')).toBeNull();
     expect(getUpdates()).toEqual([]);
@@ -195,7 +195,7 @@ describe('a repair', () => {
     });
 
     await tapControl('Tomorrow', 'radio');
-    await submitTaskForm();
+    await tapControl('Send task');
 
     expect(getCommands()).toMatchObject([
       { task: { ...task, deadline: tomorrowEvening } },
@@ -206,7 +206,7 @@ describe('a repair', () => {
   it('drops the card of a chat that the user is no longer in', async () => {
     const { getCommands } = await openRepair({ code: 'not_participant' });
 
-    await submitTaskForm();
+    await tapControl('Send task');
 
     expect(getCommands()).toMatchObject([{ task: { ...task, card: undefined } }]);
   });
