@@ -49,10 +49,10 @@ func (s *Store) LockConversation(conversationID uuid.UUID, now time.Time) (*mode
 // lastMessageAt and loads Recipients, which saves that write two statements.
 func (s *Store) LockConversationsForMessages(conversationIDs model.IDList, now time.Time) ([]*model.Conversation, error) {
 	var locked []*model.Conversation
-	var rows participantRecipientRows
+	recipients := positionalRows[recipientRow]{listFields: listRecipientFields}
 	err := s.runQueries(
 		s.dryRun.Raw(lockInOrderSQL, namedArgs{"ids": conversationIDs, "now": now, "postsMessage": true}).Find(&locked),
-		s.dryRun.Raw(participantRecipientsSQL, conversationIDs).Find(&rows))
+		s.dryRun.Raw(participantRecipientsSQL, conversationIDs).Find(&recipients))
 	if err != nil {
 		return nil, err
 	}
@@ -67,7 +67,7 @@ func (s *Store) LockConversationsForMessages(conversationIDs model.IDList, now t
 			return nil, newNotFoundError("conversations")
 		}
 	}
-	for _, row := range rows {
+	for _, row := range recipients.rows {
 		conversation := lockedByID[row.ConversationID]
 		conversation.Participants = append(conversation.Participants, row.Participant)
 		conversation.Recipients[row.UserID] = row.Recipient
@@ -133,9 +133,11 @@ func (s *Store) queryUserConversations(userID uuid.UUID) *gorm.DB {
 
 func (s *Store) takeConversation(conversationID uuid.UUID, dryRunQuery *gorm.DB) (*model.Conversation, error) {
 	var conversation model.Conversation
+	participants := positionalRows[model.Participant]{listFields: listParticipantFields}
 	err := s.runQueries(
 		dryRunQuery.Take(&conversation),
-		s.dryRun.Where("conversation_id = ?", conversationID).Order("user_id").Find(&conversation.Participants))
+		s.dryRun.Raw("SELECT "+participantColumns+" FROM participants WHERE conversation_id = ? ORDER BY user_id", conversationID).Find(&participants))
+	conversation.Participants = participants.rows
 	return &conversation, err
 }
 
@@ -147,12 +149,13 @@ func (s *Store) findConversations(query *gorm.DB) ([]*model.Conversation, error)
 		return nil, err
 	}
 	conversationIDs := model.CollectIDs(conversations, func(conversation *model.Conversation) uuid.UUID { return conversation.ID })
-	participants, err := findRows[model.Participant](s.db.Where("conversation_id = ANY(?)", conversationIDs).Order("conversation_id, user_id"))
-	if err != nil {
+	participants := positionalRows[model.Participant]{listFields: listParticipantFields}
+	const participantsSQL = "SELECT " + participantColumns + " FROM participants WHERE conversation_id = ANY(?) ORDER BY conversation_id, user_id"
+	if err := s.db.Raw(participantsSQL, conversationIDs).Find(&participants).Error; err != nil {
 		return nil, err
 	}
 	participantsByConversation := make(map[uuid.UUID][]model.Participant, len(conversations))
-	for _, participant := range participants {
+	for _, participant := range participants.rows {
 		participantsByConversation[participant.ConversationID] = append(participantsByConversation[participant.ConversationID], participant)
 	}
 	for _, conversation := range conversations {

@@ -6,6 +6,13 @@ import (
 	"baton/server/internal/model"
 )
 
+const participantColumns = "conversation_id, user_id, last_read_at, is_muted, is_archived, is_task"
+
+// listParticipantFields returns the field for each of participantColumns.
+func listParticipantFields(row *model.Participant) []any {
+	return []any{&row.ConversationID, &row.UserID, &row.LastReadAt, &row.IsMuted, &row.IsArchived, &row.IsTask}
+}
+
 // CreateParticipants inserts participants.
 func (s *Store) CreateParticipants(participants []model.Participant) error {
 	if len(participants) == 0 {

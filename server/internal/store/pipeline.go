@@ -28,11 +28,6 @@ type pipeline struct {
 	err error
 }
 
-// rowsScanner is a query's destination that scans its rows itself.
-type rowsScanner interface {
-	scanRows(rows pgx.Rows) error
-}
-
 func (p *pipeline) enqueueQuery(query *gorm.DB) {
 	p.batch.Queue(query.Statement.SQL.String(), query.Statement.Vars...).Query(func(rows pgx.Rows) error {
 		// pgx panics if GORM reads the columns of a query that has failed or was canceled.

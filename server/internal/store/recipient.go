@@ -1,8 +1,6 @@
 package store
 
 import (
-	"github.com/jackc/pgx/v5"
-
 	"baton/server/internal/model"
 )
 
@@ -12,7 +10,7 @@ const recipientColumns = `users.display_name,
 
 // The LIMIT makes PostgreSQL look up each user by index. A hash join takes longer to set up than that.
 const participantRecipientsSQL = `
-	SELECT conversation_id, user_id, last_read_at, is_muted, is_archived, is_task, recipients.*
+	SELECT ` + participantColumns + `, recipients.*
 	FROM participants, LATERAL (SELECT ` + recipientColumns + ` FROM users WHERE id = user_id LIMIT 1) AS recipients
 	WHERE conversation_id = ANY((SELECT ?::uuid[])::uuid[]) ORDER BY conversation_id, user_id`
 
@@ -28,21 +26,11 @@ type recipientRow struct {
 	model.Recipient
 }
 
-// participantRecipientRows is the result of participantRecipientsSQL. Every message reads a row per
-// participant under the conversation's lock, so this scan does without GORM's reflection.
-type participantRecipientRows []recipientRow
-
-func (r *participantRecipientRows) scanRows(rows pgx.Rows) error {
-	var row recipientRow
+// listRecipientFields returns the field for each column of participantRecipientsSQL.
+func listRecipientFields(row *recipientRow) []any {
 	settings := &row.NotificationSettings
-	_, err := pgx.ForEachRow(rows, []any{
-		&row.ConversationID, &row.UserID, &row.LastReadAt, &row.IsMuted, &row.IsArchived, &row.IsTask,
-		&row.DisplayName, &settings.DeadlineReminders, &settings.Mentions, &settings.Messages, &settings.TaskUpdates, &row.PushSessionIDs,
-	}, func() error {
-		*r = append(*r, row)
-		return nil
-	})
-	return err
+	return append(listParticipantFields(&row.Participant),
+		&row.DisplayName, &settings.DeadlineReminders, &settings.Mentions, &settings.Messages, &settings.TaskUpdates, &row.PushSessionIDs)
 }
 
 func indexRecipients(rows []recipientRow) model.RecipientsByID {
