@@ -200,6 +200,22 @@ test('the list follows new messages only while it is at the bottom', async ({ op
   await expect(getMessage(page, 'Second arrival')).toBeInViewport({ ratio: 1 });
 });
 
+test('a new message fades in', async ({ openApp }) => {
+  const { ada, ben, conversationId } = await createHistory(2);
+  const page = await openChat(await openApp({ user: ada }), 'Ben Brooks');
+  const animatedTexts = await getMessageList(page).evaluateHandle((list) => {
+    const texts: string[] = [];
+    list.addEventListener('animationstart', ({ target }) =>
+      texts.push((target as Element).textContent),
+    );
+    return texts;
+  });
+
+  await sendMessage(ben, conversationId, 'Arrival');
+
+  await expect.poll(() => animatedTexts.jsonValue()).toEqual([expect.stringMatching(/^Arrival/)]);
+});
+
 test('the list stops at the divider of messages that arrive in the background', async ({
   openApp,
 }) => {

@@ -4,6 +4,8 @@ import { parseLink } from '../links/parseLink';
 import { formatMention, tokenizeBody, type DisplayNameLookup } from './messageBody';
 
 const ALLOWED_URL = /^(?:https?:\/\/|mailto:)/i;
+/** Every link matches. Other text skips linkify, whose first call builds a large state machine. */
+const POSSIBLE_LINK = /[.:@]\S/;
 
 registerCustomProtocol('baton');
 
@@ -27,7 +29,8 @@ export function parseBodySegments(body: string, getDisplayName: DisplayNameLooku
 function splitLinks(text: string): BodySegment[] {
   const segments: BodySegment[] = [];
   let index = 0;
-  for (const { href, start, end } of findLinks(text, { defaultProtocol: 'https' })) {
+  const links = POSSIBLE_LINK.test(text) ? findLinks(text, { defaultProtocol: 'https' }) : [];
+  for (const { href, start, end } of links) {
     if (!ALLOWED_URL.test(href) && parseLink(href)?.type !== 'task') continue;
     // Android matches an intent's scheme case-sensitively, and keyboards capitalize "Https".
     const url = href.replace(/^\w+:/, (scheme) => scheme.toLowerCase());
