@@ -137,7 +137,7 @@ func TestChangingThePasswordRequiresTheCurrentOne(t *testing.T) {
 	ana.put("/me/password", object{"password": "new password"}).requireRefusal(http.StatusUnprocessableEntity, "wrong_password")
 }
 
-func TestProfileUpdateStoresFalseValuesAndKeepsAbsentFields(t *testing.T) {
+func TestProfileUpdateStoresFalseValues(t *testing.T) {
 	t.Parallel()
 	ana := startTestServer(t).createUser("Ana")
 	settings := openapi.NotificationSettings{Mentions: true}
@@ -147,7 +147,15 @@ func TestProfileUpdateStoresFalseValuesAndKeepsAbsentFields(t *testing.T) {
 	profile := ana.getProfile()
 	assert.False(t, profile.IsTimezoneAutomatic)
 	assert.Equal(t, settings, profile.NotificationSettings)
-	assert.Equal(t, "Ana", profile.DisplayName)
+}
+
+func TestProfileUpdateKeepsAbsentFields(t *testing.T) {
+	t.Parallel()
+	ana := startTestServer(t).createUser("Ana")
+
+	ana.patch("/me", object{"isTimezoneAutomatic": false}).requireSuccess()
+
+	assert.Equal(t, "Ana", ana.getProfile().DisplayName)
 }
 
 func TestProfileUpdateReachesTheOtherMembersWithALaterUpdatedAt(t *testing.T) {

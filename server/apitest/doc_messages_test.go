@@ -138,13 +138,23 @@ func TestSharedDocsAreListedNewestFirst(t *testing.T) {
 	assert.Equal(t, []string{"Launch flow", "Budget"}, titles)
 }
 
-func TestPushDescribesANewDocAndNoEdit(t *testing.T) {
+func TestPushDescribesANewDoc(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)
 	chatID := team.ana.createDirectChat(team.ben)
 
 	team.ana.sendWhiteboard(chatID)
-	team.ana.saveCells(team.ana.sendSheet(chatID, object{}), object{"0,0": "Region"}).requireSuccess()
+	team.ana.sendSheet(chatID, object{})
 
 	assert.Equal(t, []string{"Ana · Whiteboard “Launch flow”", "Ana · Sheet “Budget”"}, team.ben.listPushTexts())
+}
+
+func TestDocEditSendsNoPush(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	sheet := team.ana.sendSheet(team.ana.createDirectChat(team.ben), object{})
+
+	team.ana.saveCells(sheet, object{"0,0": "Region"}).requireSuccess()
+
+	assert.Equal(t, []string{"Ana · Sheet “Budget”"}, team.ben.listPushTexts())
 }

@@ -30,12 +30,22 @@ func TestConcurrentEditsOfDifferentCellsAreAllKept(t *testing.T) {
 	assert.Equal(t, &expected, team.ana.getDoc(sheet).Content.Cells)
 }
 
-func TestEmptyTextClearsACellAndOtherTextIsStoredAsTyped(t *testing.T) {
+func TestEmptyTextClearsACell(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)
-	sheet := team.ana.sendSheet(team.ana.createDirectChat(team.ben), object{"0,0": "Region", "0,1": ""})
+	sheet := team.ana.sendSheet(team.ana.createDirectChat(team.ben), object{"0,0": "Region", "0,1": "", "0,2": "Total"})
 
-	team.ben.saveCells(sheet, object{"0,0": "", "49,19": " two\nlines "}).requireSuccess()
+	team.ben.saveCells(sheet, object{"0,0": ""}).requireSuccess()
+
+	assert.Equal(t, &openapi.Cells{"0,2": "Total"}, team.ana.getDoc(sheet).Content.Cells)
+}
+
+func TestCellTextIsStoredAsTyped(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	sheet := team.ana.sendSheet(team.ana.createDirectChat(team.ben), object{})
+
+	team.ben.saveCells(sheet, object{"49,19": " two\nlines "}).requireSuccess()
 
 	assert.Equal(t, &openapi.Cells{"49,19": " two\nlines "}, team.ana.getDoc(sheet).Content.Cells)
 }
@@ -53,7 +63,19 @@ func TestRepeatedClientIDDoesNotOverwriteALaterEdit(t *testing.T) {
 	assert.Equal(t, &openapi.Cells{"0,0": "second"}, repeated.Content.Cells)
 }
 
-func TestLastWhiteboardSaveWinsAndReachesOnlyParticipants(t *testing.T) {
+func TestLastWhiteboardSaveWins(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	board := team.ana.sendWhiteboard(team.ana.createDirectChat(team.ben))
+
+	team.ben.saveStrokes(board, buildStrokes(0, 0)).requireSuccess()
+
+	saved := team.ana.getDoc(board)
+	assert.Equal(t, openapi.DocContent{Strokes: &[]openapi.Stroke{}}, saved.Content)
+	assert.Equal(t, team.ben.id, saved.UpdatedBy)
+}
+
+func TestWhiteboardSaveReachesOnlyParticipants(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)
 	board := team.ana.sendWhiteboard(team.ana.createDirectChat(team.ben))
@@ -61,10 +83,7 @@ func TestLastWhiteboardSaveWinsAndReachesOnlyParticipants(t *testing.T) {
 
 	team.ben.saveStrokes(board, buildStrokes(0, 0)).requireSuccess()
 
-	saved := team.ana.getDoc(board)
-	assert.Equal(t, openapi.DocContent{Strokes: &[]openapi.Stroke{}}, saved.Content)
-	assert.Equal(t, team.ben.id, saved.UpdatedBy)
-	assert.Equal(t, []openapi.Doc{saved}, takePayloads[openapi.Doc](participantSocket, "doc:updated"))
+	assert.Equal(t, []openapi.Doc{team.ana.getDoc(board)}, takePayloads[openapi.Doc](participantSocket, "doc:updated"))
 	assert.Empty(t, otherSocket.takeEventNames())
 }
 

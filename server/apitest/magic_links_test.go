@@ -46,7 +46,7 @@ func TestMagicLinkCreatesAVerifiedAccountForAnUnknownAddress(t *testing.T) {
 	assert.False(t, profile.HasPassword)
 }
 
-func TestMailScannerDoesNotConsumeTheSingleUseLink(t *testing.T) {
+func TestMailScannerDoesNotConsumeTheLink(t *testing.T) {
 	t.Parallel()
 	server := startTestServer(t)
 	token, _ := server.requestMagicLink("ana@example.com")
@@ -56,15 +56,31 @@ func TestMailScannerDoesNotConsumeTheSingleUseLink(t *testing.T) {
 	}
 
 	server.verifyToken(token).requireSuccess()
+}
+
+func TestMagicLinkIsSingleUse(t *testing.T) {
+	t.Parallel()
+	server := startTestServer(t)
+	token, _ := server.requestMagicLink("ana@example.com")
+
+	server.verifyToken(token).requireSuccess()
+
 	server.verifyToken(token).requireRefusal(http.StatusUnprocessableEntity, "link_used")
 }
 
-func TestSignInPageEscapesTheTokenAndIsNotCached(t *testing.T) {
+func TestSignInPageEscapesTheToken(t *testing.T) {
 	t.Parallel()
 
 	page := startTestServer(t).newClient("").get("/sign-in?token=" + url.QueryEscape(`"><b>`))
 
 	assert.Contains(t, page.body, `href="baton://sign-in?token=%22%3e%3cb%3e"`)
+}
+
+func TestSignInPageIsNotCacheable(t *testing.T) {
+	t.Parallel()
+
+	page := startTestServer(t).newClient("").get("/sign-in?token=token")
+
 	assert.Equal(t, "no-store", page.header.Get("Cache-Control"))
 }
 

@@ -159,7 +159,7 @@ func TestNonParticipantCannotActOnAMessage(t *testing.T) {
 	}
 }
 
-func TestSavedMessagesArePrivateAndNewestFirst(t *testing.T) {
+func TestSavedMessagesAreListedNewestFirst(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)
 	chatID := team.ana.createDirectChat(team.ben)
@@ -169,6 +169,15 @@ func TestSavedMessagesArePrivateAndNewestFirst(t *testing.T) {
 	team.ben.setSaved(older, true).requireSuccess()
 
 	assert.Equal(t, []string{"Newer", "Older"}, team.ben.listSavedBodies())
+}
+
+func TestSavedMessagesArePrivate(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	message := team.ana.sendText(team.ana.createDirectChat(team.ben), "Hello")
+
+	team.ben.setSaved(message, true).requireSuccess()
+
 	assert.Empty(t, team.ana.listSavedBodies())
 }
 

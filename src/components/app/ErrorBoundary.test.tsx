@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 
 import { ErrorBoundary } from './ErrorBoundary';
 
-it('reports a rendering error, and mounts its children again on retry', () => {
+function renderFailingContent() {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const error = new Error('render failed');
   const onError = jest.fn();
@@ -18,10 +18,20 @@ it('reports a rendering error, and mounts its children again on retry', () => {
       <Content />
     </ErrorBoundary>,
   );
+  return { error, onError, Content };
+}
+
+it('reports a rendering error once', () => {
+  const { error, onError } = renderFailingContent();
+
+  expect(onError.mock.calls).toEqual([[error]]);
+});
+
+it('mounts its children again on retry', () => {
+  const { Content } = renderFailingContent();
   Content.mockImplementation(() => <Text>Content</Text>);
 
   fireEvent.press(screen.getByText('Retry'));
 
-  expect(onError.mock.calls).toEqual([[error]]);
   expect(screen.getByText('Content')).toBeOnTheScreen();
 });

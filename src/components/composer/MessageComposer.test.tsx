@@ -17,15 +17,39 @@ function getSuggestionNames() {
 }
 
 describe('sending', () => {
-  it('queues the trimmed text, empties the input and plays a haptic', async () => {
-    const { device, getCommands, onSend } = await renderComposer();
+  it('queues the trimmed text', async () => {
+    const { getCommands } = await renderComposer();
 
     await typeText('Message', '  Hello \n');
     await tapControl('Send');
 
     expect(getCommands()).toMatchObject([{ type: 'sendMessage', conversationId, body: 'Hello' }]);
+  });
+
+  it('empties the input', async () => {
+    await renderComposer();
+
+    await typeText('Message', 'Hello');
+    await tapControl('Send');
+
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  it('calls onSend', async () => {
+    const { onSend } = await renderComposer();
+
+    await typeText('Message', 'Hello');
+    await tapControl('Send');
+
     expect(onSend).toHaveBeenCalledTimes(1);
+  });
+
+  it('plays one haptic', async () => {
+    const { device } = await renderComposer();
+
+    await typeText('Message', 'Hello');
+    await tapControl('Send');
+
     expect(device.playHaptic).toHaveBeenCalledTimes(1);
   });
 
@@ -153,7 +177,7 @@ describe('editing', () => {
     return composer;
   }
 
-  it('queues the new body with its mention and restores the draft', async () => {
+  it('queues the new body with its mention', async () => {
     const { getCommands } = await startEditOverDraft();
 
     await typeText('Message', '@Ben Brooks at 9');
@@ -163,6 +187,14 @@ describe('editing', () => {
     expect(getCommands()).toEqual([
       { type: 'editMessage', conversationId, messageId: ownMessage.id, body },
     ]);
+  });
+
+  it('restores the draft after saving', async () => {
+    await startEditOverDraft();
+
+    await typeText('Message', 'Changed');
+    await tapControl('Send');
+
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Unfinished draft');
   });
 

@@ -95,9 +95,9 @@ it('disables Send when a picked deadline passes', async () => {
 });
 
 describe('More options', () => {
-  it('carries every field into the Task composer, and clears the draft on Send', async () => {
+  it('carries every field into the Task composer', async () => {
     const text = '@Ben Draft brief tomorrow\nAsk @Zoé first';
-    const { getTasks, services } = await typeInTaskMode(text, group);
+    const { getTasks } = await typeInTaskMode(text, group);
 
     await tapControl('More options');
     await tapControl('Send task');
@@ -113,6 +113,15 @@ describe('More options', () => {
         card: { conversationId },
       },
     ]);
+  });
+
+  it('clears the draft when the Task composer sends the task', async () => {
+    const { services } = await typeInTaskMode('@Ben Draft brief', group);
+
+    await tapControl('More options');
+    await tapControl('Send task');
+    await screen.findByText('Task detail');
+
     expect(services.drafts.getState().conversations).toEqual({});
   });
 

@@ -94,8 +94,8 @@ describe('opened without a rating', () => {
     expect(getSentRatings()).toEqual([]);
   });
 
-  it('sends nothing when closed, and restores the comment', async () => {
-    const { getSentRatings } = await renderTaskRatings([task]);
+  it('restores the comment when reopened', async () => {
+    await renderTaskRatings([task]);
     await tapControl('Open sheet');
     await typeText('Comment', 'Clear numbers.');
 
@@ -103,6 +103,16 @@ describe('opened without a rating', () => {
     await tapControl('Open sheet');
 
     expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('Clear numbers.');
+  });
+
+  it('sends nothing when closed', async () => {
+    const { advanceClock, getSentRatings } = await renderTaskRatings([task]);
+    await tapControl('Open sheet');
+    await typeText('Comment', 'Clear numbers.');
+
+    await tapControl('Dismiss');
+    await advanceClock(5000);
+
     expect(getSentRatings()).toEqual([]);
   });
 

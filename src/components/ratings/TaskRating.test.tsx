@@ -16,14 +16,21 @@ function queryUndoButton() {
   return screen.queryByRole('button', { name: 'Undo' });
 }
 
-it('answers a tap with the score, its word and one haptic', async () => {
-  const playHaptic = jest.fn();
-  await renderTaskRatings([task], { playHaptic });
+it('shows the tapped score with its word', async () => {
+  await renderTaskRatings([task]);
 
   tapStar(4);
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('4 stars, Very good');
   expect(screen.getByText('Very good')).toBeOnTheScreen();
+});
+
+it('plays one haptic for a tap', async () => {
+  const playHaptic = jest.fn();
+  await renderTaskRatings([task], { playHaptic });
+
+  tapStar(4);
+
   expect(playHaptic).toHaveBeenCalledTimes(1);
 });
 

@@ -56,14 +56,21 @@ it('never plays a message that was replaced during its download', async () => {
   expect(players.map(({ uri }) => uri)).toEqual(['file:///second']);
 });
 
-it('starts a message at the sought position and the chosen rate', async () => {
+it('starts a message at the sought position', async () => {
   const { playback, players } = createPlayback();
-  playback.cycleRate();
 
   playback.seekTo(first, 7);
   await flushPromises();
 
   expect(players[0].seekTo).toHaveBeenCalledWith(7);
+});
+
+it('starts a message at the selected rate', async () => {
+  const { playback, players, togglePlayback } = createPlayback();
+  playback.cycleRate();
+
+  await togglePlayback(first);
+
   expect(players[0].setRate).toHaveBeenCalledWith(1.5);
 });
 
@@ -113,13 +120,21 @@ it('has no track after the end', async () => {
   expect(getTrack()).toBeUndefined();
 });
 
-it('reports a failed download, and tries again on the next tap', async () => {
+it('reports a failed download', async () => {
   const { fetchFile, togglePlayback, getTrack } = createPlayback();
   fetchFile.mockRejectedValueOnce(new Error('offline'));
 
   await togglePlayback(first);
+
   expect(getTrack().state).toBe('failed');
+});
+
+it('repeats a failed download on the next tap', async () => {
+  const { fetchFile, togglePlayback, getTrack } = createPlayback();
+  fetchFile.mockRejectedValueOnce(new Error('offline'));
+  await togglePlayback(first);
 
   await togglePlayback(first);
+
   expect(getTrack().state).toBe('playing');
 });

@@ -120,18 +120,28 @@ describe('the voice button', () => {
 });
 
 describe('the attachment sheet', () => {
-  it('sends the first of two files as the reply and keeps the typed text', async () => {
+  it('sends the first of two files as the reply', async () => {
     const { device, actions, getCommands } = await renderComposer();
     const quoted = buildMessage(1);
     act(() => actions.startReply(quoted));
-    await typeText('Message', 'Here they are');
     selectFile(device, new Uint8Array(1));
     selectFile(device, new Uint8Array(2));
 
     await tapAttachmentTile('File');
 
     expect(getCommands().map(({ replyTo }) => replyTo?.id)).toEqual([quoted.id, undefined]);
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Here they are');
+  });
+
+  it('keeps the typed text when a file is sent as the reply', async () => {
+    const { device, actions, getCommands } = await renderComposer();
+    act(() => actions.startReply(buildMessage(1)));
+    await typeText('Message', 'Here it is');
+    selectFile(device, new Uint8Array(1));
+
+    await tapAttachmentTile('File');
+
+    expect(getCommands()).toMatchObject([{ type: 'sendAttachment' }]);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Here it is');
   });
 
   it('sends the readable photos and names the others', async () => {

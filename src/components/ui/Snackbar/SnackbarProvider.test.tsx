@@ -67,13 +67,20 @@ it('hides a snackbar through the returned function', () => {
   expect(screen.queryByRole('status')).toBeNull();
 });
 
-it('runs a pressed action and hides its snackbar', () => {
+it('runs a pressed action', () => {
   const onPress = jest.fn();
   showSnackbars({ message: 'Rated', actions: [{ label: 'Undo', onPress }] });
 
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('hides a snackbar whose action is pressed', () => {
+  showSnackbars({ message: 'Rated', actions: [{ label: 'Undo', onPress: jest.fn() }] });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
   expect(screen.queryByRole('status')).toBeNull();
 });
 

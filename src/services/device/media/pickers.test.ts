@@ -60,7 +60,7 @@ it('accepts a document without a type or a size', async () => {
   ]);
 });
 
-it('converts a photo to JPEG and deletes the picked copy', async () => {
+it('converts a photo to JPEG', async () => {
   mockImage({ width: 800, height: 600 });
   launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: 'file:///a.heic', fileName: 'IMG_1.HEIC' }],
@@ -75,7 +75,15 @@ it('converts a photo to JPEG and deletes the picked copy', async () => {
       height: 600,
     },
   ]);
-  expect(fileSystem.discardFile).toHaveBeenCalledWith('file:///a.heic');
+});
+
+it('deletes the picked copy of a converted photo', async () => {
+  mockImage({ width: 800, height: 600 });
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///copy.heic' }] });
+
+  await pickers.pickPhotos('photos');
+
+  expect(fileSystem.discardFile).toHaveBeenCalledWith('file:///copy.heic');
 });
 
 it('converts the other photos when one cannot be decoded', async () => {
