@@ -11,6 +11,13 @@ export type Purge = { conversationId: string } & (
   | { type: 'historyReplaced'; keptMessages: Message[] }
 );
 
+/** A purge of content that the user can no longer load. */
+export type Removal = Exclude<Purge, { type: 'historyReplaced' }>;
+
+export function isRemoval(purge: Purge): purge is Removal {
+  return purge.type !== 'historyReplaced';
+}
+
 export function coversMessage(purge: Purge, message: MessageReference | null): boolean {
   if (message?.conversationId !== purge.conversationId) {
     return false;

@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
 
 import { applyServerEvent } from '@/services/cache/applyServerEvent';
@@ -29,6 +30,11 @@ const removal = { type: 'conversation:removed', payload: { conversationId } };
 const purgingEvents = [deletion, removal];
 const attachment = { id: 'attachment', fileName: 'Voice.m4a', message };
 
+const accessError = new AxiosError('refused', undefined, undefined, undefined, {
+  status: 403,
+  data: { code: 'not_participant' },
+});
+
 let device;
 let services;
 
@@ -48,6 +54,18 @@ function storeDownload(reference) {
     device.fileSystem.createTemporaryFile(new Uint8Array(1)),
     reference,
   );
+}
+
+function mockLatestMessages(messages) {
+  const state = { conversation: buildConversation(), summary: buildSummary() };
+  const page = { messages, tasks: [], syncedAt: getTimestamp(2) };
+  jest.spyOn(services.api, 'getConversation').mockResolvedValue({ data: state });
+  jest.spyOn(services.api, 'listMessages').mockResolvedValue({ data: page });
+}
+
+function replaceHistory(messages) {
+  mockLatestMessages(messages);
+  return services.queryClient.fetchQuery(createSyncQuery(services, conversationId));
 }
 
 describe('downloads', () => {
@@ -79,14 +97,20 @@ describe('downloads', () => {
   });
 
   it('are erased if a history that is loaded anew lacks their message', async () => {
-    const state = { conversation: buildConversation(), summary: buildSummary() };
-    const page = { messages: [buildMessage(2)], tasks: [], syncedAt: getTimestamp(2) };
-    jest.spyOn(services.api, 'getConversation').mockResolvedValue({ data: state });
-    jest.spyOn(services.api, 'listMessages').mockResolvedValue({ data: page });
-
-    await services.queryClient.fetchQuery(createSyncQuery(services, conversationId));
+    await replaceHistory([buildMessage(2)]);
 
     expect(listFileNames()).toEqual(['second', 'otherChatMessage']);
+  });
+
+  it('keep running when the history is loaded anew', async () => {
+    const getDownload = jest
+      .spyOn(services.api, 'getDownload')
+      .mockReturnValue(createDeferred().promise);
+    void services.transfers.fetchFile(attachment);
+
+    await replaceHistory([]);
+
+    expect(getDownload.mock.lastCall[0].signal.aborted).toBe(false);
   });
 
   it.each(purgingEvents)('are canceled by $type', (event) => {
@@ -109,6 +133,17 @@ describe('downloads', () => {
 
     expect(services.voicePlayback.store.getState().track).toBeUndefined();
   });
+});
+
+it('keeps playing an unsent voice message when its conversation first loads', async () => {
+  const uri = device.fileSystem.createTemporaryFile(new Uint8Array(1));
+  const unsentAttachment = await services.files.storeUnsent({ uri, fileName: 'Voice.m4a' });
+  services.voicePlayback.togglePlayback({ ...unsentAttachment, message });
+  await flushPromises();
+
+  await replaceHistory([]);
+
+  expect(services.voicePlayback.store.getState().track?.state).toBe('playing');
 });
 
 describe('drafts', () => {
@@ -201,11 +236,23 @@ describe('after a removal', () => {
     expect(listMessages.mock.lastCall[0].signal.aborted).toBe(true);
   });
 
+  it('loads an open conversation as soon as the user is added again', async () => {
+    const { queryClient } = services;
+    mockLatestMessages([message]);
+    services.api.getConversation.mockRejectedValueOnce(accessError);
+    const observer = new QueryObserver(queryClient, createSyncQuery(services, conversationId));
+    const unsubscribe = observer.subscribe(jest.fn());
+    await flushPromises();
+
+    applyServerEvent(services, { type: 'conversation:updated', payload: buildConversation() });
+    await flushPromises();
+    unsubscribe();
+
+    expect(queryClient.getQueryData(queryKeys.history(conversationId)).messages).toEqual([message]);
+  });
+
   it('purges what the late events of an earlier write have stored', async () => {
-    const response = { status: 403, data: { code: 'not_participant' } };
-    jest
-      .spyOn(services.api, 'getConversation')
-      .mockRejectedValue(new AxiosError('refused', undefined, undefined, undefined, response));
+    jest.spyOn(services.api, 'getConversation').mockRejectedValue(accessError);
 
     applyServerEvent(services, removal);
     applyServerEvent(services, { type: 'task:updated', payload: task });

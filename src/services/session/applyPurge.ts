@@ -1,5 +1,5 @@
 import { createQuote } from '@/services/cache/messageHistory';
-import { coversMessage, type Purge } from '@/services/cache/Purge';
+import { coversMessage, isRemoval, type Purge, type Removal } from '@/services/cache/Purge';
 import { queryKeys } from '@/services/cache/queryKeys';
 
 import {
@@ -10,15 +10,19 @@ import {
 } from './drafts';
 import type { UserServices } from './userServices';
 
-type DownloadStores = Pick<UserServices, 'queryClient' | 'files' | 'transfers' | 'voicePlayback'>;
-type DraftStores = Pick<UserServices, 'drafts' | 'whiteboardDrafts'>;
+type PurgedStores = Pick<
+  UserServices,
+  'queryClient' | 'files' | 'transfers' | 'voicePlayback' | 'drafts' | 'whiteboardDrafts'
+>;
 
-function purgeDownloads(stores: DownloadStores, purge: Purge): void {
-  const { queryClient, files, transfers, voicePlayback } = stores;
+function stopPlaybackAndDownloads({ transfers, voicePlayback }: PurgedStores, purge: Purge): void {
   if (coversMessage(purge, voicePlayback.getMessage())) {
     voicePlayback.stop();
   }
   transfers.cancelDownloads(({ message }) => coversMessage(purge, message));
+}
+
+function purgeFiles({ queryClient, files }: PurgedStores, purge: Purge): void {
   const purgedMessages = files
     .listMessages(purge.conversationId)
     .filter((message) => coversMessage(purge, message));
@@ -28,10 +32,7 @@ function purgeDownloads(stores: DownloadStores, purge: Purge): void {
   }
 }
 
-function purgeDrafts({ drafts, whiteboardDrafts }: DraftStores, purge: Purge): void {
-  if (purge.type === 'historyReplaced') {
-    return;
-  }
+function purgeDrafts({ drafts, whiteboardDrafts }: PurgedStores, purge: Removal): void {
   const { conversationId } = purge;
   for (const target of whiteboardDrafts.listTargets()) {
     if (coversMessage(purge, target)) {
@@ -51,7 +52,10 @@ function purgeDrafts({ drafts, whiteboardDrafts }: DraftStores, purge: Purge): v
 }
 
 /** Erases the downloads and drafts of purged content. Outbox entries stay for the user to review. */
-export function applyPurge(stores: DownloadStores & DraftStores, purge: Purge): void {
-  purgeDrafts(stores, purge);
-  purgeDownloads(stores, purge);
+export function applyPurge(stores: PurgedStores, purge: Purge): void {
+  if (isRemoval(purge)) {
+    purgeDrafts(stores, purge);
+    stopPlaybackAndDownloads(stores, purge);
+  }
+  purgeFiles(stores, purge);
 }

@@ -79,6 +79,14 @@ export function applySummaryChange(cache: CacheContext, summary: ConversationSum
   }
 }
 
+/** Repeats the requests that were denied before the user was added to `conversation` again. */
+function resetDeniedRequests({ queryClient }: CacheContext, { id, taskId }: Conversation): void {
+  void queryClient.resetQueries({
+    predicate: ({ queryKey, state }) =>
+      isAccessError(state.error) && queryKey.some((part) => part === id || part === taskId),
+  });
+}
+
 /**
  * Fetches a conversation whose summary an event cannot determine. `changedAt` is that event's
  * timestamp, so the events of one write share a request. After a failure, catch-up repairs it.
@@ -94,6 +102,7 @@ export function reloadConversation(
       try {
         const { data } = await cache.api.getConversation({ path: { conversationId }, signal });
         storeConversationStates(cache, [data]);
+        resetDeniedRequests(cache, data.conversation);
         void refreshQueries(cache.queryClient, queryKeys.counts(data.conversation.workspaceId));
         return null;
       } catch (error) {
