@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { DarkScreen } from '@/components/attachments/DarkScreen';
+import { RemovedMediaState } from '@/components/attachments/viewer/RemovedMediaState';
 import { ViewerHeader } from '@/components/attachments/viewer/ViewerHeader';
 import { ZoomablePhoto } from '@/components/attachments/viewer/ZoomablePhoto';
 import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
+import { useRemovedMessageIds } from '@/hooks/attachments/useRemovedMessageIds';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Size } from '@/utils/attachments/mediaLayout';
 
@@ -16,7 +18,12 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const [viewport, setViewport] = useState<Size>();
+  const removedIds = useRemovedMessageIds(messages);
   const message = messages[currentIndex];
+  const isRemoved = message !== undefined && removedIds.includes(message.id);
+  if (isRemoved && isZoomed) {
+    setIsZoomed(false);
+  }
   const positionLabel =
     messages.length > 1 ? `${currentIndex + 1} of ${messages.length}` : undefined;
 
@@ -43,14 +50,18 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         setCurrentIndex(Math.min(messages.length - 1, Math.max(0, index)));
       }}
       renderItem={({ item, index }) => (
-        <View aria-hidden={index !== currentIndex}>
-          <ZoomablePhoto
-            message={item}
-            viewport={viewport}
-            isZoomed={isZoomed}
-            onZoomChange={setIsZoomed}
-            onDismiss={navigation.goBack}
-          />
+        <View aria-hidden={index !== currentIndex} style={viewport}>
+          {removedIds.includes(item.id) ? (
+            <RemovedMediaState noun="photo" />
+          ) : (
+            <ZoomablePhoto
+              message={item}
+              viewport={viewport}
+              isZoomed={isZoomed}
+              onZoomChange={setIsZoomed}
+              onDismiss={navigation.goBack}
+            />
+          )}
         </View>
       )}
     />
@@ -58,10 +69,15 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
 
   return (
     <DarkScreen
-      header={message && <ViewerHeader message={message} positionLabel={positionLabel} />}
+      header={
+        message && (
+          <ViewerHeader message={message} isRemoved={isRemoved} positionLabel={positionLabel} />
+        )
+      }
     >
       <ConnectionBanner />
       <View
+        testID="photo-viewport"
         onLayout={({ nativeEvent: { layout } }) =>
           setViewport({ width: layout.width, height: layout.height })
         }

@@ -3,9 +3,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DarkScreen } from '@/components/attachments/DarkScreen';
+import { RemovedMediaState } from '@/components/attachments/viewer/RemovedMediaState';
 import { ViewerHeader } from '@/components/attachments/viewer/ViewerHeader';
 import { ViewerStatus } from '@/components/attachments/viewer/ViewerStatus';
 import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
+import { useRemovedMessageIds } from '@/hooks/attachments/useRemovedMessageIds';
 import { useUserServices } from '@/hooks/session/useUserServices';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -18,6 +20,7 @@ export function VideoViewerScreen({ route }: ScreenProps<'VideoViewer'>): ReactE
   const styles = useStyles();
   const { VideoPlayback } = useDevice();
   const { files, transfers } = useUserServices();
+  const isRemoved = useRemovedMessageIds([message]).includes(message.id);
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
   // A query would be refetched by each catch-up, and the new URL would restart the video.
   const {
@@ -32,20 +35,21 @@ export function VideoViewerScreen({ route }: ScreenProps<'VideoViewer'>): ReactE
 
   useEffect(() => resolveUri(attachmentId), [resolveUri, attachmentId]);
 
+  const player =
+    uri && !hasPlaybackFailed ? (
+      <VideoPlayback uri={uri} onError={() => setHasPlaybackFailed(true)} />
+    ) : (
+      <ViewerStatus
+        noun="video"
+        hasFailed={isError || hasPlaybackFailed}
+        onRetry={() => resolveUri(attachmentId)}
+      />
+    );
+
   return (
-    <DarkScreen header={<ViewerHeader message={message} />}>
+    <DarkScreen header={<ViewerHeader message={message} isRemoved={isRemoved} />}>
       <ConnectionBanner />
-      <View style={styles.viewport}>
-        {uri && !hasPlaybackFailed ? (
-          <VideoPlayback uri={uri} onError={() => setHasPlaybackFailed(true)} />
-        ) : (
-          <ViewerStatus
-            noun="video"
-            hasFailed={isError || hasPlaybackFailed}
-            onRetry={() => resolveUri(attachmentId)}
-          />
-        )}
-      </View>
+      <View style={styles.viewport}>{isRemoved ? <RemovedMediaState noun="video" /> : player}</View>
     </DarkScreen>
   );
 }

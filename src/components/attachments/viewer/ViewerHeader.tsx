@@ -17,11 +17,16 @@ import { DownloadSwitch } from '../DownloadSwitch';
 
 interface ViewerHeaderProps {
   message: AttachmentMessage;
+  isRemoved: boolean;
   /** For example "2 of 5". */
   positionLabel?: string;
 }
 
-export function ViewerHeader({ message, positionLabel }: ViewerHeaderProps): ReactElement {
+export function ViewerHeader({
+  message,
+  isRemoved,
+  positionLabel,
+}: ViewerHeaderProps): ReactElement {
   const navigation = useStackNavigation();
   const conversation = useConversation(message.conversationId);
   const openMessage = useOpenMessage();
@@ -35,18 +40,20 @@ export function ViewerHeader({ message, positionLabel }: ViewerHeaderProps): Rea
       hasDivider={false}
       onBack={navigation.goBack}
       trailing={
-        <>
-          {conversation && (
-            <IconButton
-              icon={MessageCircle}
-              label="Show in chat"
-              onPress={() => openMessage({ message, conversation })}
-            />
-          )}
-          <DownloadSwitch message={message}>
-            <IconButton icon={Share2} label="Share" onPress={() => shareFile(message)} />
-          </DownloadSwitch>
-        </>
+        !isRemoved && (
+          <>
+            {conversation && (
+              <IconButton
+                icon={MessageCircle}
+                label="Show in chat"
+                onPress={() => openMessage({ message, conversation })}
+              />
+            )}
+            <DownloadSwitch message={message}>
+              <IconButton icon={Share2} label="Share" onPress={() => shareFile(message)} />
+            </DownloadSwitch>
+          </>
+        )
       }
     />
   );
