@@ -16,17 +16,18 @@ export function useStoredStrokeHistory(doc: Doc, isNew: boolean): StoredStrokeHi
   const { whiteboardDrafts } = useUserServices();
   const { conversationId } = doc;
   const id = isNew ? newWhiteboardId : doc.messageId;
+  const title = isNew ? doc.title : undefined;
   const target = useMemo(() => ({ conversationId, id }), [conversationId, id]);
   const history = useStrokeHistory(doc.content.strokes, whiteboardDrafts.findDraft(target));
   const { baseStrokes, strokes, hasChanges } = history;
 
   useEffect(() => {
     if (hasChanges) {
-      whiteboardDrafts.storeDraft({ target, baseStrokes, strokes });
+      whiteboardDrafts.storeDraft({ target, title, baseStrokes, strokes });
     } else {
       whiteboardDrafts.deleteDraft(target);
     }
-  }, [whiteboardDrafts, target, baseStrokes, strokes, hasChanges]);
+  }, [whiteboardDrafts, target, title, baseStrokes, strokes, hasChanges]);
 
   return { ...history, deleteDraft: () => whiteboardDrafts.deleteDraft(target) };
 }

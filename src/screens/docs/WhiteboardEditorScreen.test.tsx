@@ -7,7 +7,7 @@ import { buildPathData } from '@/utils/docs/strokeGeometry';
 
 import { buildStroke } from '../../../test/support/docFactories';
 import { getTimestamp } from '../../../test/support/entityFactories';
-import { tapControl } from '../../../test/support/interactions';
+import { tapControl, typeText } from '../../../test/support/interactions';
 import { renderDocEditor } from '../../../test/support/renderDocEditor';
 
 // A stroke builds its path once in each render.
@@ -127,6 +127,19 @@ describe('after the app is terminated', () => {
 
     expect(screen.getByLabelText('Whiteboard with 1 stroke')).toBeOnTheScreen();
     expect(screen.getByText('Unsaved changes')).toBeOnTheScreen();
+  });
+
+  it('restores the title of a new whiteboard', async () => {
+    const editor = await renderWhiteboard([], { isNew: true });
+    await drawLine(500);
+    fireEvent.press(screen.getByText('Unsaved changes'));
+    await typeText('Name', 'Floor plan');
+    await tapControl('Rename');
+
+    const { getCommands } = await relaunchWhiteboard(editor, [], { isNew: true });
+    await tapControl('Save');
+
+    expect(getCommands().map((command) => command.doc.title)).toEqual(['Floor plan']);
   });
 
   it('reports a version that was saved meanwhile', async () => {

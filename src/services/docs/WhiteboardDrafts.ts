@@ -13,6 +13,8 @@ export const newWhiteboardId = 'new';
 export interface WhiteboardDraft {
   /** The message that holds the whiteboard. */
   target: MessageReference;
+  /** The title of a whiteboard that is not posted yet. Renaming a posted one is saved at once. */
+  title?: string;
   /** The saved strokes from which the unsaved changes started. */
   baseStrokes: Stroke[];
   strokes: Stroke[];
