@@ -75,6 +75,7 @@ export function createFakeMediaServices(clock: Clock): FakeMediaServices {
     nextSelection,
     exportedFiles,
     requestPermission: async (name) => !deniedPermissions.has(name),
+    clearImageCache: async () => undefined,
     pickers: {
       pickFiles: takeSelection,
       pickPhotos: takeSelection,

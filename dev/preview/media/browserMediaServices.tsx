@@ -48,6 +48,7 @@ async function saveFile({ uri, fileName }: LocalFile): Promise<void> {
 export const browserMediaServices: MediaServices = {
   requestPermission: async (name) => !sessionStorage.getItem('deniedPermissions')?.includes(name),
   fileSystem: browserFileSystem,
+  clearImageCache: async () => undefined,
   pickers: browserPickers,
   sharing: { openFile: saveFile, shareFile: saveFile },
   startVoiceRecording: async () => startFakeVoiceRecording(systemClock, browserFileSystem),

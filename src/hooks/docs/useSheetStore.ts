@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useUserServices } from '@/hooks/session/useUserServices';
 import { createTimer } from '@/services/device/createTimer';
 import { useDevice } from '@/services/device/DeviceContext';
 import {
@@ -16,10 +17,11 @@ const autosaveDelayMs = 800;
 
 /**
  * Returns a store that follows the doc. Changed cells are saved after a pause in typing, when the
- * app leaves the foreground and when the editor closes.
+ * app leaves the foreground, when the session ends and when the editor closes.
  */
 export function useSheetStore({ doc, saveDoc }: DocEditor): SheetStore {
   const { clock, lifecycle } = useDevice();
+  const { beforeStorageClose } = useUserServices();
   const savedCells = doc.content.cells;
   const [store] = useState(() => createSheetStore(savedCells));
   const saveChanges = useEffectEvent(() =>
@@ -27,6 +29,8 @@ export function useSheetStore({ doc, saveDoc }: DocEditor): SheetStore {
   );
 
   useEffect(() => store.setState({ savedCells: savedCells ?? {} }), [store, savedCells]);
+
+  useEffect(() => beforeStorageClose.subscribe(() => saveChanges()), [beforeStorageClose]);
 
   useEffect(() => {
     const timer = createTimer(clock);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CellText } from '@/components/docs/sheet/CellText';
 import { SnackbarSpacer } from '@/components/ui/Snackbar/SnackbarSpacer';
+import { loadEntries } from '@/services/outbox/outboxStorage';
 import { listIndexes } from '@/utils/docs/cells';
 
 import { tapControl, typeText } from '../../../test/support/interactions';
@@ -71,6 +72,17 @@ it('saves at once when the app leaves the foreground', async () => {
   await act(async () => device.lifecycle.setForeground(false));
 
   expect(getSavedCells(getCommands())).toEqual([{ '0,0': 'Region' }]);
+});
+
+it('stores the unsaved cells when the session ends', async () => {
+  const { services } = await renderDocEditor({ cells: {} });
+  await typeText('Cell A1', 'Region');
+
+  await act(async () => services.stop());
+  screen.unmount();
+
+  const entries = await loadEntries(services.storage);
+  expect(getSavedCells(entries.map((entry) => entry.command))).toEqual([{ '0,0': 'Region' }]);
 });
 
 it('shows the edit of another user beside an unsaved one', async () => {

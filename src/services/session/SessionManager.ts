@@ -76,7 +76,7 @@ export class SessionManager {
     const keys = await services.storage.getAllKeys();
     await Promise.all(keys.map((key) => services.storage.removeItem(key)));
     services.files.eraseArea('documents');
-    services.files.eraseArea('cache');
+    await this.eraseDownloads(services);
   }
 
   /** Restarts the user's services with an empty cache. The outbox and the drafts are kept. */
@@ -110,8 +110,13 @@ export class SessionManager {
     if (this.getServices() === services) {
       await this.endSession(services, { type: 'expired', email: services.initialProfile.email });
       await services.storage.removeItem(cacheStorageKey);
-      services.files.eraseArea('cache');
+      await this.eraseDownloads(services);
     }
+  }
+
+  private async eraseDownloads(services: UserServices): Promise<void> {
+    services.files.eraseArea('cache');
+    await this.device.clearImageCache();
   }
 
   private async endSession(services: UserServices, reason?: SignOutReason): Promise<void> {

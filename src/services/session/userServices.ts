@@ -12,6 +12,7 @@ import { restoreCache, startCachePersistence } from '@/services/cache/cachePersi
 import { createQueryClient } from '@/services/cache/createQueryClient';
 import { refreshQueries } from '@/services/cache/refreshQueries';
 import type { DeviceServices, RealtimeSocket } from '@/services/device/DeviceServices';
+import { partialDownloadsPath } from '@/services/device/media/MediaServices';
 import { WhiteboardDrafts } from '@/services/docs/WhiteboardDrafts';
 import {
   createNotificationStore,
@@ -26,7 +27,7 @@ import {
   type ConnectionStore,
 } from '@/services/realtime/connection';
 import { TypingTracker } from '@/services/realtime/TypingTracker';
-import { createEmitter } from '@/utils/createEmitter';
+import { createEmitter, type Emitter } from '@/utils/createEmitter';
 import type { TabFilter } from '@/utils/tasks/taskFilters';
 
 import { applyPurge } from './applyPurge';
@@ -63,6 +64,8 @@ export interface UserServices extends CacheContext {
   drafts: StoreApi<Drafts>;
   whiteboardDrafts: WhiteboardDrafts;
   preferences: StoreApi<Preferences>;
+  /** Emits during `stop`, while `storage` still accepts writes. Screens unmount only after that. */
+  beforeStorageClose: Emitter<void>;
   stop: () => void;
 }
 
@@ -84,6 +87,9 @@ export async function startUserServices(
     // The server holds everything in the cache, so an unreadable one must not block the start.
     restoreCache(queryClient, storage).catch(device.crashReporter.recordError),
   ]);
+
+  // Terminating the app during a download leaves its file behind.
+  device.fileSystem.deleteDirectory(partialDownloadsPath);
 
   const socket = device.createSocket(device.apiUrl, sessionToken);
   const connection = createConnectionStore();
@@ -114,6 +120,7 @@ export async function startUserServices(
     preferences,
   };
 
+  const beforeStorageClose = createEmitter<void>();
   const stopFunctions = [
     // A refusal means that the cache is behind the server.
     outbox.subscribeToRefusals(() => void refreshQueries(queryClient)),
@@ -124,6 +131,7 @@ export async function startUserServices(
     outbox.startSending(),
     startConnection(connection, socket, cache, device),
     startCachePersistence(queryClient, storage, device),
+    () => beforeStorageClose.emit(),
     storage.close,
     () => files.close(),
     () => transfers.cancelDownloads(() => true),
@@ -137,6 +145,7 @@ export async function startUserServices(
     connection,
     typing,
     notifications: createNotificationStore(socket, device),
+    beforeStorageClose,
     stop: () => stopFunctions.forEach((stopFunction) => stopFunction()),
   };
 }

@@ -27,6 +27,9 @@ export type PickedFile = LocalFile | UnreadablePhoto;
 /** The system may empty `cache` whenever the app is not running. It keeps `documents`. */
 export type DirectoryPath = [area: 'documents' | 'cache', ...segments: string[]];
 
+/** Holds each download until it is imported. */
+export const partialDownloadsPath: DirectoryPath = ['cache', 'partial-downloads'];
+
 export interface TransferOptions {
   signal?: AbortSignal;
   /** `fraction` is from 0 to 1. */
@@ -43,7 +46,7 @@ export interface FileSystem {
   discardFile: (uri: string) => void;
   /** Reads up to `length` bytes, without loading the rest of the file. */
   readChunk: (uri: string, offset: number, length: number) => ArrayBuffer;
-  /** Returns the URI of a complete temporary file. */
+  /** Returns the URI of a complete temporary file in `partialDownloadsPath`. */
   downloadFile: (url: string, options: TransferOptions) => Promise<string>;
 }
 
@@ -107,6 +110,8 @@ export interface MediaServices {
   /** Asks the user if the system still allows that, and reports whether access is granted. */
   requestPermission: (name: PermissionName) => Promise<boolean>;
   fileSystem: FileSystem;
+  /** Drops the decoded images. No `cachePolicy` of the app stores an image on disk. */
+  clearImageCache: () => Promise<unknown>;
   pickers: Pickers;
   sharing: FileSharing;
   startVoiceRecording: () => Promise<VoiceRecording>;

@@ -1,3 +1,5 @@
+import { Image } from 'expo-image';
+
 import { createSoundPlayer } from './createSoundPlayer';
 import { fileSystem } from './fileSystem';
 import type { MediaServices } from './MediaServices';
@@ -11,6 +13,7 @@ import { VideoPlayback } from './VideoPlayback';
 export const expoMediaServices: MediaServices = {
   requestPermission,
   fileSystem,
+  clearImageCache: () => Image.clearMemoryCache(),
   pickers,
   sharing,
   startVoiceRecording,

@@ -3,12 +3,13 @@ import { copyAsync } from 'expo-file-system/legacy';
 
 import { fileSystem } from './fileSystem';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 jest.mock('expo-file-system/legacy', () => ({ copyAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
     exists = true;
     constructor(...segments) {
-      this.uri = segments.join('/');
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
     }
     static downloadFileAsync = jest.fn();
   }
@@ -58,6 +59,13 @@ it('reads exactly the bytes at an offset and closes the handle', () => {
   expect([...new Uint8Array(chunk)]).toEqual([2, 3]);
   expect(handle.offset).toBe(7);
   expect(handle.close).toHaveBeenCalledTimes(1);
+});
+
+it('downloads into the directory of partial downloads, which it creates', async () => {
+  const uri = await fileSystem.downloadFile('https://example.com', {});
+
+  expect(uri).toBe('file:///cache/partial-downloads/uuid');
+  expect(File.prototype.create).toHaveBeenCalledTimes(1);
 });
 
 it('deletes a partial download', async () => {

@@ -2,10 +2,16 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 
-import type { DirectoryPath, FileSystem } from './MediaServices';
+import { partialDownloadsPath, type DirectoryPath, type FileSystem } from './MediaServices';
 
 function getDirectory([area, ...segments]: DirectoryPath): Directory {
   return new Directory(area === 'documents' ? Paths.document : Paths.cache, ...segments);
+}
+
+function ensureDirectory(path: DirectoryPath): Directory {
+  const directory = getDirectory(path);
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
 }
 
 /** Android's document picker returns the user's original, which a move would delete. */
@@ -37,10 +43,8 @@ export const fileSystem: FileSystem = {
   deleteDirectory: (path) => deleteIfPresent(getDirectory(path)),
 
   importFile: async (uri, path, fileName) => {
-    const directory = getDirectory(path);
-    directory.create({ intermediates: true, idempotent: true });
     // The library leaves characters such as "[" unescaped, and Android then rejects the URI.
-    const destination = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
+    const destination = new File(`${ensureDirectory(path).uri}/${encodeURIComponent(fileName)}`);
     if (isForeignFile(uri)) {
       await copyForeignFile(uri, destination);
     } else {
@@ -68,7 +72,7 @@ export const fileSystem: FileSystem = {
   },
 
   downloadFile: async (url, { signal, onProgress }) => {
-    const destination = new File(Paths.cache, randomUUID());
+    const destination = new File(ensureDirectory(partialDownloadsPath), randomUUID());
     try {
       await File.downloadFileAsync(url, destination, {
         signal,
