@@ -1,10 +1,12 @@
 import type { Locator } from '@playwright/test';
 
 import { openChat } from '../support/playwright/conversation';
+import { pasteText, selectCell, tapButtons } from '../support/playwright/docs';
 import { expect, test } from '../support/playwright/fixtures';
 import { getButton } from '../support/playwright/locators';
 import { emulateFontScale, smallPhone } from '../support/playwright/phones';
 import { openTask } from '../support/playwright/taskInteractions';
+import { waitForStableLayout } from '../support/playwright/waitForStableLayout';
 
 /** Deadline labels differ in width by weekday. On a Monday, "Next Monday" gets a row of its own. */
 const tuesday = '2027-01-12T14:41:00.000Z';
@@ -50,6 +52,18 @@ test('Accept is in view in Task detail at 200% text size', async ({ openApp }) =
   await openTask(page, 'Approve the vendor contract');
 
   await expect(getButton(page, 'Accept')).toBeInViewport({ ratio: 1 });
+});
+
+test('pasted rows stay in view above the snackbar', async ({ openApp }) => {
+  const page = await openChat(await openApp({ user: 'lena' }), 'Marcus Reed');
+  await tapButtons(page, 'Attach', 'Sheet');
+  await selectCell(page, 'A12');
+
+  await pasteText(page, 'Europe\nAmericas\nAsia');
+
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await waitForStableLayout(page);
+  await expect(page.getByLabel('A14, Asia')).toBeInViewport({ ratio: 1 });
 });
 
 test('the deadline presets and the calendar button share a row at 320 dp', async ({ openApp }) => {

@@ -58,6 +58,7 @@ test('a sheet', async ({ openApp }) => {
   await selectCell(page, 'R48');
   await tapButtons(page, 'More options', 'Paste cells at R48');
   await expect(page.getByText(/7 cells didn’t fit/)).toBeVisible();
+  await expect(page.getByLabel('R50, Americas')).toBeInViewport();
   await capture(page, 'docs-sheet-paste-overflow');
 });
 

@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 
-import { isCellEdit, type SheetStore } from '@/services/docs/sheetStore';
+import { isCellEdit, selectLastCellToShow, type SheetStore } from '@/services/docs/sheetStore';
 import { listIndexes, type CellPosition } from '@/utils/docs/cells';
 import { getOffsetForIndex, getRenderedRange, type GridAxis } from '@/utils/docs/gridAxis';
 
@@ -46,7 +46,13 @@ export function useGridAxis(
   useEffect(() => {
     function scrollToSelection(): void {
       const viewport = { offsetDp: offsetRef.current, sizeDp };
-      const offsetDp = getOffsetForIndex(axis, viewport, store.getState().selection[indexName]);
+      const state = store.getState();
+      const endOffsetDp = getOffsetForIndex(axis, viewport, selectLastCellToShow(state)[indexName]);
+      const offsetDp = getOffsetForIndex(
+        axis,
+        { offsetDp: endOffsetDp, sizeDp },
+        state.selection[indexName],
+      );
       if (isFollowingSelectionRef.current && offsetDp !== viewport.offsetDp) {
         const position = indexName === 'rowIndex' ? { y: offsetDp } : { x: offsetDp };
         scrollRef.current?.scrollTo({ ...position, animated: false });

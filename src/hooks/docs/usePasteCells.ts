@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useSnackbar } from '@/components/ui/Snackbar/SnackbarProvider';
 import { editCells, selectCellText, type SheetStore } from '@/services/docs/sheetStore';
 import { formatPasteSummary, getPastedCells } from '@/utils/docs/pastedCells';
+import { parseTabSeparatedText } from '@/utils/docs/tabSeparatedText';
 
 const overflowNoticeDurationMs = 15_000;
 
@@ -25,6 +26,9 @@ export function usePasteCells(store: SheetStore): (text: string) => void {
       Object.keys(pasted.cells).map((key) => [key, selectCellText(state, key)]),
     );
     const hasOverflow = pasted.outsideCount + pasted.truncatedCount > 0;
+    store.setState({
+      paste: { origin: state.selection, rowCount: parseTabSeparatedText(text).length },
+    });
     editCells(store, pasted.cells);
     hideNoticeRef.current = showSnackbar({
       message: formatPasteSummary(pasted),

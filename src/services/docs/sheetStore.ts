@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Cells } from '@/services/api/generated';
 import { firstCell, getCellKey, type CellPosition } from '@/utils/docs/cells';
+import { LIMITS } from '@/utils/text/limits';
 
 interface SheetState {
   /** The doc's cells, queued changes included. */
@@ -9,6 +10,8 @@ interface SheetState {
   /** The cells that were changed since the last autosave. */
   unsavedCells: Cells;
   selection: CellPosition;
+  /** The last paste. Its rows are kept in view for as long as `origin` is the selection. */
+  paste?: { origin: CellPosition; rowCount: number };
 }
 
 /** The state of one open sheet. Each cell subscribes to its own part, so typing renders no other. */
@@ -24,6 +27,15 @@ export function selectCellText({ savedCells, unsavedCells }: SheetState, key: st
 
 export function selectSelectedText(state: SheetState): string {
   return selectCellText(state, getCellKey(state.selection));
+}
+
+/** The cell to show in addition to the selected one, if the viewport has room for both. */
+export function selectLastCellToShow({ selection, paste }: SheetState): CellPosition {
+  const rowCount = paste?.origin === selection ? paste.rowCount : 1;
+  return {
+    ...selection,
+    rowIndex: Math.min(selection.rowIndex + rowCount, LIMITS.maxSheetRowCount) - 1,
+  };
 }
 
 export function selectHasUnsavedCells({ unsavedCells }: SheetState): boolean {

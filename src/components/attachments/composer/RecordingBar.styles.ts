@@ -15,5 +15,6 @@ export const useStyles = buildStyles(({ colors }) => ({
   },
   deleteButton: { marginStart: -spacing.lg },
   levels: { flex: 1 },
-  cancelHint: { flexDirection: 'row', alignItems: 'center' },
+  cancelHint: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  cancelText: { flexShrink: 1 },
 }));

@@ -55,6 +55,7 @@ export function RecordingBar({ session }: { session: VoiceSession }): ReactEleme
             variant="callout"
             color="textSecondary"
             maxFontSizeMultiplier={maxFontScale.compact}
+            style={styles.cancelText}
           >
             Slide to cancel
           </Text>

@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
+import { maxFontScale } from '@/design/textStyles';
 import type { DocEditor } from '@/hooks/docs/useDocEditor';
 import { useEditorName } from '@/hooks/docs/useEditorName';
 import type { StoredStrokeHistory } from '@/hooks/docs/useStoredStrokeHistory';
@@ -92,6 +93,7 @@ export function WhiteboardHeader({ editor, history }: WhiteboardHeaderProps): Re
           !isReadOnly && (
             <Button
               label="Save"
+              maxFontSizeMultiplier={maxFontScale.compact}
               isDisabled={!hasChanges}
               onPress={requestSave}
               style={styles.save}

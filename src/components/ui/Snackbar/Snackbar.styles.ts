@@ -29,6 +29,7 @@ export const useStyles = buildStyles(({ colors, elevation }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
+  messageBesideAction: { flexBasis: '70%' },
   actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: {
     minWidth: minTouchTarget,

@@ -47,7 +47,12 @@ export function Snackbar({
         }
         style={styles.snackbar}
       >
-        <Text role="status" variant="callout" color="inverseText" style={styles.message}>
+        <Text
+          role="status"
+          variant="callout"
+          color="inverseText"
+          style={[styles.message, actions.length === 1 && styles.messageBesideAction]}
+        >
           {message}
         </Text>
         <View style={styles.actions}>

@@ -38,7 +38,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           isLoading={declining.isPending}
           isDisabled={acceptance.isPending}
           onPress={declining.mutate}
-          style={styles.fill}
+          style={styles.action}
         />
         <Button
           label="Join"
@@ -46,7 +46,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           isLoading={acceptance.isPending}
           isDisabled={declining.isPending}
           onPress={acceptance.mutate}
-          style={styles.fill}
+          style={styles.action}
         />
       </View>
     </Card>
