@@ -19,7 +19,7 @@ import {
 import { useConversationTitle } from '@/hooks/chats/useConversationTitle';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
 import type { Conversation } from '@/services/api/generated';
-import type { DisplayedSummary } from '@/services/outbox/pending/pendingConversations';
+import type { DisplayedSummary } from '@/services/outbox/pending/pendingSummaries';
 import { hasUnmutedUnread } from '@/utils/chats/conversationFilters';
 import { findMatchRanges } from '@/utils/text/search';
 import { formatChatListTime } from '@/utils/time/formatChatListTime';

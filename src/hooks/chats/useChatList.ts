@@ -10,11 +10,13 @@ import { selectListValues } from '@/services/cache/listPages';
 import { loadConversationPage } from '@/services/cache/loadListPage';
 import { queryKeys } from '@/services/cache/queryKeys';
 import {
-  getDisplayedSummary,
   getPendingConversationIds,
   isLeaving,
-  type DisplayedSummary,
 } from '@/services/outbox/pending/pendingConversations';
+import {
+  getDisplayedSummary,
+  type DisplayedSummary,
+} from '@/services/outbox/pending/pendingSummaries';
 import { compareByLastMessage, matchesConversationFilter } from '@/utils/chats/conversationFilters';
 
 export function useChatList(filter: ConversationFilter): PagedList<DisplayedSummary> {

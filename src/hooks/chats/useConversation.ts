@@ -9,9 +9,11 @@ import type { Conversation } from '@/services/api/generated';
 import {
   findCreationEntry,
   getDisplayedConversation,
+} from '@/services/outbox/pending/pendingConversations';
+import {
   getDisplayedSummary,
   type DisplayedSummary,
-} from '@/services/outbox/pending/pendingConversations';
+} from '@/services/outbox/pending/pendingSummaries';
 import { createSyncQuery } from '@/services/realtime/syncConversation';
 
 /** Returns a cached or queued conversation with its queued changes. It makes no request. */

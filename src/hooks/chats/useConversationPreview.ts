@@ -3,7 +3,7 @@ import { useDraftText } from '@/hooks/composer/useDraftText';
 import { useMessagePreview } from '@/hooks/messages/useMessagePreview';
 import { useUserId } from '@/hooks/session/useUserServices';
 import type { Conversation } from '@/services/api/generated';
-import type { DisplayedSummary } from '@/services/outbox/pending/pendingConversations';
+import type { DisplayedSummary } from '@/services/outbox/pending/pendingSummaries';
 import { getReadByAllAt } from '@/utils/chats/conversationRules';
 import { getSendState, type SendState } from '@/utils/messages/sendState';
 

@@ -9,8 +9,9 @@ import {
 } from '@/utils/counts/counts';
 
 import type { OutboxEntry } from '../commands';
-import { getDisplayedSummary, getPendingConversationIds, isLeaving } from './pendingConversations';
+import { getPendingConversationIds, isLeaving } from './pendingConversations';
 import { getDisplayedFeedItem } from './pendingFeed';
+import { getDisplayedSummary } from './pendingSummaries';
 import { getPendingTasks } from './pendingTasks';
 
 interface CountSources {
