@@ -1,20 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { createDirectChat, createGroup, createTeam, sendMessage } from '../support/apiFactories';
 import { getConversationState, listChats } from '../support/chatFactories';
 import { getButton } from '../support/playwright/locators';
 import { getChatRow, openChatsTab } from '../support/playwright/chatList';
-import { getMessage } from '../support/playwright/conversation';
+import { getMessage, sendText } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 import { swipeElement } from '../support/playwright/gestures';
 import { holdTimers } from '../support/playwright/holdTimers';
 
 test.use({ hasDemoContent: false });
-
-async function sendText(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);
-  await getButton(page, 'Send').click();
-}
 
 test('a member who is removed from a group receives no event and can read nothing', async ({
   openApp,

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeLocalization } from '../../dev/fakes/createFakeLocalization';
 import { FakeDateTimePicker } from '../../dev/fakes/FakeDateTimePicker';
+import { openChat } from '../support/accountInteractions';
 import {
   createDirectChat,
   createGroup,
@@ -21,11 +22,6 @@ const berlinDeadline = {
 };
 
 afterEach(() => jest.restoreAllMocks());
-
-async function openChat(title: string) {
-  await openTab('Chats');
-  await tapControl(new RegExp(`^${title},`));
-}
 
 async function renderChatWithBen() {
   const { ada, ben } = await createTeam();

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
 import type { FakeDevice } from '../../dev/fakes/createFakeDevice';
+import { sendText } from '../support/accountInteractions';
 import {
   createTask,
   createTeam,
@@ -34,11 +35,6 @@ async function createOwnTaskOffline(device: FakeDevice, text: string) {
   await setOnline(device, false);
   await typeText('Task title', text);
   await tapControl('Send task');
-}
-
-async function sendText(text: string) {
-  await typeText('Message', text);
-  await tapControl('Send');
 }
 
 it('lists and counts a task made offline, and sends it once with what followed', async () => {

@@ -3,10 +3,7 @@ import type { Page } from '@playwright/test';
 import { capture } from '../support/playwright/capture';
 import { getChatRow, openChatsTab } from '../support/playwright/chatList';
 import { expect, test } from '../support/playwright/fixtures';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from '../support/playwright/locators';
 
 async function openChat(page: Page, title: string) {
   await openChatsTab(page);

@@ -3,12 +3,9 @@ import type { Page } from '@playwright/test';
 import { createSocket } from '@/services/device/createSocket';
 
 import {
-  addMember,
   createDirectChat,
-  createGroup,
   createTask,
   createTeam,
-  createTestUser,
   createWriteQuery,
   sendMessage,
 } from '../support/apiFactories';
@@ -20,10 +17,10 @@ import {
   getMessageList,
   openChat,
   scrollMessages,
+  sendText,
 } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 import { longPressElement } from '../support/playwright/gestures';
-import { createDeferred } from '../support/promises';
 
 async function selectAction(page: Page, messageText: string, action: string) {
   await longPressElement(getMessage(page, messageText).first());
@@ -34,11 +31,6 @@ async function captureSheet(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, name);
   await getButton(page, 'Dismiss').click({ position: { x: 10, y: 10 } });
-}
-
-async function sendText(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await getButton(page, 'Send').click();
 }
 
 test('group chat and its sheets', async ({ openApp }) => {

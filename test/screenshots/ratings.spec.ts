@@ -1,15 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { createTeam } from '../support/apiFactories';
 import { capture } from '../support/playwright/capture';
 import { expect, test } from '../support/playwright/fixtures';
 import { holdTimers } from '../support/playwright/holdTimers';
+import { getButton } from '../support/playwright/locators';
 import { createDeferred } from '../support/promises';
 import { createCompletedTask, rateTask } from '../support/ratings';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('one-tap rating and the Rate sheet', async ({ openApp }) => {
   const page = await openApp({ user: 'lena' });

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getChatRow, openChatsTab } from './chatList';
+import { getButton } from './locators';
 import { waitForStableLayout } from './waitForStableLayout';
 
 export function getMessageList(page: Page) {
@@ -23,4 +24,9 @@ export async function openChat(page: Page, title: string) {
 export async function scrollMessages(page: Page, distanceDp: number) {
   await getMessageList(page).evaluate((list, distance) => (list.scrollTop += distance), distanceDp);
   await waitForStableLayout(page);
+}
+
+export async function sendText(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);
+  await getButton(page, 'Send').click();
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string) {
+export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
