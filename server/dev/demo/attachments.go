@@ -34,5 +34,5 @@ func (s *script) sendAttachment(conversationID uuid.UUID, sender user, content [
 	declared.ID, declared.ConversationID, declared.SizeBytes = uuid.New(), &conversationID, int64(len(content))
 	s.recordOutcome(s.services.Attachments.StartUpload(s.ctx, sender.newCommand(), declared))
 	s.recordOutcome(s.services.Attachments.AppendChunk(s.ctx, sender.ID, declared.ID, 0, content))
-	s.sendMessage(conversationID, sender, service.MessageInput{AttachmentID: &declared.ID})
+	s.sendMessage(conversationID, sender, service.SendMessageInput{AttachmentID: &declared.ID})
 }

@@ -48,7 +48,7 @@ func buildStroke(color string, coordinates ...int) model.Stroke {
 
 func (s *script) sendWhiteboard(conversationID uuid.UUID, sender user, title string, strokes []model.Stroke) {
 	doc := model.Doc{ID: uuid.New(), Kind: model.DocWhiteboard, Title: title, Content: model.DocContent{Strokes: strokes}}
-	s.sendMessage(conversationID, sender, service.MessageInput{Doc: &doc})
+	s.sendMessage(conversationID, sender, service.SendMessageInput{Doc: &doc})
 }
 
 func (s *script) sendSheet(conversationID uuid.UUID, sender user, title string, rows [][]string) {
@@ -59,5 +59,5 @@ func (s *script) sendSheet(conversationID uuid.UUID, sender user, title string, 
 		}
 	}
 	doc := model.Doc{ID: uuid.New(), Kind: model.DocSheet, Title: title, Content: model.DocContent{Cells: cells}}
-	s.sendMessage(conversationID, sender, service.MessageInput{Doc: &doc})
+	s.sendMessage(conversationID, sender, service.SendMessageInput{Doc: &doc})
 }

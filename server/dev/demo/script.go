@@ -83,7 +83,7 @@ func (s *script) createGroup(name string, creator user, others ...user) uuid.UUI
 }
 
 // sendMessage also marks the conversation as read by the sender, as the app does.
-func (s *script) sendMessage(conversationID uuid.UUID, sender user, input service.MessageInput) uuid.UUID {
+func (s *script) sendMessage(conversationID uuid.UUID, sender user, input service.SendMessageInput) uuid.UUID {
 	input.ID = uuid.New()
 	s.recordOutcome(s.services.Messages.SendMessage(s.ctx, sender.newCommand(), conversationID, input))
 	s.clock.Advance(messageInterval)
@@ -92,11 +92,11 @@ func (s *script) sendMessage(conversationID uuid.UUID, sender user, input servic
 }
 
 func (s *script) sendText(conversationID uuid.UUID, sender user, body string) uuid.UUID {
-	return s.sendMessage(conversationID, sender, service.MessageInput{Body: body})
+	return s.sendMessage(conversationID, sender, service.SendMessageInput{Body: body})
 }
 
 func (s *script) sendReply(conversationID uuid.UUID, sender user, quotedID uuid.UUID, body string) uuid.UUID {
-	return s.sendMessage(conversationID, sender, service.MessageInput{Body: body, ReplyToMessageID: &quotedID})
+	return s.sendMessage(conversationID, sender, service.SendMessageInput{Body: body, ReplyToMessageID: &quotedID})
 }
 
 // markRead covers every message posted so far.

@@ -20,7 +20,7 @@ func (h *handler) ListMessages(c context.Context, request openapi.ListMessagesRe
 
 func (h *handler) SendMessage(c context.Context, request openapi.SendMessageRequestObject) (openapi.SendMessageResponseObject, error) {
 	ctx, command := getCommand(c, request.Params.ClientID)
-	message, err := h.services.Messages.SendMessage(ctx, command, request.ConversationID, service.MessageInput{
+	message, err := h.services.Messages.SendMessage(ctx, command, request.ConversationID, service.SendMessageInput{
 		ID:               request.Body.ID,
 		Body:             openapi.GetValue(request.Body.Body),
 		AttachmentID:     request.Body.AttachmentID,

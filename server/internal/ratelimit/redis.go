@@ -17,8 +17,8 @@ import (
 
 const (
 	redisTimeout = 250 * time.Millisecond
-	// outagePause keeps requests from each waiting for an unreachable Redis.
-	outagePause = 5 * time.Second
+	// outageBackoff keeps requests from each waiting for an unreachable Redis.
+	outageBackoff = 5 * time.Second
 
 	// A server reserves a twentieth of a bucket at once, and at most maxReservedTokens.
 	reservationsPerBurst = 20
@@ -108,7 +108,7 @@ func (r *Redis) callRedis(ctx context.Context, call func(context.Context) error)
 	defer cancel()
 	err := call(ctx)
 	if err != nil {
-		r.pausedUntil.Store(time.Now().Add(outagePause).UnixNano())
+		r.pausedUntil.Store(time.Now().Add(outageBackoff).UnixNano())
 		r.logger.WarnContext(ctx, "rate limit through Redis", "error", err)
 	}
 	return err == nil

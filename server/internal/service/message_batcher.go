@@ -31,7 +31,7 @@ type messageBatcher struct {
 type batchedMessage struct {
 	command        Command
 	conversationID uuid.UUID
-	input          MessageInput
+	input          SendMessageInput
 	// tx shares the batch's store, but has its own actor and effects.
 	tx *transaction
 }
@@ -47,7 +47,7 @@ func newMessageBatcher(deps *Dependencies) *messageBatcher {
 
 // submitMessage returns the committed transaction of a message, whose effects the caller performs.
 // An error can come from any message of the batch.
-func (b *messageBatcher) submitMessage(command Command, conversationID uuid.UUID, input MessageInput) (*transaction, error) {
+func (b *messageBatcher) submitMessage(command Command, conversationID uuid.UUID, input SendMessageInput) (*transaction, error) {
 	entry := &batchedMessage{command: command, conversationID: conversationID, input: input}
 	_, err := b.shards[int(conversationID[0])%len(b.shards)].Submit(entry)
 	return entry.tx, err

@@ -15,8 +15,8 @@ type Messages struct {
 	batcher *messageBatcher
 }
 
-// MessageInput is a message to send.
-type MessageInput struct {
+// SendMessageInput is a message to send.
+type SendMessageInput struct {
 	ID               uuid.UUID
 	Body             string
 	AttachmentID     *uuid.UUID
@@ -27,7 +27,7 @@ type MessageInput struct {
 // SendMessage posts a message to a conversation of the actor. Concurrent calls share a commit.
 // If that fails, each call repeats alone, so that none gets the refusal of another. Both ways
 // check the session, because it can come from Accounts.IdentifySender.
-func (s *Messages) SendMessage(ctx context.Context, command Command, conversationID uuid.UUID, input MessageInput) (model.Message, error) {
+func (s *Messages) SendMessage(ctx context.Context, command Command, conversationID uuid.UUID, input SendMessageInput) (model.Message, error) {
 	if err := s.deps.checkWriteLimit(ctx, command.Session.UserID); err != nil {
 		return model.Message{}, err
 	}
@@ -51,7 +51,7 @@ func (s *Messages) SendMessage(ctx context.Context, command Command, conversatio
 }
 
 // buildMessage returns the message that input describes, for a locked conversation.
-func (tx *transaction) buildMessage(conversation *model.Conversation, input MessageInput) (model.Message, error) {
+func (tx *transaction) buildMessage(conversation *model.Conversation, input SendMessageInput) (model.Message, error) {
 	message := model.Message{ID: input.ID, Kind: model.MessageText, ReplyToMessageID: input.ReplyToMessageID}
 	if err := tx.setMessageContent(&message, conversation, input); err != nil {
 		return message, err
@@ -68,7 +68,7 @@ func (tx *transaction) buildMessage(conversation *model.Conversation, input Mess
 }
 
 // setMessageContent gives message the one kind of content that input holds.
-func (tx *transaction) setMessageContent(message *model.Message, conversation *model.Conversation, input MessageInput) error {
+func (tx *transaction) setMessageContent(message *model.Message, conversation *model.Conversation, input SendMessageInput) error {
 	switch {
 	case input.AttachmentID != nil && input.Body != "", input.Doc != nil && (input.AttachmentID != nil || input.Body != ""):
 		return model.NewError(model.CodeInvalidRequest, "at most one of body, attachmentId and doc is allowed")

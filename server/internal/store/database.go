@@ -70,7 +70,7 @@ func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*Dat
 }
 
 func configureConnection(ctx context.Context, connection *pgx.Conn) error {
-	// uuid.UUID and model.IDList convert themselves to and from text, so the binary format is a detour.
+	// uuid.UUID and model.IDList convert themselves to and from text, so the binary format adds a conversion.
 	for _, oid := range []uint32{pgtype.UUIDOID, pgtype.UUIDArrayOID} {
 		standard, _ := connection.TypeMap().TypeForOID(oid)
 		connection.TypeMap().RegisterType(&pgtype.Type{Name: standard.Name, OID: oid, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.TextCodec{}}})
