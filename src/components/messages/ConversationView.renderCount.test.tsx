@@ -28,6 +28,8 @@ const messages = Array.from({ length: 10_000 }, (_, index) =>
 
 async function renderLongConversation() {
   const conversation = await renderConversation({ messages });
+  // This row is above the viewport, so it mounts after the first frame.
+  await screen.findByText('9980');
   await conversation.receiveEvent('message:new', buildMessage(10_001));
   await screen.findByText('10001');
   timestampMock.mockClear();
