@@ -16,6 +16,7 @@ import {
 } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 import { swipeElement } from '../support/playwright/gestures';
+import { holdTimers } from '../support/playwright/holdTimers';
 import { getButton } from '../support/playwright/locators';
 import { findDisplayedTexts, measureTap } from '../support/playwright/measureTap';
 import { smallPhone } from '../support/playwright/phones';
@@ -51,9 +52,18 @@ async function getMessageTop(page: Page, position: number) {
   return (await getMessage(page, formatBody(position)).boundingBox())!.y;
 }
 
-async function expectCentered(page: Page, position: number) {
+/** Returns once the message's highlight has ended. */
+async function openSearchResult(page: Page, position: number) {
+  await getButton(page, 'Search this chat').click();
+  await page.getByRole('searchbox').fill(formatBody(position));
+  const releaseTimers = await holdTimers(page, 'highlightEnd');
+  await page.getByRole('button', { name: new RegExp(`${formatBody(position)}$`) }).click();
   await expect(page.getByTestId('highlighted-message')).toContainText(formatBody(position));
+  await releaseTimers();
   await expect(page.getByTestId('highlighted-message')).toBeHidden();
+}
+
+async function expectCentered(page: Page, position: number) {
   const list = (await getMessageList(page).boundingBox())!;
   await expect
     .poll(async () => Math.abs((await getMessageTop(page, position)) - list.y - list.height / 2))
@@ -139,9 +149,7 @@ test('a search result opens at its old message, also a second time', async ({ op
   const page = await openChat(await openApp({ user: ada }), 'Ben Brooks');
 
   for (let attempt = 1; attempt <= 2; attempt += 1) {
-    await getButton(page, 'Search this chat').click();
-    await page.getByRole('searchbox').fill('Note 41');
-    await page.getByRole('button', { name: /Note 41$/ }).click();
+    await openSearchResult(page, 41);
     await expectCentered(page, 41);
 
     await getButton(page, 'Jump to latest').click();
@@ -154,9 +162,7 @@ test('a search result near the start of the loaded page is centered', async ({ o
   const { ada } = await createHistory(110);
   const page = await openChat(await openApp({ user: ada }), 'Ben Brooks');
 
-  await getButton(page, 'Search this chat').click();
-  await page.getByRole('searchbox').fill('Note 64');
-  await page.getByRole('button', { name: /Note 64$/ }).click();
+  await openSearchResult(page, 64);
 
   await expectCentered(page, 64);
 });
