@@ -50,6 +50,9 @@ test('a sheet', async ({ openApp }) => {
   await tapButtons(page, 'Rename');
   await capture(page, 'docs-rename');
   await tapButtons(page, 'Cancel', 'More options', 'Copy all cells');
+  // The snackbar resizes the grid, which then returns to its selection unless a finger dragged it.
+  await expect(page.getByText('Copied')).toBeVisible();
+  await expect(page.getByText('Copied')).toBeHidden();
 
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 3000);

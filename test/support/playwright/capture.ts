@@ -52,9 +52,8 @@ async function applyVariant(page: Page, variant: Variant, previous: Variant) {
   }
   if (phone !== previous.phone) {
     await changeLayout(page, async () => {
+      // An open bottom sheet reads the insets only when its container is resized.
       await emulateInsets(page, phone.insets);
-      // On a resize, an open bottom sheet positions itself with its previous insets and height.
-      await page.setViewportSize({ ...phone.viewport, height: phone.viewport.height + 1 });
       await waitForStableLayout(page);
       await page.setViewportSize(phone.viewport);
     });

@@ -12,7 +12,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,6 +56,8 @@ export function SheetModal({
   const id = useId();
   const stack = useSheetStack();
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + spacing.sm;
+  const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   useBackHandler(true, onClose);
 
@@ -92,7 +94,9 @@ export function SheetModal({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      topInset={topInset}
+      // After the window is resized, the library skips a move to position 0, the full height.
+      maxDynamicContentSize={windowHeight - topInset - 1}
       // Without over-drag, the content needs no hidden padding below it.
       enableOverDrag={false}
       overDragResistanceFactor={0}
