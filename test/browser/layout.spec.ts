@@ -66,6 +66,18 @@ test('pasted rows stay in view above the snackbar', async ({ openApp }) => {
   await expect(page.getByLabel('A14, Asia')).toBeInViewport({ ratio: 1 });
 });
 
+test('a sheet moves to the top of a window that becomes too low for it', async ({ openApp }) => {
+  const page = await openApp({ user: 'lena' });
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await getButton(page, 'New task').click();
+  await waitForStableLayout(page);
+
+  await page.setViewportSize({ width: 390, height: 400 });
+
+  await waitForStableLayout(page);
+  await expect(page.getByRole('radio', { name: 'Marcus Reed' })).toBeInViewport({ ratio: 1 });
+});
+
 test('the deadline presets and the calendar button share a row at 320 dp', async ({ openApp }) => {
   const page = await openApp({ user: 'lena', now: tuesday });
   await page.setViewportSize(smallPhone.viewport);
