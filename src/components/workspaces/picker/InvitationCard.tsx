@@ -15,9 +15,10 @@ import { useStyles, workspaceAvatarSize } from './InvitationCard.styles';
 export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactElement {
   const styles = useStyles();
   const { id, workspaceName, inviterName } = invitation;
-  const acceptance = useAcceptInvitation(id);
-  const declining = useDeclineInvitation(id);
-  const { error } = acceptance.submittedAt > declining.submittedAt ? acceptance : declining;
+  const acceptMutation = useAcceptInvitation(id);
+  const declineMutation = useDeclineInvitation(id);
+  const { error } =
+    acceptMutation.submittedAt > declineMutation.submittedAt ? acceptMutation : declineMutation;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -35,17 +36,17 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           label="Decline"
           aria-label={`Decline ${workspaceName}`}
           variant="secondary"
-          isLoading={declining.isPending}
-          isDisabled={acceptance.isPending}
-          onPress={declining.mutate}
+          isLoading={declineMutation.isPending}
+          isDisabled={acceptMutation.isPending}
+          onPress={declineMutation.mutate}
           style={styles.action}
         />
         <Button
           label="Join"
           aria-label={`Join ${workspaceName}`}
-          isLoading={acceptance.isPending}
-          isDisabled={declining.isPending}
-          onPress={acceptance.mutate}
+          isLoading={acceptMutation.isPending}
+          isDisabled={declineMutation.isPending}
+          onPress={acceptMutation.mutate}
           style={styles.action}
         />
       </View>

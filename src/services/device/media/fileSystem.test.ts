@@ -50,7 +50,7 @@ it.each([
   expect(copyAsync.mock.calls).toEqual(expectedCalls);
 });
 
-it('reads exactly the bytes at an offset and closes the handle', () => {
+it('reads exactly the bytes at an offset', () => {
   const handle = { close: jest.fn(), readBytes: () => Uint8Array.of(1, 2, 3, 4).subarray(1, 3) };
   File.prototype.open.mockReturnValue(handle);
 
@@ -58,6 +58,14 @@ it('reads exactly the bytes at an offset and closes the handle', () => {
 
   expect([...new Uint8Array(chunk)]).toEqual([2, 3]);
   expect(handle.offset).toBe(7);
+});
+
+it('closes the handle after reading a chunk', () => {
+  const handle = { close: jest.fn(), readBytes: () => Uint8Array.of(1) };
+  File.prototype.open.mockReturnValue(handle);
+
+  fileSystem.readChunk('file:///a', 0, 1);
+
   expect(handle.close).toHaveBeenCalledTimes(1);
 });
 
