@@ -23,15 +23,9 @@ export function selectFile(
   return file;
 }
 
-/** Taps a button and waits for the device calls that it starts. */
-export async function tapAndFlush(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 export async function tapAttachmentTile(label: string) {
   await tapControl('Attach');
-  await tapAndFlush(label);
+  await tapControl(label);
 }
 
 /** The coordinates are relative to where the touch began. */

@@ -4,8 +4,9 @@ import { screen } from '@testing-library/react-native';
 import { Button } from '@/components/ui/Button';
 
 import { createFakeConnectivity } from '../../../dev/fakes/createFakeConnectivity';
-import { selectFile, tapAndFlush } from '../../../test/support/attachmentInteractions';
+import { selectFile } from '../../../test/support/attachmentInteractions';
 import { conversationId } from '../../../test/support/entityFactories';
+import { tapControl } from '../../../test/support/interactions';
 import { renderInWorkspace } from '../../../test/support/renderInWorkspace';
 import { VideoRecorderScreen } from './VideoRecorderScreen';
 
@@ -29,19 +30,19 @@ async function recordVideo() {
     { connectivity },
   );
   selectFile(device, new Uint8Array(1), { mime: 'video/mp4', durationSec: 1 });
-  await tapAndFlush('Open');
-  await tapAndFlush('Start recording');
+  await tapControl('Open');
+  await tapControl('Start recording');
   for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += 250) {
     await advanceClock(250);
   }
-  await tapAndFlush('Stop recording');
+  await tapControl('Stop recording');
   return { device, services };
 }
 
 it('queues the reviewed video and closes without a question', async () => {
   const { services } = await recordVideo();
 
-  await tapAndFlush('Send video');
+  await tapControl('Send video');
 
   expect(services.outbox.store.getState().entries).toMatchObject([{ command: { kind: 'video' } }]);
   expect(screen.queryByText('Video message')).not.toBeOnTheScreen();
@@ -50,8 +51,8 @@ it('queues the reviewed video and closes without a question', async () => {
 it('erases the video and closes after Back and Discard', async () => {
   const { device } = await recordVideo();
 
-  await tapAndFlush('Back');
-  await tapAndFlush('Discard');
+  await tapControl('Back');
+  await tapControl('Discard');
 
   expect(device.fileSystem.listPaths()).toEqual([]);
   expect(screen.queryByText('Video message')).not.toBeOnTheScreen();

@@ -2,12 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   selectFile,
-  tapAndFlush,
   tapAttachmentTile,
   touchVoiceButton,
 } from '../../../../test/support/attachmentInteractions';
 import { buildMessage } from '../../../../test/support/entityFactories';
-import { typeText } from '../../../../test/support/interactions';
+import { tapControl, typeText } from '../../../../test/support/interactions';
 import { renderComposer } from '../../../../test/support/renderComposer';
 
 describe('the voice button', () => {
@@ -88,7 +87,7 @@ describe('the voice button', () => {
     await touchVoiceButton('Move', { pageY: -70 });
 
     await advanceClock(310_000);
-    await tapAndFlush('Send voice message');
+    await tapControl('Send voice message');
 
     expect(getCommands()).toMatchObject([{ attachment: { durationSec: 300 } }]);
   });
@@ -113,7 +112,7 @@ describe('the voice button', () => {
 
     await act(async () => interruptRecording(context));
     await context.advanceClock(3000);
-    await tapAndFlush('Send voice message');
+    await tapControl('Send voice message');
 
     expect(context.getCommands()).toMatchObject([{ attachment: { durationSec: 2 } }]);
   });
@@ -150,7 +149,7 @@ describe('the attachment sheet', () => {
     selectFile(device, new Uint8Array(1), { fileName: 'b.jpg' });
 
     await tapAttachmentTile('Photo');
-    await tapAndFlush('Choose photos');
+    await tapControl('Choose photos');
 
     expect(await screen.findByText('Not sent: we couldn’t read “a.heic”.')).toBeOnTheScreen();
     expect(getCommands()).toMatchObject([{ attachment: { fileName: 'b.jpg' } }]);
@@ -175,7 +174,7 @@ describe('the attachment sheet', () => {
     device.deniedPermissions.add(permission);
 
     await tapAttachmentTile(tile);
-    await tapAndFlush(item);
+    await tapControl(item);
 
     expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   });
