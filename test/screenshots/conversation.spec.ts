@@ -3,9 +3,11 @@ import type { Page } from '@playwright/test';
 import { createSocket } from '@/services/device/createSocket';
 
 import {
+  addMember,
   createDirectChat,
   createTask,
   createTeam,
+  createTestUser,
   createWriteQuery,
   sendMessage,
 } from '../support/apiFactories';
