@@ -58,6 +58,17 @@ func TestConcurrentSendersGetTheirOwnMessages(t *testing.T) {
 	assert.Equal(t, slices.Repeat([][]any{{team.ana.id, "One"}, {team.ben.id, "Two"}}, burstSize), actual)
 }
 
+func TestReadingAMessageLeavesItsConcurrentSuccessorsUnread(t *testing.T) {
+	t.Parallel()
+	team := createTestTeam(t)
+	chatID := team.ana.createDirectChat(team.ben)
+	sendBurst(team.ana.buildSendRequest(chatID, "Hello"))
+
+	actual := mapList(team.ben.listMessages(chatID, "").Messages, func(message openapi.Message) int { return team.ben.markRead(message).UnreadCount })
+
+	assert.Equal(t, []int{9, 8, 7, 6, 5, 4, 3, 2, 1, 0}, actual)
+}
+
 func TestBatchOfValidMessagesDoesNotFail(t *testing.T) {
 	t.Parallel()
 	team := createTestTeam(t)

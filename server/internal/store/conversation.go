@@ -1,26 +1,11 @@
 package store
 
 import (
-	"time"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"baton/server/internal/model"
 )
-
-// nextChangedAt makes changed_at strictly increasing, whatever the servers' clocks do.
-const nextChangedAt = "GREATEST(@now, changed_at + interval '1 millisecond')"
-
-// lockInOrderSQL locks conversations in id order. The subquery hides the number of ids, for which
-// PostgreSQL would plan each execution anew.
-const lockInOrderSQL = `
-	WITH locked AS MATERIALIZED (
-		SELECT id FROM conversations WHERE id = ANY((SELECT CAST(@ids AS uuid[]))::uuid[]) ORDER BY id FOR NO KEY UPDATE)
-	UPDATE conversations SET changed_at = ` + nextChangedAt + `,
-		last_message_at = CASE WHEN @postsMessage THEN ` + nextChangedAt + ` ELSE last_message_at END
-	FROM locked WHERE conversations.id = locked.id
-	RETURNING conversations.*`
 
 // CreateConversation inserts conversation without its participants.
 func (s *Store) CreateConversation(conversation *model.Conversation) error {
@@ -35,49 +20,6 @@ func (s *Store) CreateConversationIfAbsent(conversation *model.Conversation) (bo
 // UpdateConversation writes a locked conversation without its participants.
 func (s *Store) UpdateConversation(conversation *model.Conversation) error {
 	return s.update(conversation)
-}
-
-// LockConversation locks a conversation, advances its changedAt and returns it with its participants.
-func (s *Store) LockConversation(conversationID uuid.UUID, now time.Time) (*model.Conversation, error) {
-	return s.takeConversation(conversationID, s.dryRun.Raw(
-		"UPDATE conversations SET changed_at = "+nextChangedAt+" WHERE id = @id RETURNING *",
-		namedArgs{"id": conversationID, "now": now}))
-}
-
-// LockConversationsForMessages is LockConversations for a write that posts a message to each of
-// conversationIDs, and returns the conversation for each at the same index. It also sets
-// lastMessageAt and loads Recipients, which saves that write two statements.
-func (s *Store) LockConversationsForMessages(conversationIDs model.IDList, now time.Time) ([]*model.Conversation, error) {
-	var locked []*model.Conversation
-	recipients := positionalRows[recipientRow]{listFields: listRecipientFields}
-	err := s.runQueries(
-		s.dryRun.Raw(lockInOrderSQL, namedArgs{"ids": conversationIDs, "now": now, "postsMessage": true}).Find(&locked),
-		s.dryRun.Raw(participantRecipientsSQL, conversationIDs).Find(&recipients))
-	if err != nil {
-		return nil, err
-	}
-	lockedByID := make(map[uuid.UUID]*model.Conversation, len(locked))
-	for _, conversation := range locked {
-		conversation.Recipients = model.RecipientsByID{}
-		lockedByID[conversation.ID] = conversation
-	}
-	conversations := make([]*model.Conversation, len(conversationIDs))
-	for index, conversationID := range conversationIDs {
-		if conversations[index] = lockedByID[conversationID]; conversations[index] == nil {
-			return nil, newNotFoundError("conversations")
-		}
-	}
-	for _, row := range recipients.rows {
-		conversation := lockedByID[row.ConversationID]
-		conversation.Participants = append(conversation.Participants, row.Participant)
-		conversation.Recipients[row.UserID] = row.Recipient
-	}
-	return conversations, nil
-}
-
-// LockConversations is LockConversation for several conversations, which it locks in id order.
-func (s *Store) LockConversations(conversationIDs model.IDList, now time.Time) ([]*model.Conversation, error) {
-	return s.findConversations(s.db.Raw(lockInOrderSQL, namedArgs{"ids": conversationIDs, "now": now, "postsMessage": false}))
 }
 
 // GetConversation returns a conversation with its participants.
