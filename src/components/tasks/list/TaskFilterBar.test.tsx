@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { TaskFilterBar } from './TaskFilterBar';
 
+jest.mock('@/hooks/tasks/useInitialTaskFilter');
 jest.mock('@/hooks/workspaces/useCounts', () => ({
   useCounts: () => ({ sent: 0, received: 0, in_progress: 0, completed: 200, canceled: 0 }),
 }));
