@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { SheetProvider } from '@/components/ui/Sheet/SheetProvider';
 import { SnackbarProvider } from '@/components/ui/Snackbar/SnackbarProvider';
@@ -18,9 +18,17 @@ export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
   );
   return (
     <NavigationContainer theme={navigationTheme}>
-      <SnackbarProvider>
-        <SheetProvider>{children}</SheetProvider>
-      </SnackbarProvider>
+      <OverlayProviders>{children}</OverlayProviders>
     </NavigationContainer>
+  );
+}
+
+/** A sheet has its buttons at the bottom, so snackbars move to the top while one is open. */
+function OverlayProviders({ children }: PropsWithChildren): ReactElement {
+  const [hasOpenSheet, setHasOpenSheet] = useState(false);
+  return (
+    <SnackbarProvider position={hasOpenSheet ? 'top' : 'bottom'}>
+      <SheetProvider onOpenChange={setHasOpenSheet}>{children}</SheetProvider>
+    </SnackbarProvider>
   );
 }

@@ -10,7 +10,7 @@ export const useStyles = buildStyles(({ colors, elevation }) => ({
     position: 'absolute',
     left: snackbarMargin,
     right: snackbarMargin,
-    marginBottom: snackbarMargin,
+    marginVertical: snackbarMargin,
   },
   snackbar: {
     flexDirection: 'row',

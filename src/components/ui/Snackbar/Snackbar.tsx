@@ -18,8 +18,11 @@ export interface SnackbarContent {
   actions?: readonly { label: string; onPress: () => void }[];
 }
 
+export type SnackbarPosition = 'top' | 'bottom';
+
 interface SnackbarProps extends SnackbarContent {
-  /** The distance to keep from the keyboard or the bottom inset. */
+  position: SnackbarPosition;
+  /** At the bottom, the distance to keep from the keyboard or the bottom inset. */
   offsetDp: number;
   onHeightChange: (heightDp: number) => void;
   onHide: () => void;
@@ -28,6 +31,7 @@ interface SnackbarProps extends SnackbarContent {
 export function Snackbar({
   message,
   actions = [],
+  position,
   offsetDp,
   onHeightChange,
   onHide,
@@ -37,8 +41,12 @@ export function Snackbar({
   useAnnouncement([message, ...actions.map((action) => action.label)].join('. '));
   return (
     <KeyboardStickyView
+      enabled={position === 'bottom'}
       offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: insets.bottom + offsetDp }]}
+      style={[
+        styles.container,
+        position === 'top' ? { top: insets.top } : { bottom: insets.bottom + offsetDp },
+      ]}
     >
       <Animated.View
         entering={enteringAnimation}

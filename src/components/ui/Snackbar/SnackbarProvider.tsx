@@ -12,7 +12,7 @@ import {
 import { useDevice } from '@/services/device/DeviceContext';
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
-import { Snackbar, type SnackbarContent } from './Snackbar';
+import { Snackbar, type SnackbarContent, type SnackbarPosition } from './Snackbar';
 
 const defaultDurationMs = 4000;
 
@@ -38,8 +38,16 @@ const SnackbarContext = createContext<SnackbarController | null>(null);
 /** The height in dp of the visible snackbar with its margins, or 0 without one. */
 export const SnackbarHeightContext = createContext(0);
 
+interface SnackbarProviderProps {
+  position?: SnackbarPosition;
+  children: ReactNode;
+}
+
 /** Shows the newest snackbar that has not been hidden, over `children`. */
-export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+export function SnackbarProvider({
+  position = 'bottom',
+  children,
+}: SnackbarProviderProps): ReactElement {
   const { clock } = useDevice();
   const [entries, setEntries] = useState<SnackbarEntry[]>([]);
   const [offsets, setOffsets] = useState<{ heightDp: number }[]>([]);
@@ -85,6 +93,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
           key={visibleEntry.id}
           message={visibleEntry.message}
           actions={visibleEntry.actions}
+          position={position}
           offsetDp={offsets.reduce((sum, offset) => sum + offset.heightDp, 0)}
           onHeightChange={setHeightDp}
           onHide={visibleEntry.hide}
