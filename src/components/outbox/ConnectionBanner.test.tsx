@@ -44,6 +44,33 @@ it('counts a timed-out message, but no refusal, as waiting while offline', async
   expect(screen.getByText('Offline · 1 message will send when you’re back')).toBeOnTheScreen();
 });
 
+describe('a refused doc edit', () => {
+  async function reviewDocEdit(kind) {
+    const doc = { id: 'doc', kind, title: 'Plan' };
+    const command = { type: 'updateDoc', conversationId, doc, update: { title: 'Roadmap' } };
+    const banner = await renderBanner([{ ...refusedGroup, command }]);
+    await tapControl('1 item not sent · Review');
+    return banner;
+  }
+
+  it.each([
+    ['whiteboard', 'Whiteboard edit'],
+    ['sheet', 'Sheet edit'],
+  ])('with kind=%s has the label %s', async (kind, expectedLabel) => {
+    await reviewDocEdit(kind);
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('is removed by Discard my changes', async () => {
+    const { getEntries } = await reviewDocEdit('whiteboard');
+
+    await tapControl('Discard my changes');
+
+    expect(getEntries()).toEqual([]);
+  });
+});
+
 describe('Delete', () => {
   async function tapDelete(entries) {
     const banner = await renderBanner(entries);

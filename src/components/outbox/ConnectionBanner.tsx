@@ -14,7 +14,7 @@ import { isRefusal } from '@/services/api/requestFailure';
 import type { OutboxEntry } from '@/services/outbox/commands';
 import { formatCount } from '@/utils/text/formatCount';
 
-import { commandLabels } from './commandLabels';
+import { getCommandLabel, messageLabel } from './commandLabels';
 import { bannerHeight, useStyles } from './ConnectionBanner.styles';
 import { FailedEntrySheet } from './FailedEntrySheet';
 
@@ -30,9 +30,7 @@ function formatOfflineText(entries: OutboxEntry[]): string {
   if (entries.length === 0) {
     return 'Offline';
   }
-  const areMessages = entries.every(
-    ({ command }) => commandLabels[command.type] === commandLabels.sendMessage,
-  );
+  const areMessages = entries.every(({ command }) => getCommandLabel(command) === messageLabel);
   return `Offline · ${formatCount(entries.length, areMessages ? 'message' : 'change')} will send when you’re back`;
 }
 

@@ -21,7 +21,7 @@ import type { OutboxEntry } from '@/services/outbox/commands';
 import { convertBodyToPlainText } from '@/utils/mentions/messageBody';
 import { formatCount } from '@/utils/text/formatCount';
 
-import { commandLabels } from './commandLabels';
+import { getCommandLabel } from './commandLabels';
 import { useStyles } from './FailedEntrySheet.styles';
 
 /** A refused task would be refused again unchanged, so it opens in the Task composer. */
@@ -53,7 +53,7 @@ function DeleteButton({ entry }: { entry: OutboxEntry }): ReactElement {
   return (
     <>
       <Button
-        label="Delete"
+        label={entry.command.type === 'updateDoc' ? 'Discard my changes' : 'Delete'}
         variant="secondary"
         size="small"
         onPress={dependentCount > 0 ? () => setIsConfirming(true) : discardEntry}
@@ -83,7 +83,7 @@ function FailedEntry({ entry }: { entry: OutboxEntry }): ReactElement {
   return (
     <View style={styles.entry}>
       <Text variant="footnote" weight="semibold" color="textSecondary">
-        {commandLabels[command.type]}
+        {getCommandLabel(command)}
       </Text>
       {'doc' in command && <Text weight="semibold">{command.doc.title}</Text>}
       {typedText !== '' && <Text numberOfLines={4}>{typedText}</Text>}

@@ -1,7 +1,9 @@
-import type { CommandType } from '@/services/outbox/commands';
+import { docKinds } from '@/components/docs/docKinds';
+import type { Command, CommandType } from '@/services/outbox/commands';
 
-/** What the user calls each command. One without a label is internal, and is never shown. */
-export const commandLabels: Record<CommandType, string | undefined> = {
+export const messageLabel = 'Message';
+
+const labelsByType: Record<Exclude<CommandType, 'updateDoc'>, string | undefined> = {
   createTask: 'New task',
   updateTask: 'Task edit',
   performTaskAction: 'Task update',
@@ -16,14 +18,20 @@ export const commandLabels: Record<CommandType, string | undefined> = {
   updateConversationSettings: 'Chat setting',
   markConversationRead: undefined,
   setPinnedMessage: 'Pinned message',
-  sendMessage: 'Message',
-  sendAttachment: 'Message',
-  forwardMessage: 'Message',
+  sendMessage: messageLabel,
+  sendAttachment: messageLabel,
+  forwardMessage: messageLabel,
   editMessage: 'Message edit',
   deleteMessage: 'Message deletion',
   setReaction: 'Reaction',
   setMessageSaved: 'Saved message',
-  sendDoc: 'Message',
-  updateDoc: 'Whiteboard or sheet edit',
+  sendDoc: messageLabel,
   markFeedRead: undefined,
 };
+
+/** What the user calls `command`. One without a label is internal, and is never shown. */
+export function getCommandLabel(command: Command): string | undefined {
+  return command.type === 'updateDoc'
+    ? `${docKinds[command.doc.kind].label} edit`
+    : labelsByType[command.type];
+}

@@ -1,9 +1,9 @@
-import { commandLabels } from '@/components/outbox/commandLabels';
+import { getCommandLabel } from '@/components/outbox/commandLabels';
 import type { OutboxEntry } from '@/services/outbox/commands';
 
 import { useOutboxEntries } from './useOutboxEntries';
 
 /** Returns the outbox entries that the app lists as unsent. */
 export function useUnsentEntries(): OutboxEntry[] {
-  return useOutboxEntries(({ command }) => commandLabels[command.type] !== undefined);
+  return useOutboxEntries(({ command }) => getCommandLabel(command) !== undefined);
 }
