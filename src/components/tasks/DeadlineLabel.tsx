@@ -9,7 +9,10 @@ import { isOverdue } from '@/utils/tasks/taskRules';
 
 import { IconLabel } from './IconLabel';
 
-/** The deadline in the viewer's timezone, red while overdue. Renders nothing without a deadline. */
+/**
+ * The deadline in the viewer's timezone, red while overdue, or whether a completed task met it.
+ * Renders nothing without a deadline.
+ */
 export function DeadlineLabel({ task }: { task: Task }): ReactElement | null {
   const timeContext = useTimeContext();
   const text = formatTaskDeadline(task, timeContext);

@@ -1,4 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -16,7 +15,7 @@ import { useMembers } from '@/hooks/workspaces/useMembers';
 import { useStackNavigation } from '@/navigation/routes';
 import type { Task } from '@/services/api/generated';
 import type { DisplayedMessage } from '@/services/outbox/pending/pendingMessages';
-import { formatAssignment, formatCompletion } from '@/utils/tasks/taskLabels';
+import { formatAssignment } from '@/utils/tasks/taskLabels';
 import { canPerformAction, canRate, isInvolved } from '@/utils/tasks/taskRules';
 import { getFirstName } from '@/utils/text/names';
 
@@ -72,7 +71,6 @@ function LiveCard({ task, onLongPress }: { task: Task; onLongPress?: () => void 
   const performTaskAction = usePerformTaskAction();
   const assigneeName =
     task.assigneeId === userId ? 'You' : getFirstName(getDisplayName(task.assigneeId));
-  const completion = formatCompletion(task);
 
   return (
     <View style={styles.card}>
@@ -87,11 +85,7 @@ function LiveCard({ task, onLongPress }: { task: Task; onLongPress?: () => void 
         </CardHeading>
         <Text weight="semibold">{task.title}</Text>
         <TaskPartyLine userId={task.assigneeId} label={assigneeName}>
-          {completion ? (
-            <IconLabel icon={Clock} text={completion} />
-          ) : (
-            <DeadlineLabel task={task} />
-          )}
+          <DeadlineLabel task={task} />
         </TaskPartyLine>
         {task.status !== 'completed' && (
           <TaskProgress taskId={task.id} percent={task.progress} status={task.status} />

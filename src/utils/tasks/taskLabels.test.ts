@@ -1,5 +1,10 @@
 import { buildTask, getTimestamp } from '../../../test/support/entityFactories';
-import { formatAssignment, formatCompletion, getOtherParty } from './taskLabels';
+import {
+  formatAssignment,
+  formatCompletion,
+  formatTaskDeadline,
+  getOtherParty,
+} from './taskLabels';
 
 const names: Record<string, string> = { ada: 'Ada Adler', ben: 'Ben Brooks' };
 
@@ -30,6 +35,19 @@ describe('formatAssignment', () => {
     const actual = formatAssignment({ creatorId: 'ada', assigneeId }, viewerId, getDisplayName);
 
     expect(actual).toBe(expected);
+  });
+});
+
+describe('formatTaskDeadline', () => {
+  it('returns the completion label for a completed task', () => {
+    const task = buildTask({
+      status: 'completed',
+      completedAt: getTimestamp(30),
+      deadlineUtc: getTimestamp(60),
+    });
+    const context = { now: Date.parse(getTimestamp(40)), timezone: 'UTC', uses24HourClock: true };
+
+    expect(formatTaskDeadline(task, context)).toBe('Done on time');
   });
 });
 

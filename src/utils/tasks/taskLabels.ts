@@ -13,13 +13,15 @@ export const statusLabels: Record<TaskStatus, string> = {
   canceled: 'Canceled',
 };
 
-/** "Tomorrow, 18:00" or "Overdue · Today, 09:00"; `undefined` without a deadline. */
+/** "Tomorrow, 18:00", "Overdue · Today, 09:00" or "Done late"; `undefined` without a deadline. */
 export function formatTaskDeadline(task: Task, context: TimeContext): string | undefined {
   if (!task.deadlineUtc) {
     return undefined;
   }
   const deadline = formatDeadline(task.deadlineUtc, context);
-  return isOverdue(task, context.now) ? `Overdue · ${deadline}` : deadline;
+  return isOverdue(task, context.now)
+    ? `Overdue · ${deadline}`
+    : (formatCompletion(task) ?? deadline);
 }
 
 /** Returns `undefined` unless the task is completed and has a deadline. */
