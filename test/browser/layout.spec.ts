@@ -1,8 +1,10 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-import { openChat } from '../support/playwright/conversation';
+import { getMessage, openChat, sendText } from '../support/playwright/conversation';
 import { pasteText, selectCell, tapButtons } from '../support/playwright/docs';
 import { expect, test } from '../support/playwright/fixtures';
+import { longPressElement } from '../support/playwright/gestures';
+import { holdTimers } from '../support/playwright/holdTimers';
 import { getButton } from '../support/playwright/locators';
 import { emulateFontScale, smallPhone } from '../support/playwright/phones';
 import { openTask } from '../support/playwright/taskInteractions';
@@ -21,6 +23,24 @@ function getOverflow(locator: Locator) {
 
 async function getTop(locator: Locator) {
   return locator.evaluate((element) => Math.round(element.getBoundingClientRect().top));
+}
+
+async function getBottom(locator: Locator) {
+  return locator.evaluate((element) => Math.round(element.getBoundingClientRect().bottom));
+}
+
+/** Sends a message and copies it. The resulting snackbar does not expire. */
+async function copyNewMessage(page: Page) {
+  await sendText(page, 'See you at nine');
+  const message = getMessage(page, /^See you at nine/);
+  await waitForStableLayout(page);
+  await longPressElement(message);
+  await holdTimers(page);
+  await getButton(page, 'Copy').click();
+  const snackbar = page.getByRole('status').filter({ hasText: 'Copied' });
+  await expect(snackbar).toBeVisible();
+  await waitForStableLayout(page);
+  return { message, snackbar };
 }
 
 test('the preview scales each text up to its own limit', async ({ openApp }) => {
@@ -64,6 +84,47 @@ test('pasted rows stay in view above the snackbar', async ({ openApp }) => {
   await expect(getButton(page, 'Undo')).toBeVisible();
   await waitForStableLayout(page);
   await expect(page.getByLabel('A14, Asia')).toBeInViewport({ ratio: 1 });
+});
+
+test('the newest message stays above a snackbar', async ({ openApp }) => {
+  const page = await openChat(await openApp({ user: 'lena' }), 'Launch team');
+
+  const { message, snackbar } = await copyNewMessage(page);
+
+  expect(await getBottom(message)).toBeLessThan(await getTop(snackbar));
+});
+
+test('a snackbar moves above a sheet that opens later', async ({ openApp }) => {
+  const page = await openChat(await openApp({ user: 'lena' }), 'Launch team');
+  const { snackbar } = await copyNewMessage(page);
+
+  await getButton(page, 'Chat options').click();
+
+  await expect(getButton(page, 'Make task')).toBeInViewport();
+  await waitForStableLayout(page);
+  expect(await getBottom(snackbar)).toBeLessThan(await getTop(getButton(page, 'Make task')));
+});
+
+test('an expanded task description scrolls into view at 200% text size', async ({ openApp }) => {
+  const page = await openApp({ user: 'lena' });
+  await emulateFontScale(page, 2);
+  await openTask(page, 'Approve the vendor contract');
+  const description = page.getByRole('button', { name: /^Payment terms are now/ });
+
+  await description.click();
+
+  await waitForStableLayout(page);
+  await expect(description).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a line in the composer is as high as its buttons at 200% text size', async ({ openApp }) => {
+  const page = await openChat(await openApp({ user: 'lena' }), 'Marcus Reed');
+
+  await emulateFontScale(page, 2);
+
+  await waitForStableLayout(page);
+  const input = page.getByRole('textbox', { name: 'Message' });
+  expect(await getTop(input)).toBe(await getTop(getButton(page, 'Task mode')));
 });
 
 test('a sheet moves to the top of a window that becomes too low for it', async ({ openApp }) => {

@@ -59,6 +59,7 @@ test('group chat and its sheets', async ({ openApp }) => {
   await page.getByRole('link', { name: '@Lena Fischer' }).click();
   await captureSheet(page, 'conversation-mention');
   await getButton(page, 'Chat options').click();
+  await expect(getButton(page, 'Group info')).toBeVisible();
   await captureSheet(page, 'conversation-menu');
 
   await scrollMessages(page, -2000);

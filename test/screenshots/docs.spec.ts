@@ -157,6 +157,7 @@ test.describe('fresh users', () => {
     for (const kind of ['sheet', 'whiteboard']) {
       await expect(getMessage(page, 'Edited by Ben')).toHaveCount(2);
       await tapButtons(page, `Open ${kind} Plan`);
+      await expect(page.getByText(`this ${kind} is read-only`)).toBeVisible();
       await capture(page, `docs-${kind}-read-only`);
       await tapButtons(page, 'Back');
     }

@@ -51,7 +51,7 @@ test('the picker and the settings of an admin', async ({ openApp }) => {
   await getField(page, 'Emails to invite').fill('sam@example.com, kim@example');
   await getButton(page, 'Invite').click();
   await captureWithText(page, 'isn’t an email address', 'workspaces-invite-invalid');
-  await getButton(page, 'Keep only 1 valid address').click();
+  await getButton(page, 'Remove invalid addresses').click();
   await expect(getField(page, 'Emails to invite')).toHaveValue('sam@example.com');
 
   await getButton(page, 'Back').click();

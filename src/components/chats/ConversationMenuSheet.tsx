@@ -10,6 +10,7 @@ import { useConversationMenuItems } from '@/hooks/chats/useConversationMenuItems
 import { useConversationTitle } from '@/hooks/chats/useConversationTitle';
 import { useMarkChatRead } from '@/hooks/chats/useMarkChatRead';
 import { useStackNavigation } from '@/navigation/routes';
+import { getInfoTitle } from '@/utils/chats/getInfoTitle';
 
 import { ConversationAvatar } from './ConversationAvatar';
 import { useStyles } from './ConversationMenuSheet.styles';
@@ -54,7 +55,7 @@ export function ConversationMenuSheet({
         },
         ...settingItems,
         {
-          label: conversation.kind === 'group' ? 'Group info' : 'Chat info',
+          label: getInfoTitle(conversation),
           icon: Info,
           onPress: () => navigation.navigate('ConversationInfo', { conversationId }),
         },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { sendStateIconProps } from '@/components/messages/sendStateIconProps';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 import type { ConversationPreview } from '@/hooks/chats/useConversationPreview';
 
 import { useStyles } from './ConversationRow.styles';
@@ -15,18 +16,21 @@ export function ConversationPreviewLine({
   preview: ConversationPreview;
 }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const prefixColor = kind === 'draft' ? 'danger' : 'textSecondary';
+  const canWrap = hasLargeText && prefix !== undefined;
   return (
-    <View style={styles.preview}>
+    <View style={[styles.preview, canWrap && styles.wrappingPreview]}>
       {sendState && <Icon {...sendStateIconProps[sendState]} label={undefined} />}
       {prefix !== undefined && (
-        <Text
-          variant="callout"
-          color={kind === 'draft' ? 'danger' : 'textSecondary'}
-          numberOfLines={1}
-          style={styles.previewPrefix}
-        >
-          {`${prefix}:`}
-        </Text>
+        <View style={[styles.previewPrefix, canWrap && styles.fullWidthPrefix]}>
+          <Text variant="callout" color={prefixColor} numberOfLines={1} style={styles.previewText}>
+            {prefix}
+          </Text>
+          <Text variant="callout" color={prefixColor}>
+            :
+          </Text>
+        </View>
       )}
       {icon && <Icon icon={icon} size="xs" color="textSecondary" />}
       <Text

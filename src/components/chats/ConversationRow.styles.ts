@@ -17,6 +17,8 @@ export const useStyles = buildStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  previewPrefix: { flexShrink: 0, maxWidth: '50%' },
+  wrappingPreview: { flexWrap: 'wrap', rowGap: 0 },
+  previewPrefix: { flexDirection: 'row', maxWidth: '42%' },
+  fullWidthPrefix: { maxWidth: '100%' },
   previewText: { flexShrink: 1 },
 }));

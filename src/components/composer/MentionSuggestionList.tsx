@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Pressable } from '@/components/ui/Pressable';
@@ -13,7 +13,7 @@ import { formatCount } from '@/utils/text/formatCount';
 import { formatLocalTime } from '@/utils/time/formatTime';
 
 import { enteringAnimation } from './enteringAnimation';
-import { useStyles } from './MentionSuggestionList.styles';
+import { getMaxListHeight, useStyles } from './MentionSuggestionList.styles';
 
 interface MentionSuggestionListProps {
   suggestions: MentionCandidate[];
@@ -27,6 +27,7 @@ export function MentionSuggestionList({
   onSelect,
 }: MentionSuggestionListProps): ReactElement | null {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { getMember } = useMembers();
   const timeContext = useTimeContext();
   const isEmpty = suggestions.length === 0;
@@ -39,7 +40,7 @@ export function MentionSuggestionList({
     <Animated.View entering={enteringAnimation} style={styles.card}>
       <ScrollView
         keyboardShouldPersistTaps="always"
-        style={[styles.list, isCompact && styles.compactList]}
+        style={[styles.list, { maxHeight: getMaxListHeight(isCompact, fontScale) }]}
       >
         {suggestions.map((candidate) => (
           <Pressable

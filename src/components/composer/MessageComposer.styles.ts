@@ -9,9 +9,13 @@ export const pillHeight = 48;
 const borderWidth = 2;
 
 export const inputHeight = pillHeight - 2 * borderWidth;
-export const inputPadding = (inputHeight - textStyles.body.lineHeight) / 2;
 /** Half of a seventh line shows that the text scrolls. */
 export const maxInputHeight = Math.round(inputHeight + 5.5 * textStyles.body.lineHeight);
+
+/** The vertical padding that makes one line of text as high as the buttons beside it. */
+export function getInputPadding(fontScale: number): number {
+  return Math.max(0, (inputHeight - textStyles.body.lineHeight * fontScale) / 2);
+}
 
 export const useStyles = buildStyles(({ colors, elevation }) => ({
   composer: { gap: 6, padding: spacing.sm },
@@ -27,6 +31,6 @@ export const useStyles = buildStyles(({ colors, elevation }) => ({
   taskPill: { borderColor: colors.accent },
   error: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  input: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.md },
+  input: { flex: 1, alignSelf: 'center', marginLeft: spacing.xs, marginRight: spacing.md },
   actionButton: { boxShadow: elevation.card },
 }));

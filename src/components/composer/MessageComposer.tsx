@@ -23,7 +23,7 @@ import type { Conversation } from '@/services/api/generated';
 
 import { HighlightedInput } from './HighlightedInput';
 import { MentionSuggestionList } from './MentionSuggestionList';
-import { inputPadding, maxInputHeight, pillHeight, useStyles } from './MessageComposer.styles';
+import { getInputPadding, maxInputHeight, pillHeight, useStyles } from './MessageComposer.styles';
 import { ModeButton } from './ModeButton';
 import { QuoteBar } from './QuoteBar';
 import { TaskModeBar } from './TaskModeBar';
@@ -60,7 +60,8 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
     onAssigneeMissing: () => setIsAskingForAssignee(true),
   });
   const { inputRef, focusInput } = useInputFocus(draft);
-  const isTallWindow = useWindowDimensions().height >= minTallWindowHeight;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isTallWindow = windowHeight >= minTallWindowHeight;
   const voice = useVoiceSession(conversation.id);
   const canAttach = mode === 'message' || mode === 'reply';
   const canRecord = canAttach && content.text === '';
@@ -124,7 +125,7 @@ export function MessageComposer({ conversation, onSend }: MessageComposerProps):
                 placeholder={mode === 'task' ? 'New task' : 'Message'}
                 value={content.text}
                 highlights={highlights}
-                paddingVertical={inputPadding}
+                paddingVertical={getInputPadding(fontScale)}
                 maxHeight={maxInputHeight}
                 style={styles.input}
                 {...inputProps}

@@ -18,6 +18,7 @@ import { useMembers } from '@/hooks/workspaces/useMembers';
 import { useStackNavigation } from '@/navigation/routes';
 import type { Conversation } from '@/services/api/generated';
 import { getPartnerId, isReadOnly } from '@/utils/chats/conversationRules';
+import { getInfoTitle } from '@/utils/chats/getInfoTitle';
 import { formatCount } from '@/utils/text/formatCount';
 import { formatLocalTime } from '@/utils/time/formatTime';
 
@@ -82,7 +83,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
             isPrimary: true,
             onPress: () => makeTask(),
           },
-          { label: 'Chat info', icon: Info, onPress: openInfo },
+          { label: getInfoTitle(conversation), icon: Info, onPress: openInfo },
           ...settingItems,
         ]}
       />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MessageComposer } from '@/components/composer/MessageComposer';
 import { ConnectionBanner } from '@/components/outbox/ConnectionBanner';
+import { SnackbarSpacer } from '@/components/ui/Snackbar/SnackbarSpacer';
 import { Text } from '@/components/ui/Text';
 import { Wallpaper } from '@/components/ui/Wallpaper';
 import { useStopPlaybackOnBlur } from '@/hooks/attachments/useStopPlaybackOnBlur';
@@ -49,7 +50,7 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
       messages={navigation.messageWindow.messages}
       showMessage={navigation.showMessage}
     >
-      <ConnectionBanner />
+      <ConnectionBanner style={conversation?.kind === 'task' && styles.taskBanner} />
       {conversation?.pinnedMessage && <PinnedMessageBanner message={conversation.pinnedMessage} />}
       <View style={styles.viewport}>
         <Wallpaper />
@@ -72,7 +73,14 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
 }
 
 const Footer = memo(function Footer(props: ComponentProps<typeof MessageComposer>): ReactElement {
-  return isReadOnly(props.conversation) ? <ReadOnlyNotice /> : <MessageComposer {...props} />;
+  return isReadOnly(props.conversation) ? (
+    <ReadOnlyNotice subject="chat" />
+  ) : (
+    <>
+      <SnackbarSpacer />
+      <MessageComposer {...props} />
+    </>
+  );
 });
 
 /** A task's header has no subtitle, which is where other chats show who is typing. */

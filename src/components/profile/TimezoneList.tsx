@@ -78,6 +78,7 @@ export function TimezoneList({ setting, onSelect }: TimezoneListProps): ReactEle
               title={city}
               titleRanges={findMatchRanges(city, query)}
               subtitle={description}
+              subtitleRanges={findMatchRanges(description, query)}
               trailing={<CurrentTime timezone={timezone} />}
               isSelected={timezone === selectedTimezone}
               onPress={() => onSelect({ timezone, isTimezoneAutomatic: false })}

@@ -24,6 +24,7 @@ export const useStyles = buildStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   tonal: { backgroundColor: colors.primaryBackground },
   danger: { backgroundColor: colors.danger },
+  dangerTonal: { backgroundColor: colors.dangerBackground },
   text: { paddingHorizontal: 0 },
   loading: { opacity: 1 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },

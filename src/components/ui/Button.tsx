@@ -17,6 +17,7 @@ const contentColors = {
   secondary: 'text',
   tonal: 'primaryText',
   danger: 'onPrimary',
+  dangerTonal: 'danger',
   text: 'primaryText',
 } satisfies Record<string, ColorName>;
 

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useHasLargeText } from '@/design/useScaledWindowSize';
+
 import { useStyles } from './EmptyState.styles';
 import type { IconComponent } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -10,6 +12,7 @@ import { Text } from './Text';
 interface EmptyStateProps {
   title: string;
   description?: string;
+  /** Omitted with large text, which needs the height for the labels and the actions. */
   illustration?: IllustrationName;
   /** For denied and error states, in place of `illustration`. */
   icon?: IconComponent;
@@ -25,13 +28,14 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      {illustration && <Illustration name={illustration} />}
+      {illustration && !hasLargeText && <Illustration name={illustration} />}
       {icon && <IconCircle icon={icon} size={104} />}
       <View style={styles.labels}>
         <Text role="heading" variant="title" align="center">

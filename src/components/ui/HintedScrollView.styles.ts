@@ -11,13 +11,15 @@ export const useStyles = buildStyles(({ colors }) => ({
     left: 0,
     height: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.border,
     pointerEvents: 'none',
   },
   chevron: {
+    position: 'absolute',
+    top: 1,
     paddingHorizontal: spacing.sm,
-    borderRadius: radius.round,
+    borderBottomLeftRadius: radius.control,
+    borderBottomRightRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
 }));

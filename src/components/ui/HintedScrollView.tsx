@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { useStyles } from './HintedScrollView.styles';
@@ -8,14 +8,19 @@ import { Icon } from './Icon';
 /** Layout rounds both heights to physical pixels. */
 const overflowToleranceDp = 1;
 
+interface HintedScrollViewProps extends Pick<
+  ScrollViewProps,
+  'children' | 'contentContainerStyle' | 'style'
+> {
+  ref?: Ref<ScrollView>;
+}
+
 /**
  * A scroll view for a part of a screen, where nothing else shows that the content continues.
  * While its content overflows, it ends in a line, with a chevron until the user scrolls.
+ * The chevron is drawn below the view's bounds, where the caller must leave a gap.
  */
-export function HintedScrollView({
-  style,
-  ...contentProps
-}: Pick<ScrollViewProps, 'children' | 'contentContainerStyle' | 'style'>): ReactElement {
+export function HintedScrollView({ style, ...contentProps }: HintedScrollViewProps): ReactElement {
   const styles = useStyles();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);

@@ -14,4 +14,5 @@ export const useStyles = buildStyles(() => ({
   },
   withAction: { paddingRight: 0 },
   labels: { flex: 1 },
+  stackedTrailing: { flexDirection: 'row', marginTop: spacing.xs },
 }));

@@ -7,16 +7,18 @@ import { HighlightedText } from './HighlightedText';
 import { useStyles } from './ListRow.styles';
 import { Pressable } from './Pressable';
 import { SelectionMark } from './SelectionMark';
-import { Text } from './Text';
 
 interface ListRowProps {
   title: string;
   /** The parts of `title` that match a search. */
   titleRanges?: TextRange[];
   subtitle?: string;
+  subtitleRanges?: TextRange[];
   leading?: ReactNode;
   /** A non-interactive element at the end of the row, such as a tag or a badge. */
   trailing?: ReactNode;
+  /** Moves `trailing` under the labels, which leaves them the row's width. */
+  isStacked?: boolean;
   /** A control at the end of the row, rendered outside the row's own touch target. */
   action?: ReactNode;
   onPress?: () => void;
@@ -31,8 +33,10 @@ export function ListRow({
   title,
   titleRanges = [],
   subtitle,
+  subtitleRanges = [],
   leading,
   trailing,
+  isStacked = false,
   action,
   onPress,
   role = 'button',
@@ -49,12 +53,17 @@ export function ListRow({
       <View style={styles.labels}>
         <HighlightedText text={title} ranges={titleRanges} weight="semibold" numberOfLines={3} />
         {subtitle !== undefined && (
-          <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
+          <HighlightedText
+            text={subtitle}
+            ranges={subtitleRanges}
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={2}
+          />
         )}
+        {isStacked && Boolean(trailing) && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isStacked && trailing}
       {isSelectable && <SelectionMark isSelected={isSelected} />}
     </>
   );

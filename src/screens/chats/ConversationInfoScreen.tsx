@@ -10,6 +10,7 @@ import { useConversation, useConversationRequest } from '@/hooks/chats/useConver
 import { useUserId } from '@/hooks/session/useUserServices';
 import type { ScreenProps } from '@/navigation/routes';
 import { getPartnerId } from '@/utils/chats/conversationRules';
+import { getInfoTitle } from '@/utils/chats/getInfoTitle';
 
 export function ConversationInfoScreen({
   navigation,
@@ -19,7 +20,7 @@ export function ConversationInfoScreen({
   const userId = useUserId();
   const conversation = useConversation(conversationId);
   const request = useConversationRequest(conversationId);
-  const title = conversation?.kind === 'group' ? 'Group info' : 'Chat info';
+  const title = getInfoTitle(conversation);
 
   function renderContent(): ReactElement {
     if (!conversation) {

@@ -89,7 +89,7 @@ export function WorkspacePickerScreen({ navigation }: ScreenProps<'Workspaces'>)
         )}
         <View style={styles.sections}>{renderSections()}</View>
         <FooterAction
-          text={`${initialProfile.email} ·`}
+          text={initialProfile.email}
           label="Sign out"
           onPress={() => setOpenSheet('signOut')}
         />

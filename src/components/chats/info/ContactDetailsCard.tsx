@@ -23,7 +23,8 @@ export function ContactDetailsCard({ member }: { member: Member }): ReactElement
       />
       {email !== undefined && (
         <SettingRow
-          label={email}
+          // The zero-width space lets a long address wrap before its domain.
+          label={email.replace('@', '\u200B@')}
           description="Tap to copy"
           icon={Mail}
           hasChevron={false}

@@ -45,7 +45,7 @@ export function SheetEditor({ editor }: { editor: DocEditor }): ReactElement {
         <SnackbarSpacer />
         <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           <CellEditBar store={store} inputRef={inputRef} isReadOnly={editor.isReadOnly} />
-          {editor.isReadOnly && <ReadOnlyNotice />}
+          {editor.isReadOnly && <ReadOnlyNotice subject="sheet" />}
         </View>
       </Screen>
     </KeyboardAvoidingView>

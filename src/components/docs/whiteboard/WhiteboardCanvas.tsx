@@ -70,7 +70,7 @@ export function WhiteboardCanvas({ history, isReadOnly }: WhiteboardCanvasProps)
         )}
       </View>
       {isReadOnly ? (
-        <ReadOnlyNotice />
+        <ReadOnlyNotice subject="whiteboard" />
       ) : (
         <WhiteboardToolbar
           tool={tool}

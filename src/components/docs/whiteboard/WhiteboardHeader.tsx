@@ -111,7 +111,7 @@ export function WhiteboardHeader({ editor, history }: WhiteboardHeaderProps): Re
         cancelLabel="Keep drawing"
         onConfirm={requestSave}
       >
-        <Button label="Discard changes" variant="tonal" size="large" onPress={closeEditor} />
+        <Button label="Discard changes" variant="dangerTonal" size="large" onPress={closeEditor} />
       </ConfirmationSheet>
       <ConfirmationSheet
         isOpen={conflict !== undefined}

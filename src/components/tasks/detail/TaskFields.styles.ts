@@ -10,5 +10,7 @@ export const useStyles = buildStyles(() => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  // Starts the deadline at the same offset for every name that fits this width.
+  firstColumn: { flexGrow: 0, minWidth: '45%', paddingRight: spacing.xs },
   texts: { flexShrink: 1 },
 }));

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { getHitSlop } from '@/design/sizes';
 import { maxFontScale } from '@/design/textStyles';
+import { useHasLargeText } from '@/design/useScaledWindowSize';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useTimeContext } from '@/hooks/time/useTimeContext';
 import { useMembers } from '@/hooks/workspaces/useMembers';
@@ -26,13 +27,14 @@ const iconSize = 32;
 export function TaskFields({ task }: { task: Task }): ReactElement {
   const { assigneeId, deadlineUtc, deadlineZone } = task;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { getDisplayName } = useMembers();
   const { now } = useTimeContext();
   const assigneeName = assigneeId === useUserId() ? 'You' : getDisplayName(assigneeId);
 
   return (
     <View style={styles.fields}>
-      <View accessible style={styles.field}>
+      <View accessible style={[styles.field, !hasLargeText && styles.firstColumn]}>
         <MemberAvatar userId={assigneeId} size={iconSize} />
         <FieldText label="Responsible" value={assigneeName} />
       </View>

@@ -12,7 +12,7 @@ export const useStyles = buildStyles(({ colors, elevation }) => ({
     borderBottomRightRadius: radius.card,
   },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  controlsViewport: { flexShrink: 0 },
-  controls: { paddingTop: spacing.md, paddingBottom: cardPadding },
+  controlsViewport: { flexShrink: 0, marginBottom: cardPadding },
+  controls: { paddingTop: spacing.md },
   texts: { gap: spacing.xs },
 }));

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { HintedScrollView } from '@/components/ui/HintedScrollView';
 
@@ -20,6 +20,7 @@ const maxControlsHeightRatio = 0.8;
 export function TaskHeader(props: TaskToolbarProps): ReactElement {
   const { task, isCollapsed, onOpenSheet } = props;
   const styles = useStyles();
+  const detailsRef = useRef<ScrollView>(null);
   const maxHeight = useWindowDimensions().height * maxDetailsHeightRatio;
   const progressProps = { taskId: task.id, percent: task.progress, status: task.status };
 
@@ -28,10 +29,15 @@ export function TaskHeader(props: TaskToolbarProps): ReactElement {
       <TaskToolbar {...props} />
       <CollapsibleSection isCollapsed={isCollapsed}>
         <View style={{ maxHeight }}>
-          <HintedScrollView contentContainerStyle={styles.details}>
+          <HintedScrollView ref={detailsRef} contentContainerStyle={styles.details}>
             <View style={styles.texts}>
               <TaskTitle task={task} />
-              {task.description !== undefined && <TaskDescription text={task.description} />}
+              {task.description !== undefined && (
+                <TaskDescription
+                  text={task.description}
+                  onScrollRequest={(y) => detailsRef.current?.scrollTo({ y, animated: false })}
+                />
+              )}
             </View>
             <TaskFields task={task} />
           </HintedScrollView>

@@ -7,7 +7,8 @@ export const useStyles = buildStyles(() => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 50,
+    // In a window of 568 dp, the message menu then ends inside a row, which shows that it scrolls.
+    minHeight: 47,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

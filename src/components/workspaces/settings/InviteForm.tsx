@@ -69,7 +69,7 @@ export function InviteForm(): ReactElement {
       </View>
       {fieldState.invalid && invalidEntries.length > 0 && emails.length > 0 && (
         <Button
-          label={`Keep only ${formatCount(emails.length, 'valid address', 'valid addresses')}`}
+          label="Remove invalid addresses"
           variant="tonal"
           onPress={() => onChange(emails.join(', '))}
         />

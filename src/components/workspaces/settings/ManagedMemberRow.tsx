@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/ui/Sheet/ConfirmationSheet';
 import { Tag } from '@/components/ui/Tag';
+import { useScaledWindowSize } from '@/design/useScaledWindowSize';
 import { useUserId } from '@/hooks/session/useUserServices';
 import { useRemoveMember, useSetMemberRole } from '@/hooks/workspaces/useMemberWrites';
 import { getErrorMessage } from '@/services/api/errorMessages';
@@ -13,12 +14,17 @@ import type { Member } from '@/services/api/generated';
 import { MemberRow } from '../MemberRow';
 import { RowMenu } from './RowMenu';
 
+/** Below this width in dp, a name has too little room beside both the tag and the menu. */
+const minWidthForInlineTag = 360;
+
 export function ManagedMemberRow({ member }: { member: Member }): ReactElement {
   const isCurrentUser = useUserId() === member.userId;
+  const { width } = useScaledWindowSize();
   return (
     <MemberRow
       userId={member.userId}
       trailing={member.role === 'admin' && <Tag label="Admin" />}
+      isStacked={width < minWidthForInlineTag}
       // The key keeps a recycled row from inheriting another member's sheet or request.
       action={!isCurrentUser && <MemberMenu key={member.userId} member={member} />}
     />
