@@ -5,6 +5,7 @@ import { createSocket } from '@/services/device/createSocket';
 import {
   addMember,
   createDirectChat,
+  createGroup,
   createTask,
   createTeam,
   createTestUser,
@@ -23,6 +24,7 @@ import {
 } from '../support/playwright/conversation';
 import { expect, test } from '../support/playwright/fixtures';
 import { longPressElement } from '../support/playwright/gestures';
+import { createDeferred } from '../support/promises';
 
 async function selectAction(page: Page, messageText: string, action: string) {
   await longPressElement(getMessage(page, messageText).first());
