@@ -26,19 +26,10 @@ import { PagingIndicator } from './PagingIndicator';
 
 /** A message counts as displayed once about a line of it has stayed in view for a moment. */
 const viewabilityConfig = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 200 };
-const typicalLineLength = 30;
 
 interface MessageListProps {
   conversation: Conversation;
   navigation: MessageNavigation;
-}
-
-/** FlashList estimates heights by type, and mounts too many rows if it takes long texts for short. */
-function getRowType(message: DisplayedMessage): string {
-  if (isNotice(message)) {
-    return 'notice';
-  }
-  return (message.body ?? '').length > typicalLineLength ? 'longText' : message.kind;
 }
 
 /** The keyboard lifts the top of the list out of view, so scrolling to the top closes it. */
@@ -107,7 +98,7 @@ export function MessageList({ conversation, navigation }: MessageListProps): Rea
           data={rows}
           renderItem={({ item, index }) => renderRow(item, index)}
           keyExtractor={(message) => message.id}
-          getItemType={getRowType}
+          getItemType={(message) => (isNotice(message) ? 'notice' : message.kind)}
           ListHeaderComponent={<PagingIndicator paging={older} label="earlier messages" />}
           ListHeaderComponentStyle={older.error ? undefined : styles.overlayHeader}
           ListFooterComponent={
