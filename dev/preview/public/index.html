@@ -27,6 +27,12 @@
         /* react-native-web ignores `cursorColor`, and the text color may be transparent. */
         caret-color: #f97316;
       }
+
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list measures rows as empty. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
